@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { MoodFace } from "#components/mood/MoodFace";
+import { AppText } from "#components/texts/AppText";
+import { getMoodColor } from "#styles/themes";
+import { useTheme } from "#styles/useTheme";
+
+/** A square of `size` points with a mood's colour, face and number. */
+export function MoodBadge({ mood, size = 48 }) {
+  const { t } = useTranslation("common");
+  const theme = useTheme();
+  const shapeStyle = {
+    backgroundColor: getMoodColor(theme, mood),
+    borderRadius: size * 0.28,
+    height: size,
+    width: size,
+  };
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("moodOutOfTen", { mood })}
+      style={[styles.badge, shapeStyle]}
+    >
+      <MoodFace mood={mood} size={size * 0.46} />
+      <AppText
+        variant="labelStrong"
+        color="onMood"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.3, lineHeight: size * 0.36 }}
+      >
+        {mood}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: "center", justifyContent: "center" },
+});

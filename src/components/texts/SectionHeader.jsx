@@ -1,0 +1,29 @@
+import { StyleSheet } from "react-native";
+
+import { LinkButton } from "#components/buttons/LinkButton";
+import { Row } from "#components/containers/Row";
+import { AppText } from "#components/texts/AppText";
+
+/** A section's heading, with an optional action at its end. */
+export function SectionHeader({ title, actionLabel, onActionPress, style }) {
+  return (
+    <Row gap="md" style={style}>
+      <AppText variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {actionLabel ? (
+        <LinkButton
+          label={actionLabel}
+          onPress={onActionPress}
+          style={styles.action}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  // The negative margin keeps headers with and without an action equally tall.
+  action: { marginVertical: -9, maxWidth: "50%" },
+});

@@ -1,0 +1,14 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_400Regular_Italic } from "@expo-google-fonts/inter/400Regular_Italic";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+
+import { fontFamilies } from "#styles/tokens";
+
+/** The font map for expo-font's `useFonts`. */
+export const fontAssets = {
+  [fontFamilies.regular]: Inter_400Regular,
+  [fontFamilies.italic]: Inter_400Regular_Italic,
+  [fontFamilies.medium]: Inter_500Medium,
+  [fontFamilies.semibold]: Inter_600SemiBold,
+};
