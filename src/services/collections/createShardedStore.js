@@ -1,0 +1,174 @@
+import { Mutex } from "async-mutex";
+import { chunk, compact, delay, groupBy, range, sumBy } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import { getShardIndex } from "#services/collections/getShardIndex";
+
+const SHARDS_PER_READ = 16;
+
+function createShard(records) {
+  const unsyncedRecords = records.filter(
+    (record) => record.syncState !== "synced",
+  );
+  return {
+    recordsById: new Map(records.map((record) => [record.id, record])),
+    liveRecords: records.filter((record) => !record.isDeleted),
+    unsyncedRecords,
+    failedCount: unsyncedRecords.filter(
+      (record) => record.syncState === "failed",
+    ).length,
+  };
+}
+
+/**
+ * Keeps records in `shardCount` storage values, and a copy in memory that
+ * changes only after the storage write has succeeded.
+ */
+export function createShardedStore({ storage, name, shardCount }) {
+  // A shard is null until it has been read.
+  const shards = new Array(shardCount).fill(null);
+  const store = createStore(() => ({
+    status: "loading",
+    storedCount: 0,
+    unsyncedCount: 0,
+    failedCount: 0,
+  }));
+  const writeMutex = new Mutex();
+  const pendingUpdates = new Set();
+  let pendingLoad = null;
+  let cachedRecords = null;
+
+  const getShardKey = (index) => `collections/${name}/${index}`;
+  const getUnreadIndexes = () =>
+    range(shardCount).filter((index) => !shards[index]);
+
+  function publishState(status = store.getState().status) {
+    const loadedShards = compact(shards);
+    cachedRecords = null;
+    store.setState({
+      status,
+      storedCount: sumBy(loadedShards, (shard) => shard.recordsById.size),
+      unsyncedCount: sumBy(
+        loadedShards,
+        (shard) => shard.unsyncedRecords.length,
+      ),
+      failedCount: sumBy(loadedShards, (shard) => shard.failedCount),
+    });
+  }
+
+  async function readShards(indexes) {
+    try {
+      const values = await storage.getItems(indexes.map(getShardKey));
+      values.forEach((records, valueIndex) => {
+        shards[indexes[valueIndex]] ??= createShard(records ?? []);
+      });
+    } catch {
+      // One unreadable value fails the whole read. Only its shard stays null.
+      if (indexes.length > 1) {
+        await Promise.all(indexes.map((index) => readShards([index])));
+      }
+    }
+  }
+
+  async function readUnreadShards() {
+    store.setState({ status: "loading" });
+    for (const indexes of chunk(getUnreadIndexes(), SHARDS_PER_READ)) {
+      await readShards(indexes);
+      // Yields to the event loop, so that touch events are handled.
+      await delay(0);
+    }
+    pendingLoad = null;
+    publishState(getUnreadIndexes().length === 0 ? "ready" : "error");
+  }
+
+  /** Reads the shards that are not in memory. Resolves with the status. */
+  async function load() {
+    if (store.getState().status !== "ready") {
+      pendingLoad ??= readUnreadShards();
+      await pendingLoad;
+    }
+    return store.getState().status;
+  }
+
+  async function updateShard(index, ids, getNextRecord) {
+    const key = getShardKey(index);
+    if (!shards[index]) {
+      await load();
+    }
+    if (!shards[index]) {
+      throw new Error(`Shard ${key} is unreadable and cannot be written`);
+    }
+    const previousRecordsById = shards[index].recordsById;
+    const recordsById = new Map(previousRecordsById);
+    for (const id of ids) {
+      recordsById.set(id, getNextRecord(recordsById.get(id), id));
+    }
+    if (
+      ids.every((id) => recordsById.get(id) === previousRecordsById.get(id))
+    ) {
+      return false;
+    }
+    const records = compact([...recordsById.values()]);
+    if (records.length > 0) {
+      await storage.setItem(key, records);
+    } else {
+      await storage.removeItems([key]);
+    }
+    shards[index] = createShard(records);
+    return true;
+  }
+
+  async function updateShards(ids, getNextRecord) {
+    const idsByShard = groupBy(ids, (id) => getShardIndex(id, shardCount));
+    let hasChanged = false;
+    try {
+      // One lock per shard, so that a save does not wait for a whole import.
+      for (const [index, shardIds] of Object.entries(idsByShard)) {
+        const hasShardChanged = await writeMutex.runExclusive(() =>
+          updateShard(Number(index), shardIds, getNextRecord),
+        );
+        hasChanged ||= hasShardChanged;
+      }
+    } finally {
+      if (hasChanged) {
+        publishState();
+      }
+    }
+  }
+
+  /**
+   * Replaces each record with `getNextRecord(storedRecord, id)`; undefined
+   * stands for an absent record in both. Atomic per shard, not across shards.
+   */
+  function updateRecords(ids, getNextRecord) {
+    const update = updateShards(ids, getNextRecord);
+    pendingUpdates.add(update);
+    return update.finally(() => pendingUpdates.delete(update));
+  }
+
+  /** Returns the records without tombstones, in no particular order. */
+  function getRecords() {
+    cachedRecords ??= compact(shards).flatMap((shard) => shard.liveRecords);
+    return cachedRecords;
+  }
+
+  return {
+    store,
+    load,
+    updateRecords,
+    getRecords,
+    getStoredRecord: (id) =>
+      shards[getShardIndex(id, shardCount)]?.recordsById.get(id),
+    getStoredIds: () =>
+      compact(shards).flatMap((shard) => [...shard.recordsById.keys()]),
+    /** Includes tombstones. Records of one shard are adjacent. */
+    getUnsyncedRecords: () =>
+      compact(shards).flatMap((shard) => shard.unsyncedRecords),
+    /** Returns the keys of the shards that hold records or are unread. */
+    getStorageKeys: () =>
+      range(shardCount)
+        .filter((index) => shards[index]?.recordsById.size !== 0)
+        .map(getShardKey),
+    waitForIdle: () => Promise.allSettled([pendingLoad, ...pendingUpdates]),
+  };
+}

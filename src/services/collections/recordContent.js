@@ -1,0 +1,19 @@
+import { omit } from "es-toolkit";
+
+const METADATA_FIELDS = [
+  "revision",
+  "foreignRevision",
+  "saveId",
+  "syncState",
+  "isGenerated",
+  "deviceId",
+  "saveIds",
+];
+
+/**
+ * Returns a local record or a server document without its sync metadata.
+ * `id` and `isDeleted` are content.
+ */
+export function getContent(recordOrDocument) {
+  return omit(recordOrDocument, METADATA_FIELDS);
+}
