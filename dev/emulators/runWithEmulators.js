@@ -1,0 +1,60 @@
+import { readFileSync, writeFileSync } from "node:fs";
+
+import { concurrently } from "concurrently";
+
+const PHONE_FACING_EMULATORS = ["auth", "firestore", "functions"];
+
+function writeFirebaseConfig({ projectId, portOffset }, isLanEnabled) {
+  const config = JSON.parse(readFileSync("firebase.json", "utf8"));
+  for (const [name, emulator] of Object.entries(config.emulators)) {
+    if (emulator.port) {
+      emulator.port += portOffset;
+    }
+    if (isLanEnabled && PHONE_FACING_EMULATORS.includes(name)) {
+      emulator.host = "0.0.0.0";
+    }
+  }
+  config.emulators.firestore.websocketPort += portOffset;
+
+  const configPath = `firebase.${projectId}.generated.json`;
+  writeFileSync(configPath, JSON.stringify(config));
+  return configPath;
+}
+
+/**
+ * Runs the shell `command` while the emulators and the mail inbox of
+ * `environment` are up, and sets this process's exit code to its result.
+ */
+export async function runWithEmulators(
+  command,
+  { environment, isLanEnabled = false },
+) {
+  const configPath = writeFirebaseConfig(environment, isLanEnabled);
+  const env = {
+    GCLOUD_PROJECT: environment.projectId,
+    METADATA_SERVER_DETECTION: "none",
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+  };
+  const { result } = concurrently(
+    [
+      { name: "mail", command: "node dev/emulators/mailInbox.js", env },
+      {
+        name: "emulators",
+        command: `firebase emulators:exec --config ${configPath} --project ${environment.projectId} --only auth,firestore,functions --log-verbosity QUIET {1}`,
+        env,
+      },
+    ],
+    {
+      additionalArguments: [command],
+      killOthersOn: ["success", "failure"],
+      killSignal: "SIGINT",
+      raw: true,
+      successCondition: "command-emulators",
+    },
+  );
+  process.exitCode = await result.then(
+    () => 0,
+    () => 1,
+  );
+}

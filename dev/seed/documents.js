@@ -1,0 +1,56 @@
+// Builders of server-written documents, shared by the seed and the tests.
+
+export function buildUserDocument({ id, role, displayName, email }) {
+  return {
+    id,
+    authId: id,
+    role,
+    displayName,
+    email,
+    gpPhone: null,
+    activeTherapistId: null,
+    createdAt: new Date(),
+    deletedAt: null,
+    tokensValidAfter: 0,
+    preferences: {
+      language: "en",
+      isUnreadMailEnabled: true,
+      crisisCountry: null,
+      customCrisisPhone: null,
+    },
+  };
+}
+
+export function buildTherapistProfileDocument({ userId, institutionId }) {
+  return { userId, institutionId, availabilityNote: "", deactivatedAt: null };
+}
+
+export function buildConnectionDocument({
+  id,
+  client,
+  therapist,
+  institutionName,
+  connectedAt = new Date(),
+}) {
+  return {
+    id,
+    status: "active",
+    inviteCode: "REDEEMED",
+    invitedEmail: null,
+    expiresAt: connectedAt,
+    createdAt: connectedAt,
+    connectedAt,
+    endedAt: null,
+    endedBy: null,
+    therapistId: therapist.id,
+    therapistName: therapist.displayName,
+    therapistEmail: therapist.email,
+    institutionName,
+    clientId: client.id,
+    clientName: client.displayName,
+    clientEmail: client.email,
+    lastMessageAt: null,
+    unreadCounts: {},
+    unreadMailRecipientIds: [],
+  };
+}

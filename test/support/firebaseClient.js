@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+
+import { delay, once } from "es-toolkit";
+import { deleteApp } from "firebase/app";
+import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
+
+import { createFunctionCaller } from "#services/firebase/createFunctionCaller";
+
+import { createEmulatorClient } from "../../dev/emulators/createEmulatorClient.js";
+import { TEST_ENVIRONMENT } from "../../dev/emulators/environments.js";
+import { createConnectivitySwitch } from "../fakes/connectivitySwitch.js";
+import { addTeardown } from "./teardowns.js";
+
+// The emulator keeps a listener whose removal it has not received when the
+// channel closes, and slows down with each one.
+const LISTENER_REMOVAL_DELAY_MS = 100;
+
+/** Returns a signed-out Firebase client that closes after the test. */
+export function createTestFirebaseClient(options) {
+  const client = createEmulatorClient({
+    environment: TEST_ENVIRONMENT,
+    appName: randomUUID(),
+    persistence: inMemoryPersistence,
+    firestoreSettings: { experimentalForceLongPolling: true },
+    ...options,
+  });
+  const close = once(async () => {
+    await delay(LISTENER_REMOVAL_DELAY_MS);
+    await deleteApp(client.app);
+  });
+  addTeardown(close);
+  return { ...client, close };
+}
+
+/** Returns `{ auth, firestore, callFunction, close }`, signed in as `account`. */
+export async function createSignedInClient({ email, password }) {
+  const client = createTestFirebaseClient();
+  await signInWithEmailAndPassword(client.auth, email, password);
+  return {
+    ...client,
+    firestore: client.createFirestore(),
+    callFunction: createFunctionCaller({
+      functions: client.functions,
+      connectivity: createConnectivitySwitch(),
+    }),
+  };
+}

@@ -1,0 +1,40 @@
+jest.mock("expo-crypto", () => require("../../fakes/expoCrypto.js"));
+
+jest.mock("expo-linking", () => ({
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => {}),
+}));
+
+jest.mock("expo-localization", () => {
+  const getLocales = jest.fn(() => [{ languageCode: "en", regionCode: "NL" }]);
+  return {
+    getLocales,
+    useLocales: getLocales,
+    getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+  };
+});
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock("expo-clipboard", () => ({
+  setStringAsync: jest.fn(async () => true),
+}));
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/src/mock"),
+);

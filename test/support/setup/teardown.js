@@ -1,0 +1,6 @@
+import { runTeardowns } from "../teardowns.js";
+
+afterEach(async () => {
+  await runTeardowns();
+  jest.clearAllMocks();
+});
