@@ -1,0 +1,92 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { clamp } from "es-toolkit/math";
+import { FieldValue } from "firebase-admin/firestore";
+
+import { SECOND_MS } from "../config/durations.js";
+import { updateIfUnchanged } from "../database/updateIfUnchanged.js";
+import { renderMail } from "../mail/renderMail.js";
+import { sendNotificationMail } from "../mail/sendNotificationMail.js";
+import { getOtherMemberId, queryUnreadMessages } from "./unreadMessages.js";
+
+// The time that an open chat gets to write its read receipt.
+const READ_RECEIPT_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Returns the `sentAt` of the oldest unread message, or null. */
+async function getUnreadSince(connection, readerId) {
+  const unreadMessages = await queryUnreadMessages(connection, readerId);
+  const { docs } = await unreadMessages.limit(1).get();
+  return docs[0]?.get("sentAt") ?? null;
+}
+
+async function findMailRecipient(connection, senderId) {
+  if (connection.get("status") !== "active") {
+    return null;
+  }
+  const user = await connection.ref.firestore
+    .doc(`users/${getOtherMemberId(connection, senderId)}`)
+    .get();
+  return user.get("preferences.isUnreadMailEnabled") ? user.data() : null;
+}
+
+/**
+ * Reserves the one mail for the recipient's oldest unread message, by storing
+ * its `sentAt` in `unreadMailSince`. Returns null if no mail is due.
+ */
+async function reserveMail(connectionRef, senderId) {
+  const connection = await connectionRef.get();
+  const recipient = await findMailRecipient(connection, senderId);
+  if (!recipient) {
+    return null;
+  }
+  const fieldPath = `unreadMailSince.${recipient.id}`;
+  const unreadSince = await getUnreadSince(connection, recipient.id);
+  if (!unreadSince || connection.get(fieldPath)?.isEqual(unreadSince)) {
+    return null;
+  }
+  const isReserved = await updateIfUnchanged(connection, {
+    [fieldPath]: unreadSince,
+  });
+  return isReserved
+    ? { connection, recipient, unreadSince, fieldPath }
+    : reserveMail(connectionRef, senderId);
+}
+
+async function waitForReadReceipt({ connection, recipient, unreadSince }) {
+  const elapsedMs = Date.now() - unreadSince.toMillis();
+  await sleep(
+    clamp(READ_RECEIPT_TIMEOUT_MS - elapsedMs, 0, READ_RECEIPT_TIMEOUT_MS),
+  );
+  const currentUnreadSince = await getUnreadSince(connection, recipient.id);
+  return { isRead: !currentUnreadSince?.isEqual(unreadSince) };
+}
+
+/**
+ * Mails the member other than `senderId` that a message is waiting: at most
+ * once until they have read the chat, and not while they have it open.
+ */
+export async function mailUnreadMessage(connectionRef, senderId) {
+  const reservation = await reserveMail(connectionRef, senderId);
+  if (!reservation) {
+    return;
+  }
+  const { isRead } = await waitForReadReceipt(reservation);
+  if (isRead) {
+    // A message that arrived under this reservation can still be unread.
+    await mailUnreadMessage(connectionRef, senderId);
+    return;
+  }
+  const { recipient, fieldPath } = reservation;
+  const isSent = await sendNotificationMail(
+    "mailUnreadMessage",
+    { subject: `${connectionRef.id}/${recipient.id}` },
+    {
+      to: recipient.email,
+      ...renderMail("unreadMessage", recipient.preferences.language),
+    },
+  );
+  if (!isSent) {
+    // The next message tries again.
+    await connectionRef.update({ [fieldPath]: FieldValue.delete() });
+  }
+}

@@ -1,0 +1,17 @@
+import { getFirestore } from "firebase-admin/firestore";
+
+import { createCallableError } from "../callables/errors.js";
+
+/** Returns the connection's snapshot. Someone else's counts as absent. */
+export async function requireOwnConnection(user, connectionId) {
+  const connection = await getFirestore()
+    .doc(`connections/${connectionId}`)
+    .get();
+  if (connection.get(`${user.role}Id`) !== user.id) {
+    throw createCallableError(
+      "not-found",
+      `User ${user.id} has no connection ${connectionId}`,
+    );
+  }
+  return connection;
+}
