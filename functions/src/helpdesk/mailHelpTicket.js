@@ -1,0 +1,28 @@
+import { getFirestore } from "firebase-admin/firestore";
+import { onDocumentCreated } from "firebase-functions/firestore";
+
+import { HELPDESK_EMAIL, SMTP_PASSWORD } from "../config/params.js";
+import { renderMail } from "../mail/renderMail.js";
+import { sendNotificationMail } from "../mail/sendNotificationMail.js";
+
+/** A ticket whose mail is not sent still shows in the back office. */
+export const mailHelpTicket = onDocumentCreated(
+  { document: "helpTickets/{ticketId}", secrets: [SMTP_PASSWORD] },
+  async (event) => {
+    const ticket = event.data.data();
+    const author = await getFirestore().doc(`users/${ticket.userId}`).get();
+    if (!author.exists) {
+      return;
+    }
+    const { email, preferences } = author.data();
+    await sendNotificationMail(
+      "mailHelpTicket",
+      { subject: author.id },
+      {
+        to: HELPDESK_EMAIL.value(),
+        replyTo: email,
+        ...renderMail("helpTicket", preferences.language, { ...ticket, email }),
+      },
+    );
+  },
+);
