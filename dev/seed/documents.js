@@ -51,6 +51,6 @@ export function buildConnectionDocument({
     clientEmail: client.email,
     lastMessageAt: null,
     unreadCounts: {},
-    unreadMailRecipientIds: [],
+    unreadMailSince: {},
   };
 }
