@@ -100,7 +100,7 @@ const highContrast = {
   name: "highContrast",
   isDark: true,
   borderWidth: 2,
-  shadows: { card: "none", floating: "none" },
+  shadows: {},
   colors: {
     backgroundGradient: [BLACK, BLACK],
     background: BLACK,
