@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
@@ -21,7 +22,9 @@ const ALLOWED_IMPORTS = {
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
   target: `./src/${layer}`,
   from: "./src",
-  except: [layer, ...allowed, "domain", "constants"].map((name) => `./${name}`),
+  except: uniq([layer, ...allowed, "domain", "constants"]).map(
+    (name) => `./${name}`,
+  ),
 }));
 
 const HERMES_MESSAGE = "Hermes does not implement this.";

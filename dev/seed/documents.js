@@ -54,3 +54,17 @@ export function buildConnectionDocument({
     unreadMailSince: {},
   };
 }
+
+/** Adds the sync fields to `records`, with revisions after `lastRevision`. */
+export function buildSyncedDocuments(records, lastRevision) {
+  return records.map((record, index) => {
+    const revision = lastRevision + index + 1;
+    return {
+      isDeleted: false,
+      ...record,
+      revision,
+      deviceId: "server",
+      saveIds: [`seed-${revision}`],
+    };
+  });
+}

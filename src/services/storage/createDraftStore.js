@@ -13,13 +13,14 @@ export function createDraftStore({ storage }) {
   // A failed write leaves the draft in memory, and the next change writes it
   // again. Saving the finished input reports a storage fault to the user.
   const ignoreWriteError = () => {};
+  const countDrafts = () => Object.keys(drafts.getValues()).length;
 
   return {
-    key: drafts.key,
     store: drafts.store,
     load: drafts.load,
     waitForWrites: drafts.waitForWrites,
-    countDrafts: () => Object.keys(drafts.getValues()).length,
+    countDrafts,
+    removeSyncedData: async () => (countDrafts() > 0 ? [drafts.key] : []),
     getDraft: (key) => drafts.getValues()[key] ?? null,
     saveDraft: (key, value) =>
       drafts.update({ [key]: value }).catch(ignoreWriteError),

@@ -38,3 +38,16 @@ jest.mock(
 jest.mock("react-native-worklets", () =>
   require("react-native-worklets/src/mock"),
 );
+
+// Tests run with "reduce motion" on, so no transition delays a screen.
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useReducedMotion: () => true,
+}));
+
+// @react-navigation/stack reads the deprecated InteractionManager at import.
+// React Native warns only on the first read, so this one takes the warning.
+const warnSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
+void require("react-native").InteractionManager;
+warnSpy.mockRestore();

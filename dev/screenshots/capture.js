@@ -1,0 +1,110 @@
+// Captures the scenes in ./scenes from the running browser preview. A scene is
+// `{ name, login, open(driver) }`, and starts at the first screen of its login.
+import { execFileSync } from "node:child_process";
+import { readdirSync } from "node:fs";
+import { basename } from "node:path";
+
+import { program } from "commander";
+import { groupBy } from "es-toolkit";
+import { chromium } from "playwright-core";
+
+import { DEV_ENVIRONMENT } from "../emulators/environments.js";
+import { DEV_PASSWORD } from "../seed/logins.js";
+import { createDriver } from "./createDriver.js";
+
+const PREVIEW_URL = `http://localhost:${DEV_ENVIRONMENT.ports.metro}`;
+const BUNDLE_TIMEOUT_MS = 300_000;
+const SETTLE_DELAY_MS = 800;
+
+const options = program
+  .argument("[features...]", "files in dev/screenshots/scenes")
+  .option("--scene <names...>", "only these scenes")
+  .option("--theme <name>", "light, dark or highContrast", "light")
+  .option("--language <code>", "en or nl", "en")
+  .option("--width <points>", "viewport width", Number, 390)
+  .option("--height <points>", "viewport height", Number)
+  .parse()
+  .opts();
+
+async function loadScenes(features) {
+  const modules = await Promise.all(
+    features.map((feature) => import(`./scenes/${feature}.js`)),
+  );
+  return modules
+    .flatMap(({ scenes }) => scenes)
+    .filter(({ name }) => options.scene?.includes(name) ?? true);
+}
+
+function listFeatures() {
+  const fileNames = readdirSync(new URL("scenes", import.meta.url));
+  return fileNames.map((fileName) => basename(fileName, ".js"));
+}
+
+function findChromium() {
+  return (
+    process.env.CHROMIUM_PATH ??
+    execFileSync("which", ["chromium"], { encoding: "utf8" }).trim()
+  );
+}
+
+async function openPage(browser) {
+  const { width, height = width <= 320 ? 568 : 844 } = options;
+  const page = await browser.newPage({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    colorScheme: options.theme === "light" ? "light" : "dark",
+    locale: `${options.language}-NL`,
+    reducedMotion: "reduce",
+  });
+  page.setDefaultNavigationTimeout(BUNDLE_TIMEOUT_MS);
+  page.on("pageerror", (error) =>
+    console.error(`Page error: ${error.message}`),
+  );
+  // Fast Refresh would reload the page when a source file is saved.
+  await page.routeWebSocket(/\/(hot|message)/, () => {});
+  return page;
+}
+
+async function signIn(driver, login) {
+  await driver.press("auth:signIn");
+  await driver.fill("auth:email", login.email);
+  await driver.fill("auth:password", DEV_PASSWORD);
+  await driver.press("auth:signIn");
+}
+
+async function captureScene(driver, scene, { isFirstOfLogin }) {
+  const { page } = driver;
+  const { theme, language, width } = options;
+  const path = `screenshots/${theme}-${language}-${width}/${scene.name}.png`;
+  try {
+    await page.goto(PREVIEW_URL);
+    if (scene.login && isFirstOfLogin) {
+      await signIn(driver, scene.login);
+    }
+    await driver
+      .findByRole(scene.login ? "layout:settings" : "auth:signIn")
+      .waitFor();
+    await scene.open?.(driver);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    console.log(path);
+  } catch (error) {
+    console.error(`${path} failed: ${error.message}`);
+    process.exitCode = 1;
+  }
+  await page.screenshot({ path });
+}
+
+const scenes = await loadScenes(
+  program.args.length > 0 ? program.args : listFeatures(),
+);
+const browser = await chromium.launch({ executablePath: findChromium() });
+for (const loginScenes of Object.values(
+  groupBy(scenes, ({ login, name }) => login?.id ?? name),
+)) {
+  const driver = createDriver(await openPage(browser), options.language);
+  for (const [index, scene] of loginScenes.entries()) {
+    await captureScene(driver, scene, { isFirstOfLogin: index === 0 });
+  }
+  await driver.page.close();
+}
+await browser.close();

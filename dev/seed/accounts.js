@@ -1,0 +1,67 @@
+import dayjs from "dayjs";
+import { uniq } from "es-toolkit";
+
+import {
+  buildConnectionDocument,
+  buildTherapistProfileDocument,
+  buildUserDocument,
+} from "./documents.js";
+import {
+  CONNECTED_CLIENTS,
+  DEV_INSTITUTION,
+  DEV_PASSWORD,
+  getConnectionId,
+  LOGINS,
+} from "./logins.js";
+
+async function seedAccount({ auth, firestore }, login) {
+  const { id, email, role } = login;
+  await auth.createUser({
+    uid: id,
+    email,
+    password: DEV_PASSWORD,
+    emailVerified: true,
+  });
+  await auth.setCustomUserClaims(id, { role });
+  await firestore.doc(`users/${id}`).set({
+    ...buildUserDocument(login),
+    activeTherapistId: CONNECTED_CLIENTS.includes(login)
+      ? LOGINS.therapist.id
+      : null,
+  });
+  if (role === "therapist") {
+    await firestore
+      .doc(`therapistProfiles/${id}`)
+      .set(
+        buildTherapistProfileDocument({
+          userId: id,
+          institutionId: DEV_INSTITUTION.id,
+        }),
+      );
+  }
+}
+
+async function seedConnection({ firestore }, client) {
+  const id = getConnectionId(client);
+  await firestore.doc(`connections/${id}`).set(
+    buildConnectionDocument({
+      id,
+      client,
+      therapist: LOGINS.therapist,
+      institutionName: DEV_INSTITUTION.name,
+      connectedAt: dayjs().subtract(6, "week").toDate(),
+    }),
+  );
+}
+
+export async function seedAccounts(admin) {
+  await admin.firestore
+    .doc(`institutions/${DEV_INSTITUTION.id}`)
+    .set({ ...DEV_INSTITUTION, createdAt: new Date() });
+  for (const login of uniq([...Object.values(LOGINS), ...CONNECTED_CLIENTS])) {
+    await seedAccount(admin, login);
+  }
+  for (const client of CONNECTED_CLIENTS) {
+    await seedConnection(admin, client);
+  }
+}

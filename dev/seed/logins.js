@@ -1,0 +1,36 @@
+export const DEV_PASSWORD = "tidenote-dev";
+
+export const DEV_INSTITUTION = {
+  id: "harbour-clinic",
+  name: "Harbour Clinic",
+  therapistCode: "HARBR2345678",
+};
+
+function createLogin(id, role, displayName) {
+  return { id, role, displayName, email: `${id}@example.org` };
+}
+
+export const LOGINS = {
+  client: createLogin("client", "client", "Robin"),
+  soloClient: createLogin("solo", "client", "Alex"),
+  newClient: createLogin("new", "client", "Kim"),
+  therapist: createLogin("therapist", "therapist", "Sanne de Vries"),
+  newTherapist: createLogin("new-therapist", "therapist", "Tom Bakker"),
+};
+
+/** The therapist's caseload. */
+export const CONNECTED_CLIENTS = [
+  LOGINS.client,
+  createLogin("amira", "client", "Amira Haddad"),
+  createLogin("jonas", "client", "Jonas Peeters"),
+  createLogin("mei", "client", "Mei Lin"),
+  createLogin(
+    "max",
+    "client",
+    "Maximiliane van den Boogaard-Featherstonehaugh",
+  ),
+];
+
+export function getConnectionId(client) {
+  return `connection-${client.id}`;
+}

@@ -1,0 +1,17 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as SecureStore from "expo-secure-store";
+import DatePicker from "react-native-date-picker";
+
+import { createConnectivity } from "#adapters/connectivity";
+import { fileSystem } from "#adapters/fileSystem";
+
+/** Returns the phone's implementation of each API that <App> is handed. */
+export function createDeviceAdapters() {
+  return {
+    keyValueStorage: AsyncStorage,
+    keyStore: SecureStore,
+    connectivity: createConnectivity(),
+    fileSystem,
+    DatePicker,
+  };
+}

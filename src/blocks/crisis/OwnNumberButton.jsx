@@ -1,0 +1,46 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PhoneCallButton } from "#blocks/crisis/PhoneCallButton";
+import { PhoneNumberSheet } from "#blocks/crisis/PhoneNumberSheet";
+import { Button } from "#components/buttons/Button";
+import { LinkButton } from "#components/buttons/LinkButton";
+import { Stack } from "#components/containers/Stack";
+import { useCrisisSettings } from "#hooks/crisis/useCrisisSettings";
+
+/** Calls the user's number `name`, or asks for it. */
+export function OwnNumberButton({ name, variant }) {
+  const { t } = useTranslation("crisis");
+  const phoneNumber = useCrisisSettings()[name];
+  const [isEditing, setIsEditing] = useState(false);
+  const handleEdit = () => setIsEditing(true);
+
+  return (
+    <Stack gap="xs">
+      {phoneNumber ? (
+        <>
+          <PhoneCallButton
+            title={t(`numbers.${name}.call`)}
+            phoneNumber={phoneNumber}
+            variant={variant}
+          />
+          <LinkButton
+            label={t(`numbers.${name}.change`)}
+            onPress={handleEdit}
+          />
+        </>
+      ) : (
+        <Button
+          label={t(`numbers.${name}.add`)}
+          icon={Plus}
+          variant={variant}
+          onPress={handleEdit}
+        />
+      )}
+      {isEditing && (
+        <PhoneNumberSheet name={name} onClose={() => setIsEditing(false)} />
+      )}
+    </Stack>
+  );
+}

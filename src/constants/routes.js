@@ -1,0 +1,38 @@
+export const ROUTES = {
+  MAIN: "Main",
+  CRISIS: "Crisis",
+
+  CREATE_ACCOUNT: "CreateAccount",
+  SIGN_IN: "SignIn",
+  CODE_SIGN_IN: "CodeSignIn",
+  RESET_PASSWORD: "ResetPassword",
+  CLIENT_ONBOARDING: "ClientOnboarding",
+  THERAPIST_ONBOARDING: "TherapistOnboarding",
+
+  HOME: "Home",
+  JOURNAL: "Journal",
+  LIBRARY: "Library",
+  TASKS: "Tasks",
+  THERAPY: "Therapy",
+  REGISTRATION_EDITOR: "RegistrationEditor",
+  INSIGHTS: "Insights",
+  REPORT: "Report",
+  IMPORT: "Import",
+  ARTICLE: "Article",
+  TASK_EDITOR: "TaskEditor",
+  CONNECT: "Connect",
+  SAFETY_PLAN: "SafetyPlan",
+
+  CLIENTS: "Clients",
+  CONVERSATIONS: "Conversations",
+  SESSIONS: "Sessions",
+  INVITE: "Invite",
+  CLIENT_DETAIL: "ClientDetail",
+  ASSIGN_TASK: "AssignTask",
+  SESSION_EDITOR: "SessionEditor",
+
+  CHAT: "Chat",
+  CONNECTION_SESSIONS: "ConnectionSessions",
+  SESSION_ROOM: "SessionRoom",
+  SETTINGS: "Settings",
+};

@@ -1,0 +1,81 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useEffect } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { UserScope } from "#blocks/layout/UserScope";
+import { ROUTES } from "#constants/routes";
+import { useAccountState } from "#hooks/auth/useAccount";
+import { CLIENT_SCREENS } from "#navigation/clientRoutes";
+import { SCREENS_BY_STATUS } from "#navigation/signedOutRoutes";
+import { THERAPIST_SCREENS } from "#navigation/therapistRoutes";
+import { CrisisScreen } from "#screens/crisis/CrisisScreen";
+import { useTheme } from "#styles/useTheme";
+
+const Stack = createStackNavigator();
+
+const SCREENS_BY_ROLE = {
+  client: CLIENT_SCREENS,
+  therapist: THERAPIST_SCREENS,
+};
+
+/**
+ * MAIN and CRISIS exist in every account status, so an open Crisis screen stays
+ * open, with a way back, while the status changes beneath it.
+ */
+export function RootNavigator() {
+  const { status, userServices, nextRoute } = useAccountState();
+  const { colors, isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef();
+  const screens = userServices
+    ? SCREENS_BY_ROLE[userServices.role]
+    : SCREENS_BY_STATUS[status];
+
+  useEffect(() => {
+    if (userServices && nextRoute) {
+      navigationRef.reset({
+        index: 1,
+        routes: [{ name: ROUTES.MAIN }, { name: nextRoute }],
+      });
+    }
+  }, [navigationRef, userServices, nextRoute]);
+
+  function renderUserScreen({ children }) {
+    return <UserScope userServices={userServices}>{children}</UserScope>;
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          ...(isMotionReduced && { animation: "none" }),
+        }}
+      >
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            layout={userServices ? renderUserScreen : undefined}
+          />
+        ))}
+        <Stack.Screen name={ROUTES.CRISIS} component={CrisisScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

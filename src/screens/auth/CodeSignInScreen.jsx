@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+
+import { CodeSignInSteps } from "#blocks/auth/CodeSignInSteps";
+import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+
+export function CodeSignInScreen({ route }) {
+  const { t } = useTranslation("auth");
+
+  return (
+    <ScreenLayout title={t("code.title")} subtitle={t("code.subtitle")}>
+      <CodeSignInSteps
+        initialEmail={route.params.email}
+        submitLabel={t("signIn")}
+      />
+    </ScreenLayout>
+  );
+}

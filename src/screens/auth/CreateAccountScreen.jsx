@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+
+import { PasswordForm } from "#blocks/auth/PasswordForm";
+import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { Button } from "#components/buttons/Button";
+import { ROUTES } from "#constants/routes";
+import { createAccountFormSchema } from "#domain/account";
+import { useCredentialMutation } from "#hooks/auth/useAccount";
+import { useSchemaForm } from "#hooks/forms/useSchemaForm";
+
+export function CreateAccountScreen({ navigation }) {
+  const { t } = useTranslation("auth");
+  const createAccount = useCredentialMutation("createAccount");
+  const form = useSchemaForm({
+    schema: createAccountFormSchema,
+    defaultValues: { email: "", password: "" },
+    onSubmit: createAccount.mutate,
+  });
+
+  function handleUseCode() {
+    const email = form.getFieldValue("email");
+    navigation.navigate(ROUTES.CODE_SIGN_IN, { email });
+  }
+
+  return (
+    <ScreenLayout
+      title={t("createAccount")}
+      subtitle={t("createAccountSubtitle")}
+    >
+      <PasswordForm
+        form={form}
+        mutation={createAccount}
+        submitLabel={t("common:continue")}
+        hint={t("passwordHint")}
+        autoComplete="new-password"
+      />
+      <Button label={t("useCode")} variant="text" onPress={handleUseCode} />
+    </ScreenLayout>
+  );
+}

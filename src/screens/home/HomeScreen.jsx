@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+
+import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { getDayPart, toDeviceDate, toDeviceTime } from "#domain/calendar";
+import { useCurrentMinute } from "#hooks/app/useClock";
+import { useFormatters } from "#hooks/locale/useFormatters";
+import { useProfile } from "#hooks/profile/useProfile";
+
+export function HomeScreen() {
+  const { t } = useTranslation("home");
+  const { formatLongDate } = useFormatters();
+  const [{ displayName }] = useProfile();
+  const now = useCurrentMinute();
+  const dayPart = getDayPart(toDeviceTime(now));
+
+  return (
+    <ScreenLayout
+      title={t(`greetings.${dayPart}`, { name: displayName })}
+      subtitle={formatLongDate(toDeviceDate(now))}
+    ></ScreenLayout>
+  );
+}

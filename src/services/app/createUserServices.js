@@ -1,0 +1,135 @@
+import { compact, difference, noop } from "es-toolkit";
+import { disableNetwork, enableNetwork, terminate } from "firebase/firestore";
+
+import { createFunctionCaller } from "#services/firebase/createFunctionCaller";
+import { createProfileService } from "#services/profile/createProfileService";
+import { createLiveQueries } from "#services/query/createLiveQueries";
+import { createQueryClient } from "#services/query/createQueryClient";
+import { createQueryPersister } from "#services/query/createQueryPersister";
+import { createDraftStore } from "#services/storage/createDraftStore";
+import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
+import { createPersistedValues } from "#services/storage/createPersistedValues";
+import { createSyncedCollections } from "#services/sync/createSyncedCollections";
+
+function createUserSettings({ storage, role }) {
+  return createPersistedValues({
+    storage,
+    key: "settings",
+    defaultValues: {
+      isTaskReminderEnabled: true,
+      isSessionReminderEnabled: true,
+      journalReminderTime: null,
+      isAppLockEnabled: role === "therapist",
+      hasAnsweredAppLockOffer: false,
+    },
+  });
+}
+
+/**
+ * Wires one user's stores, sync and queries. `connectivity` is online only
+ * while the device is, and Firebase Auth has this user.
+ */
+export function createUserServices({
+  firebase,
+  adapters,
+  connectivity,
+  userId,
+  role,
+  onAccessDenied,
+}) {
+  const isClient = role === "client";
+  const firestore = firebase.createFirestore();
+  const storage = createEncryptedStorage({ ...adapters, namespace: userId });
+  const dependencies = { firestore, storage, connectivity, userId };
+
+  const callFunction = createFunctionCaller({
+    functions: firebase.functions,
+    connectivity: adapters.connectivity,
+  });
+  const profile = createProfileService({ ...dependencies, onAccessDenied });
+  const settings = createUserSettings({ storage, role });
+  const drafts = createDraftStore({ storage });
+  const sync = isClient ? createSyncedCollections(dependencies) : null;
+  const queryClient = createQueryClient();
+  const liveQueries = createLiveQueries({
+    queryClient,
+    connectivity,
+    // A therapist's device keeps nothing about clients on disk.
+    persister: isClient ? createQueryPersister({ queryClient, storage }) : null,
+  });
+
+  // Each has `start` and `stop`. One that stores data has `removeSyncedData`,
+  // which resolves with the storage keys to keep at sign-out.
+  const backgroundServices = compact([profile, sync]);
+  let unsubscribeFromConnectivity = noop;
+
+  /** Reads what the first screen needs. Collections load after `start`. */
+  async function load() {
+    await Promise.all([profile.load(), settings.load(), drafts.load()]);
+  }
+
+  function start() {
+    // Switching the network off and on resets the SDK's reconnect backoff.
+    unsubscribeFromConnectivity = connectivity.subscribe((isOnline) =>
+      isOnline ? enableNetwork(firestore) : disableNetwork(firestore),
+    );
+    backgroundServices.forEach((service) => service.start());
+  }
+
+  async function stop() {
+    unsubscribeFromConnectivity();
+    await Promise.all([
+      ...backgroundServices.map((service) => service.stop()),
+      liveQueries.stop(),
+      drafts.waitForWrites(),
+      settings.waitForWrites(),
+    ]);
+    queryClient.clear();
+  }
+
+  /** Stops, and drops the Firestore instance with its cache. */
+  async function dispose() {
+    await stop();
+    await terminate(firestore);
+  }
+
+  /** Removes the user's data from the device, except what exists only here. */
+  async function removeSyncedData() {
+    const keptKeys = await Promise.all(
+      [...backgroundServices, drafts].map(
+        (service) => service.removeSyncedData?.() ?? [],
+      ),
+    ).then((keys) => keys.flat());
+
+    if (keptKeys.length === 0) {
+      await removeAllData();
+    } else {
+      await storage.removeItems(difference(await storage.listKeys(), keptKeys));
+      await adapters.fileSystem.clearCache();
+    }
+  }
+
+  async function removeAllData() {
+    await storage.destroy();
+    await adapters.fileSystem.clearCache();
+  }
+
+  return {
+    ...dependencies,
+    role,
+    callFunction,
+    profile,
+    settings,
+    drafts,
+    sync,
+    collections: sync?.collections,
+    queryClient,
+    liveQueries,
+    load,
+    start,
+    stop,
+    dispose,
+    removeSyncedData,
+    removeAllData,
+  };
+}

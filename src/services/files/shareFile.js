@@ -1,0 +1,35 @@
+import { shareAsync } from "expo-sharing";
+
+const UTIS_BY_MIME_TYPE = {
+  "application/json": "public.json",
+  "application/pdf": "com.adobe.pdf",
+  "text/csv": "public.comma-separated-values-text",
+  "text/plain": "public.plain-text",
+};
+
+/** Opens the system's share sheet for the file at `uri`. */
+export function shareFile(uri, mimeType) {
+  return shareAsync(uri, { mimeType, UTI: UTIS_BY_MIME_TYPE[mimeType] });
+}
+
+/**
+ * Writes `textParts`, an iterable or async iterable of strings, to a cache file
+ * and shares it. The file stays until the next launch or sign-out, because on
+ * Android the receiving app can read it after the share sheet has closed.
+ */
+export async function shareTextFile(
+  fileSystem,
+  { fileName, mimeType, textParts },
+) {
+  const uri = fileSystem.getCacheUri("exports", fileName);
+  await fileSystem.createFile(uri);
+  try {
+    for await (const text of textParts) {
+      await fileSystem.appendBytes(uri, new TextEncoder().encode(text));
+    }
+  } catch (error) {
+    await fileSystem.removeFile(uri);
+    throw error;
+  }
+  await shareFile(uri, mimeType);
+}

@@ -1,0 +1,85 @@
+import { hashKey } from "@tanstack/react-query";
+
+import { subscribeWhileOnline } from "#services/app/connectivity";
+
+/**
+ * Feeds `queryClient` from listeners, one for each query key however many
+ * observers it has. A query's data is `{ value, errorCode }`. Without a
+ * `persister`, data is dropped as soon as its last observer leaves.
+ */
+export function createLiveQueries({ queryClient, connectivity, persister }) {
+  const listenersByHash = new Map();
+
+  function setResult(queryKey, result) {
+    queryClient.setQueryData(queryKey, result);
+    persister?.persist(queryKey);
+  }
+
+  function setError(queryKey, { code = "unknown" }) {
+    const value =
+      code === "permission-denied"
+        ? undefined
+        : queryClient.getQueryData(queryKey)?.value;
+    setResult(queryKey, { value, errorCode: code });
+  }
+
+  async function restoreValue(queryKey) {
+    const stored = await persister.retrieve(queryKey);
+    if (stored && !queryClient.getQueryData(queryKey)) {
+      queryClient.setQueryData(queryKey, { ...stored, errorCode: null });
+    }
+  }
+
+  function startListener({ queryKey, subscribe }) {
+    return subscribeWhileOnline(connectivity, () =>
+      subscribe(
+        (value) => setResult(queryKey, { value, errorCode: null }),
+        (error) => setError(queryKey, error),
+      ),
+    );
+  }
+
+  /**
+   * Keeps `liveQuery`, a `{ queryKey, subscribe(onValue, onError) }`, up to date
+   * until the returned function is called.
+   */
+  function observe(liveQuery) {
+    const { queryKey } = liveQuery;
+    const hash = hashKey(queryKey);
+    if (!listenersByHash.has(hash)) {
+      const stop = startListener(liveQuery);
+      listenersByHash.set(hash, { observerCount: 0, stop });
+      if (persister) {
+        restoreValue(queryKey);
+      }
+    }
+    const listener = listenersByHash.get(hash);
+    listener.observerCount += 1;
+
+    return () => {
+      listener.observerCount -= 1;
+      if (listener.observerCount > 0) {
+        return;
+      }
+      listener.stop();
+      listenersByHash.delete(hash);
+      if (!persister) {
+        queryClient.resetQueries({ queryKey, exact: true });
+      }
+    };
+  }
+
+  /** Replaces a listener that has ended with an error. */
+  function restart(liveQuery) {
+    const listener = listenersByHash.get(hashKey(liveQuery.queryKey));
+    listener.stop();
+    listener.stop = startListener(liveQuery);
+  }
+
+  async function stop() {
+    listenersByHash.forEach((listener) => listener.stop());
+    await persister?.waitForWrites();
+  }
+
+  return { observe, restart, stop };
+}
