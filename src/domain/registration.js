@@ -1,0 +1,121 @@
+import { memoize } from "es-toolkit";
+import { z } from "zod";
+
+import {
+  MAX_FEELING_COUNT,
+  MAX_FEELING_LENGTH,
+  normalizeFeelings,
+} from "#domain/feelings";
+import { createTextSchema } from "#domain/text";
+
+export const REGISTRATION_TYPES = [
+  "thought",
+  "feeling",
+  "interaction",
+  "behaviour",
+];
+export const THOUGHT_RECORD_TEXT_FIELDS = [
+  "evidenceFor",
+  "evidenceAgainst",
+  "balancedThought",
+];
+
+export const MIN_MOOD = 1;
+export const MAX_MOOD = 10;
+export const MAX_TEXT_LENGTH = 5000;
+export const MAX_SITUATION_LENGTH = 1000;
+export const MAX_THOUGHT_RECORD_TEXT_LENGTH = 2000;
+export const MAX_UTC_OFFSET_MINUTES = 840;
+
+const MS_PER_MINUTE = 60_000;
+
+// A schema's error message is the key of its translation.
+
+export const moodSchema = z
+  .int("journal:errors.mood")
+  .min(MIN_MOOD, "journal:errors.mood")
+  .max(MAX_MOOD, "journal:errors.mood");
+
+export const feelingsSchema = z
+  .array(z.string())
+  .transform(normalizeFeelings)
+  .refine(
+    (feelings) => feelings.length <= MAX_FEELING_COUNT,
+    "journal:errors.tooManyFeelings",
+  )
+  .refine(
+    (feelings) => feelings.every(({ length }) => length <= MAX_FEELING_LENGTH),
+    "journal:errors.feelingTooLong",
+  );
+
+export const textSchema = createTextSchema(
+  MAX_TEXT_LENGTH,
+  "journal:errors.textTooLong",
+);
+
+export const situationSchema = createTextSchema(
+  MAX_SITUATION_LENGTH,
+  "journal:errors.situationTooLong",
+).transform((situation) => situation || null);
+
+const thoughtRecordTextSchema = createTextSchema(
+  MAX_THOUGHT_RECORD_TEXT_LENGTH,
+  "journal:errors.answerTooLong",
+);
+
+export const thoughtRecordSchema = z.object({
+  evidenceFor: thoughtRecordTextSchema,
+  evidenceAgainst: thoughtRecordTextSchema,
+  balancedThought: thoughtRecordTextSchema,
+  moodAfter: moodSchema.nullable(),
+});
+
+const instantSchema = z.iso.datetime({ precision: 3 });
+
+export function hasTextOrFeeling({ text, feelings }) {
+  return text.trim() !== "" || feelings.length > 0;
+}
+
+/** A stored registration. Parsing drops sync metadata and unknown keys. */
+export const registrationSchema = z
+  .object({
+    id: z.string().min(1),
+    clientId: z.string().min(1),
+    type: z.enum(REGISTRATION_TYPES),
+    mood: moodSchema,
+    feelings: feelingsSchema,
+    text: textSchema,
+    situation: situationSchema.nullable(),
+    occurredAt: instantSchema,
+    utcOffsetMinutes: z
+      .int()
+      .min(-MAX_UTC_OFFSET_MINUTES)
+      .max(MAX_UTC_OFFSET_MINUTES),
+    updatedAt: instantSchema,
+    isPrivate: z.boolean(),
+    conflictOfId: z.string().nullable(),
+    thoughtRecord: thoughtRecordSchema.nullable(),
+  })
+  .refine(hasTextOrFeeling, {
+    path: ["text"],
+    message: "journal:errors.empty",
+  });
+
+// Registrations are immutable, so the result is cached by identity.
+const getLocalDateTime = memoize(
+  ({ occurredAt, utcOffsetMinutes }) =>
+    new Date(
+      Date.parse(occurredAt) + utcOffsetMinutes * MS_PER_MINUTE,
+    ).toISOString(),
+  { cache: new WeakMap() },
+);
+
+/** Returns the "YYYY-MM-DD" in the time zone where it was recorded. */
+export function getRegistrationDate(registration) {
+  return getLocalDateTime(registration).slice(0, 10);
+}
+
+/** Returns the "HH:mm" in the time zone where it was recorded. */
+export function getRegistrationTime(registration) {
+  return getLocalDateTime(registration).slice(11, 16);
+}
