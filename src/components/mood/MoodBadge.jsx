@@ -6,8 +6,11 @@ import { AppText } from "#components/texts/AppText";
 import { getMoodColor } from "#styles/themes";
 import { useTheme } from "#styles/useTheme";
 
-/** A square of `size` points with a mood's colour, face and number. */
-export function MoodBadge({ mood, size = 48 }) {
+/**
+ * A square of `size` points with a mood's colour, face and number. `valueText`
+ * replaces the printed number, as for a formatted mean.
+ */
+export function MoodBadge({ mood, valueText = mood, size = 48 }) {
   const { t } = useTranslation("common");
   const theme = useTheme();
   const shapeStyle = {
@@ -31,7 +34,7 @@ export function MoodBadge({ mood, size = 48 }) {
         allowFontScaling={false}
         style={{ fontSize: size * 0.3, lineHeight: size * 0.36 }}
       >
-        {mood}
+        {valueText}
       </AppText>
     </View>
   );
