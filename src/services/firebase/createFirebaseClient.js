@@ -1,6 +1,6 @@
 import { initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { initializeFirestore } from "firebase/firestore";
+import { initializeFirestore, setLogLevel } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 
 /**
@@ -14,6 +14,9 @@ export function createFirebaseClient({
   appName,
   firestoreSettings = {},
 }) {
+  // At its default level the SDK logs a failed request with the user's text.
+  setLogLevel("silent");
+
   const app = initializeApp(config, appName);
   return {
     app,
