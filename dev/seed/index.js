@@ -4,12 +4,14 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { DEV_ENVIRONMENT } from "../emulators/environments.js";
 import { seedAccounts } from "./accounts.js";
+import { seedJournals } from "./journal.js";
 import { DEV_INSTITUTION, DEV_PASSWORD, LOGINS } from "./logins.js";
 
 const app = initializeApp({ projectId: DEV_ENVIRONMENT.projectId });
 const admin = { auth: getAuth(app), firestore: getFirestore(app) };
 
 await seedAccounts(admin);
+await seedJournals(admin);
 
 console.log(`
 Browser preview: http://localhost:${DEV_ENVIRONMENT.ports.metro}

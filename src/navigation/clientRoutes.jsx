@@ -1,12 +1,16 @@
 import House from "lucide-react-native/icons/house";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
 
 import { ROUTES } from "#constants/routes";
 import { SHARED_SCREENS } from "#navigation/sharedRoutes";
 import { TabNavigator } from "#navigation/TabNavigator";
 import { HomeScreen } from "#screens/home/HomeScreen";
+import { JournalScreen } from "#screens/journal/JournalScreen";
+import { RegistrationEditorScreen } from "#screens/journal/RegistrationEditorScreen";
 
 export const CLIENT_TABS = [
   { name: ROUTES.HOME, component: HomeScreen, icon: House },
+  { name: ROUTES.JOURNAL, component: JournalScreen, icon: NotebookPen },
 ];
 
 function ClientTabs() {
@@ -15,5 +19,6 @@ function ClientTabs() {
 
 export const CLIENT_SCREENS = {
   [ROUTES.MAIN]: ClientTabs,
+  [ROUTES.REGISTRATION_EDITOR]: RegistrationEditorScreen,
   ...SHARED_SCREENS,
 };

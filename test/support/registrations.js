@@ -1,4 +1,5 @@
 import { createId } from "#domain/ids";
+import { getDeviceUtcOffset } from "#domain/registration";
 
 /**
  * Returns a valid registration. By default it occurred now, and
@@ -15,8 +16,7 @@ export function buildRegistration(overrides = {}) {
     text: "A quiet day.",
     situation: null,
     occurredAt,
-    // Subtraction, because negation gives -0 in UTC.
-    utcOffsetMinutes: 0 - new Date(occurredAt).getTimezoneOffset(),
+    utcOffsetMinutes: getDeviceUtcOffset(occurredAt),
     updatedAt: occurredAt,
     isPrivate: false,
     conflictOfId: null,

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { MoodPromptCard } from "#blocks/journal/MoodPromptCard";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { getDayPart, toDeviceDate, toDeviceTime } from "#domain/calendar";
 import { useCurrentMinute } from "#hooks/app/useClock";
@@ -17,6 +18,8 @@ export function HomeScreen() {
     <ScreenLayout
       title={t(`greetings.${dayPart}`, { name: displayName })}
       subtitle={formatLongDate(toDeviceDate(now))}
-    ></ScreenLayout>
+    >
+      <MoodPromptCard />
+    </ScreenLayout>
   );
 }

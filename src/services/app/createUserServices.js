@@ -21,6 +21,7 @@ function createUserSettings({ storage, role }) {
       journalReminderTime: null,
       isAppLockEnabled: role === "therapist",
       hasAnsweredAppLockOffer: false,
+      lastSharedRevisions: {},
     },
   });
 }

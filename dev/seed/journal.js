@@ -1,0 +1,122 @@
+import { createHash } from "node:crypto";
+
+import dayjs from "dayjs";
+import { clamp, range } from "es-toolkit";
+
+import {
+  getDeviceUtcOffset,
+  MAX_MOOD,
+  MIN_MOOD,
+  registrationSchema,
+} from "../../src/domain/registration.js";
+import {
+  HIGH_MOOD_ENTRIES,
+  LOW_MOOD_ENTRIES,
+  MIDDLE_MOOD_ENTRIES,
+} from "./journalEntries.js";
+import { CONNECTED_CLIENTS, LOGINS } from "./logins.js";
+import { seedSyncedRecords } from "./syncedRecords.js";
+
+const DAY_COUNT = 90;
+const GAP_PROBABILITY = 0.18;
+const SECOND_ENTRY_PROBABILITY = 0.4;
+const PRIVATE_PROBABILITY = 0.12;
+const WEEKDAY_MOOD_OFFSETS = [0.5, -0.9, -0.4, 0, 0, 0.3, 0.9];
+
+// `moods` are evenly spaced means from the first day to today.
+const COURSES_BY_CLIENT_ID = {
+  client: { moods: [3.5, 4.5, 5.5, 4, 5.5, 6.5], inactiveDayCount: 0 },
+  solo: { moods: [6.5, 7, 5, 6, 7.5, 6.5], inactiveDayCount: 0 },
+  amira: { moods: [7, 6.5, 6, 5.5, 4.5, 3], inactiveDayCount: 1 },
+  jonas: { moods: [3, 3.5, 5, 6, 7, 8], inactiveDayCount: 3 },
+  mei: { moods: [4, 8, 3, 7.5, 3.5, 7, 4], inactiveDayCount: 0 },
+  max: { moods: [5, 4.5, 5, 4, 4.5, 4], inactiveDayCount: 19 },
+};
+
+/** Returns a number in [0, 1) that depends only on `key`. */
+function hashToFraction(key) {
+  return createHash("sha256").update(key).digest().readUInt32BE() / 2 ** 32;
+}
+
+function getMeanMood({ moods }, daysAgo) {
+  const position = (1 - daysAgo / DAY_COUNT) * (moods.length - 1);
+  const previousMood = moods[Math.floor(position)];
+  const nextMood = moods[Math.ceil(position)];
+  return previousMood + (nextMood - previousMood) * (position % 1);
+}
+
+function getEntriesForMood(mood) {
+  if (mood <= 4) {
+    return LOW_MOOD_ENTRIES;
+  }
+  return mood <= 6 ? MIDDLE_MOOD_ENTRIES : HIGH_MOOD_ENTRIES;
+}
+
+/** Returns a time from 07:00 to 23:00, or, today, from the past hours. */
+function getOccurrenceTime(daysAgo, fraction) {
+  const now = dayjs();
+  const midnight = now.subtract(daysAgo, "day").startOf("day");
+  const minuteCount =
+    daysAgo === 0
+      ? now.diff(midnight, "minute") * (0.5 + fraction / 2)
+      : (7 + 16 * fraction) * 60;
+  return midnight.add(Math.floor(minuteCount), "minute");
+}
+
+function buildRegistration({ clientId, daysAgo, entryIndex }) {
+  const id = `${clientId}-${daysAgo}-${entryIndex}`;
+  const time = getOccurrenceTime(daysAgo, hashToFraction(`${id}/time`));
+  const exactMood =
+    getMeanMood(COURSES_BY_CLIENT_ID[clientId], daysAgo) +
+    WEEKDAY_MOOD_OFFSETS[time.day()] +
+    (hashToFraction(`${id}/mood`) - 0.5) * 3.5;
+  const mood = clamp(Math.round(exactMood), MIN_MOOD, MAX_MOOD);
+  const entries = getEntriesForMood(mood);
+  // The stride keeps equal entries several days apart.
+  const { answers, ...entry } = entries.at(
+    -1 - ((daysAgo * 7 + entryIndex * 5) % entries.length),
+  );
+
+  return registrationSchema.parse({
+    ...entry,
+    id,
+    clientId,
+    mood,
+    occurredAt: time.toISOString(),
+    utcOffsetMinutes: getDeviceUtcOffset(time.toISOString()),
+    updatedAt: time.toISOString(),
+    isPrivate: hashToFraction(`${id}/private`) < PRIVATE_PROBABILITY,
+    conflictOfId: null,
+    thoughtRecord: answers && { ...answers, moodAfter: mood + 2 },
+  });
+}
+
+function getEntryCount(clientId, daysAgo) {
+  if (daysAgo === COURSES_BY_CLIENT_ID[clientId].inactiveDayCount) {
+    return 2;
+  }
+  const fraction = hashToFraction(`${clientId}-${daysAgo}`);
+  if (fraction < GAP_PROBABILITY) {
+    return 0;
+  }
+  return fraction > 1 - SECOND_ENTRY_PROBABILITY ? 2 : 1;
+}
+
+function buildJournal(clientId) {
+  const { inactiveDayCount } = COURSES_BY_CLIENT_ID[clientId];
+  return range(inactiveDayCount, DAY_COUNT).flatMap((daysAgo) =>
+    range(getEntryCount(clientId, daysAgo)).map((entryIndex) =>
+      buildRegistration({ clientId, daysAgo, entryIndex }),
+    ),
+  );
+}
+
+export async function seedJournals({ firestore }) {
+  for (const { id } of [LOGINS.soloClient, ...CONNECTED_CLIENTS]) {
+    await seedSyncedRecords(firestore, {
+      userId: id,
+      name: "registrations",
+      records: buildJournal(id),
+    });
+  }
+}

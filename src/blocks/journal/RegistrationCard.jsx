@@ -1,0 +1,61 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { RegistrationContent } from "#blocks/journal/RegistrationContent";
+import { SyncStateLabel } from "#blocks/journal/SyncStateLabel";
+import { Touchable } from "#components/buttons/Touchable";
+import { Card } from "#components/containers/Card";
+import { Divider } from "#components/containers/Divider";
+import { useRetryRegistrationSync } from "#hooks/journal/useRegistrationWrites";
+import { spacing } from "#styles/tokens";
+
+function RetrySyncButton({ registrationId }) {
+  const { t } = useTranslation("journal");
+  const retryMutation = useRetryRegistrationSync();
+
+  return (
+    <>
+      <Divider />
+      <Touchable
+        aria-label={t("syncStates.failed")}
+        onPress={() => retryMutation.mutate(registrationId)}
+        style={styles.retryButton}
+      >
+        <SyncStateLabel syncState="failed" />
+      </Touchable>
+    </>
+  );
+}
+
+/**
+ * With `onPress`, which receives the registration, the card is a preview.
+ * Without it, the card shows the whole text, situation and thought record.
+ */
+export const RegistrationCard = memo(function RegistrationCard({
+  registration,
+  onPress,
+}) {
+  return (
+    <Card style={styles.card}>
+      {onPress ? (
+        <Touchable onPress={() => onPress(registration)} style={styles.content}>
+          <RegistrationContent registration={registration} isPreview />
+        </Touchable>
+      ) : (
+        <View style={styles.content}>
+          <RegistrationContent registration={registration} />
+        </View>
+      )}
+      {registration.syncState === "failed" && (
+        <RetrySyncButton registrationId={registration.id} />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  content: { padding: spacing.lg },
+  retryButton: { justifyContent: "center", paddingHorizontal: spacing.lg },
+});

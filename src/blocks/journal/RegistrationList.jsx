@@ -1,0 +1,93 @@
+import { useCallback, useMemo } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { RegistrationCard } from "#blocks/journal/RegistrationCard";
+import { AppText } from "#components/texts/AppText";
+import { groupRegistrationsByDay } from "#domain/registrationDays";
+import { useFormatters } from "#hooks/locale/useFormatters";
+import { spacing } from "#styles/tokens";
+
+const INITIAL_ROW_COUNT = 10;
+// In viewport heights: the visible one, and two on either side.
+const WINDOW_SIZE = 5;
+
+// A row is a day's date or a registration.
+const isDateRow = (row) => typeof row === "string";
+const getRowKey = (row) => (isDateRow(row) ? `date/${row}` : row.id);
+
+function DayHeader({ date }) {
+  const { formatDay } = useFormatters();
+  return (
+    <AppText
+      role="heading"
+      variant="labelStrong"
+      color="secondaryText"
+      style={styles.dayHeader}
+    >
+      {formatDay(date)}
+    </AppText>
+  );
+}
+
+/**
+ * A virtualised list of `registrations`, grouped by day, newest first. Without
+ * `onRegistrationPress`, each shows in full. `header`, `footer` and `empty` are
+ * elements.
+ */
+export function RegistrationList({
+  registrations,
+  onRegistrationPress,
+  onEndReached,
+  header,
+  footer,
+  empty,
+}) {
+  const rows = useMemo(
+    () =>
+      groupRegistrationsByDay(registrations).flatMap((day) => [
+        day.date,
+        ...day.registrations,
+      ]),
+    [registrations],
+  );
+  const renderRow = useCallback(
+    ({ item: row }) => (
+      <View style={styles.row}>
+        {isDateRow(row) ? (
+          <DayHeader date={row} />
+        ) : (
+          <RegistrationCard registration={row} onPress={onRegistrationPress} />
+        )}
+      </View>
+    ),
+    [onRegistrationPress],
+  );
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
+      onEndReached={onEndReached}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.row}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+  row: { paddingBottom: spacing.sm },
+  dayHeader: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+});

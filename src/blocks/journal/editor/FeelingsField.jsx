@@ -1,0 +1,115 @@
+import { useField } from "@tanstack/react-form";
+import { union, xor } from "es-toolkit";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "#components/buttons/IconButton";
+import { Chip } from "#components/inputs/Chip";
+import { ChipGroup } from "#components/inputs/ChipGroup";
+import { Field } from "#components/inputs/Field";
+import { TextField } from "#components/inputs/TextField";
+import { addTypedFeelings } from "#domain/feelings";
+import { feelingsSchema } from "#domain/registration";
+import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
+import { useSuggestedFeelings } from "#hooks/journal/useSuggestedFeelings";
+
+const INITIAL_CHIP_COUNT = 8;
+
+/** Text that the user has not added yet is still saved with the form. */
+function OwnFeelingInput({ form, onAdd }) {
+  const { t } = useTranslation("journal");
+  const { getFeelingLabel } = useRegistrationLabels();
+  const { state, handleChange } = useField({ form, name: "typedFeelings" });
+  const [errorKey, setErrorKey] = useState(null);
+
+  function handleTextChange(text) {
+    setErrorKey(null);
+    handleChange(text);
+  }
+
+  function handleAdd() {
+    const { data: feelings, error } = feelingsSchema.safeParse(
+      addTypedFeelings(form.state.values, getFeelingLabel),
+    );
+    if (error) {
+      setErrorKey(error.issues[0].message);
+    } else {
+      onAdd(feelings);
+      handleTextChange("");
+    }
+  }
+
+  return (
+    <TextField
+      label={t("editor.ownFeeling")}
+      value={state.value}
+      error={errorKey && t(errorKey)}
+      onChangeText={handleTextChange}
+      onSubmitEditing={handleAdd}
+      autoFocus={state.value === ""}
+      enterKeyHint="done"
+      submitBehavior="submit"
+      accessory={
+        <IconButton
+          icon={Plus}
+          label={t("editor.addFeeling")}
+          onPress={handleAdd}
+        />
+      }
+    />
+  );
+}
+
+export function FeelingsField({ form }) {
+  const { t } = useTranslation("journal");
+  const { getFeelingLabel } = useRegistrationLabels();
+  const { state, handleChange } = useField({ form, name: "feelings" });
+  const [issue] = state.meta.errors;
+  const suggestions = useSuggestedFeelings();
+  // Chips are only appended, so a deselected one can be selected again.
+  const [options, setOptions] = useState(() =>
+    union(suggestions.slice(0, INITIAL_CHIP_COUNT), state.value),
+  );
+  const [isInputVisible, setIsInputVisible] = useState(
+    form.state.values.typedFeelings !== "",
+  );
+  const allOptions = union(options, suggestions);
+
+  function handleAdd(feelings) {
+    setOptions(union(options, feelings));
+    handleChange(feelings);
+  }
+
+  return (
+    <Field label={t("editor.feelings")} error={issue && t(issue.message)}>
+      <ChipGroup label={t("editor.feelings")}>
+        {options.map((feeling) => (
+          <Chip
+            key={feeling}
+            label={getFeelingLabel(feeling)}
+            isSelected={state.value.includes(feeling)}
+            onPress={() => handleChange((feelings) => xor(feelings, [feeling]))}
+          />
+        ))}
+        {allOptions.length > options.length && (
+          <Chip
+            label={t("editor.more")}
+            accessibilityLabel={t("editor.moreFeelings")}
+            icon={ChevronDown}
+            onPress={() => setOptions(allOptions)}
+          />
+        )}
+        {!isInputVisible && (
+          <Chip
+            label={t("editor.addOwnFeeling")}
+            icon={Plus}
+            onPress={() => setIsInputVisible(true)}
+          />
+        )}
+      </ChipGroup>
+      {isInputVisible && <OwnFeelingInput form={form} onAdd={handleAdd} />}
+    </Field>
+  );
+}

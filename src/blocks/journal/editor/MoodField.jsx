@@ -1,0 +1,55 @@
+import { useField } from "@tanstack/react-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Row } from "#components/containers/Row";
+import { AppTextInput } from "#components/inputs/AppTextInput";
+import { Field } from "#components/inputs/Field";
+import { MoodScale } from "#components/mood/MoodScale";
+import { MAX_MOOD, MIN_MOOD } from "#domain/registration";
+import { fontFamilies, MIN_TOUCH_TARGET, spacing } from "#styles/tokens";
+
+const MIN_SCALE_WIDTH = 5 * MIN_TOUCH_TARGET + 4 * spacing.sm;
+
+/** The mood, tapped on the scale or typed beside it. */
+export function MoodField({ form }) {
+  const { t } = useTranslation("journal");
+  const { state, handleChange } = useField({ form, name: "mood" });
+  const [issue] = state.meta.errors;
+  const error = issue && t(issue.message);
+
+  return (
+    <Field label={t("editor.mood")} error={error}>
+      <Row gap="md" wrap>
+        <MoodScale
+          value={Number(state.value)}
+          onChange={(mood) => handleChange(String(mood))}
+          style={styles.scale}
+        />
+        <AppTextInput
+          label={t("editor.mood")}
+          accessibilityHint={error}
+          placeholder={`${MIN_MOOD}–${MAX_MOOD}`}
+          value={state.value}
+          onChangeText={handleChange}
+          hasError={Boolean(error)}
+          inputMode="numeric"
+          selectTextOnFocus
+          containerStyle={styles.inputContainer}
+          style={styles.input}
+        />
+      </Row>
+    </Field>
+  );
+}
+
+// The scale takes the spare width. On a narrow screen the input wraps below it.
+const styles = StyleSheet.create({
+  scale: { flexBasis: MIN_SCALE_WIDTH, flexGrow: 100 },
+  inputContainer: { flexGrow: 1, width: 60 },
+  input: {
+    fontFamily: fontFamilies.semibold,
+    paddingHorizontal: spacing.xs,
+    textAlign: "center",
+  },
+});

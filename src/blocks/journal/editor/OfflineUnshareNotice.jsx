@@ -1,0 +1,21 @@
+import Eye from "lucide-react-native/icons/eye";
+import { useTranslation } from "react-i18next";
+
+import { Notice } from "#components/feedback/Notice";
+import { isSharedOnServer } from "#domain/registration";
+import { useIsOnline } from "#hooks/app/useIsOnline";
+import { useActiveConnection } from "#hooks/connections/useConnections";
+
+/** Warns, offline, that hiding or deleting `registration` takes effect later. */
+export function OfflineUnshareNotice({ registration }) {
+  const { t } = useTranslation("journal");
+  const isOnline = useIsOnline();
+  const { connection } = useActiveConnection();
+
+  if (isOnline || !connection || !isSharedOnServer(registration)) {
+    return null;
+  }
+  return (
+    <Notice tone="accent" icon={Eye} message={t("editor.offlineUnshare")} />
+  );
+}
