@@ -26,6 +26,7 @@ service cloud.firestore {
       return value is int && isBetween(value, min, max);
     }
 
+    // size() counts UTF-16 code units, as JavaScript's `length` does.
     function isString(value, minLength, maxLength) {
       return value is string && isBetween(value.size(), minLength, maxLength);
     }
@@ -83,7 +84,8 @@ service cloud.firestore {
     }
 
     function isActiveTherapistOf(clientId) {
-      return isCaller(getUser(clientId).activeTherapistId);
+      let client = getUser(clientId);
+      return isCaller(client.activeTherapistId) && client.deletedAt == null;
     }
 
     function isActiveMember(connection) {
@@ -127,8 +129,9 @@ service cloud.firestore {
         return isInteger(revision, previousRevision + 1, getAfter(counterPath).data.revision);
       }
 
-      function hasValidSyncFields(data, collectionName, documentId) {
-        return data.id == documentId
+      function canPush(data, collectionName, documentId) {
+        return isCaller(userId)
+          && data.id == documentId
           && documentId.size() <= 128
           && isString(data.deviceId, 1, 64)
           && isList(data.saveIds, 1, 20)
@@ -194,8 +197,7 @@ service cloud.firestore {
         allow read: if isCaller(userId);
         allow read: if resource.data.isPrivate == false
           && isActiveTherapistOf(userId);
-        allow create, update: if isCaller(userId)
-          && hasValidSyncFields(request.resource.data, 'registrations', registrationId)
+        allow create, update: if canPush(request.resource.data, 'registrations', registrationId)
           && (isTombstone(request.resource.data, []) || isValidRegistration(request.resource.data));
       }
 
@@ -223,8 +225,7 @@ service cloud.firestore {
         }
 
         function canWriteTask(data) {
-          return isCaller(userId)
-            && hasValidSyncFields(data, 'tasks', taskId)
+          return canPush(data, 'tasks', taskId)
             && isString(data.seriesId, 1, 128)
             && (isTombstone(data, ['assignedBy', 'seriesId']) || isValidTask(data));
         }
@@ -257,8 +258,7 @@ service cloud.firestore {
         }
 
         allow read: if isCaller(userId);
-        allow create, update: if isCaller(userId)
-          && hasValidSyncFields(request.resource.data, 'bookmarks', articleId)
+        allow create, update: if canPush(request.resource.data, 'bookmarks', articleId)
           && (isTombstone(request.resource.data, []) || isValidBookmark(request.resource.data));
       }
 
@@ -279,8 +279,7 @@ service cloud.firestore {
         allow read: if isCaller(userId);
         allow read: if resource.data.sharedWithTherapistId == request.auth.uid
           && isActiveTherapistOf(userId);
-        allow create, update: if isCaller(userId)
-          && hasValidSyncFields(request.resource.data, 'safetyPlanItems', itemId)
+        allow create, update: if canPush(request.resource.data, 'safetyPlanItems', itemId)
           && (isTombstone(request.resource.data, []) || isValidSafetyPlanItem(request.resource.data));
       }
     }
@@ -361,7 +360,6 @@ service cloud.firestore {
             && isInteger(data.sizeBytes, 1, 20971520)
             && isString(data.fileName, 1, 255)
             && data.storagePath == 'connections/' + connectionId + '/attachments/' + attachmentId
-            && data.chunkCount is int
             && data.chunkCount == math.ceil(data.sizeBytes / 524288.0)
             && data.hasMessage == false
             && data.createdAt == request.time;

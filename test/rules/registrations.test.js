@@ -12,6 +12,7 @@ import {
   buildRegistration,
   buildTombstone,
   INSTANT,
+  PAST_DATE,
 } from "./support/documents.js";
 import {
   client,
@@ -152,6 +153,12 @@ describe("the active therapist", () => {
 
   test("cannot read a registration once the connection ends", async () => {
     await updateDocument(server, "users/client", { activeTherapistId: null });
+
+    await assertFails(getSharedRegistration());
+  });
+
+  test("cannot read a registration once the client's account is deleted", async () => {
+    await updateDocument(server, "users/client", { deletedAt: PAST_DATE });
 
     await assertFails(getSharedRegistration());
   });

@@ -32,7 +32,7 @@ import {
 const COUNTER_PATH = "users/client/syncCounters/registrations";
 const DOCUMENT_PATH = "users/client/registrations/new";
 const NEXT_REVISION = STORED_REVISION + 1;
-const PUSH_BATCH_SIZE = 100;
+const LARGE_PUSH_SIZE = 100;
 
 // `buildDocument` fills the optional fields, which cost the most expressions.
 const SYNCED_COLLECTIONS = [
@@ -87,8 +87,8 @@ describe.each(SYNCED_COLLECTIONS)(
     const buildRevision = (revision) =>
       buildDocument({ id: `assigned_${revision}`, revision });
 
-    test(`accepts a push of ${PUSH_BATCH_SIZE} documents`, async () => {
-      const revisions = range(NEXT_REVISION, NEXT_REVISION + PUSH_BATCH_SIZE);
+    test(`accepts a push of ${LARGE_PUSH_SIZE} documents`, async () => {
+      const revisions = range(NEXT_REVISION, NEXT_REVISION + LARGE_PUSH_SIZE);
 
       await assertSucceeds(push(...revisions.map(buildRevision)));
     });

@@ -97,6 +97,10 @@ describe("the client", () => {
     },
   );
 
+  test("cannot make a stored task invalid", async () => {
+    await assertFails(pushTask({ id: "own", title: "" }));
+  });
+
   test("cannot change a task's seriesId", async () => {
     await assertFails(pushTask({ id: "own", seriesId: "assigned" }));
   });

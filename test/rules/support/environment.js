@@ -59,14 +59,14 @@ export async function resetDatabase() {
   await setDocuments(server, FIXTURES);
 }
 
-/** Registers the hooks that load the rules and restore FIXTURES for each test. */
-export function setUpRulesEnvironment() {
+/** Registers the hooks that load `rules` and restore FIXTURES for each test. */
+export function setUpRulesEnvironment(rules = RULES_SOURCE) {
   beforeAll(async () => {
     // The SDK logs a warning for each denied request.
     setLogLevel("error");
     testEnvironment = await initializeTestEnvironment({
       projectId: PROJECT_ID,
-      firestore: { rules: RULES_SOURCE },
+      firestore: { rules },
     });
   });
 
