@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+
+import { Row } from "#components/containers/Row";
+import { MoodBadge } from "#components/mood/MoodBadge";
+import { AppText } from "#components/texts/AppText";
+import { useFormatters } from "#hooks/locale/useFormatters";
+
+/** A mean mood's badge beside what it is the mean of. */
+export function MeanMoodRow({
+  meanMood,
+  title,
+  description,
+  isLarge = false,
+  style,
+}) {
+  const { formatDecimal } = useFormatters();
+
+  return (
+    <Row gap="md" style={style}>
+      <MoodBadge
+        mood={meanMood}
+        valueText={formatDecimal(meanMood)}
+        size={isLarge ? 64 : 44}
+      />
+      <View style={styles.texts}>
+        <AppText variant={isLarge ? "heading" : "labelStrong"}>{title}</AppText>
+        <AppText variant="bodySmall" color="secondaryText">
+          {description}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { chunk, range } from "es-toolkit";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "#components/texts/AppText";
+import { MAX_MOOD, MIN_MOOD } from "#domain/registration";
+import { getMoodColor } from "#styles/themes";
+import { radii } from "#styles/tokens";
+import { useTheme } from "#styles/useTheme";
+
+/** The height of one step of the mood scale, in points. */
+export const MOOD_STEP_HEIGHT = 22;
+export const MOOD_AXIS_WIDTH = 24;
+
+const MOOD_PAIRS = chunk(range(MAX_MOOD, MIN_MOOD - 1, -1), 2);
+
+/** A chart's background: the mood axis, and a band in each mood colour. */
+export function MoodBands() {
+  const theme = useTheme();
+  const opacity = theme.isDark ? 0.08 : 0.18;
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      {MOOD_PAIRS.map((moods) => {
+        const backgroundColor = getMoodColor(theme, moods[0]);
+        return (
+          <View key={moods[0]} style={styles.band}>
+            <View style={[styles.axis, { backgroundColor }]}>
+              {moods.map((mood) => (
+                <AppText
+                  key={mood}
+                  variant="caption"
+                  color="onMood"
+                  align="center"
+                  allowFontScaling={false}
+                >
+                  {mood}
+                </AppText>
+              ))}
+            </View>
+            <View style={[styles.tint, { backgroundColor, opacity }]} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    borderRadius: radii.sm,
+    flex: 1,
+    flexDirection: "row",
+    marginVertical: 1,
+    overflow: "hidden",
+  },
+  axis: { justifyContent: "space-around", width: MOOD_AXIS_WIDTH },
+  tint: { flex: 1 },
+});

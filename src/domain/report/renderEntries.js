@@ -1,0 +1,50 @@
+import { sortBy } from "es-toolkit";
+
+import {
+  getRegistrationTime,
+  MAX_MOOD,
+  THOUGHT_RECORD_TEXT_FIELDS,
+} from "#domain/registration";
+import { html } from "#domain/report/html";
+
+function renderField(label, value) {
+  return value
+    ? html`<p>
+        <span class="note">${label}:</span> <span class="text">${value}</span>
+      </p>`
+    : null;
+}
+
+function renderEntry(registration, context) {
+  const { t, formatTime, getFeelingLabel, getMoodColor, getTypeLabel } =
+    context;
+  const { type, mood, feelings, text, situation, thoughtRecord } = registration;
+
+  return html`<article>
+    <div class="mood" style="background: ${getMoodColor(mood)}">
+      <strong>${mood}</strong><small>/${MAX_MOOD}</small>
+    </div>
+    <div>
+      <p>
+        <strong>${formatTime(getRegistrationTime(registration))}</strong> ·
+        ${getTypeLabel(type)}
+      </p>
+      <p class="text">${text}</p>
+      ${renderField(t("report:document.feelings"), feelings.map(getFeelingLabel).join(", "))}
+      ${renderField(t("journal:situation"), situation)}
+      ${[...THOUGHT_RECORD_TEXT_FIELDS, "moodAfter"].map((field) => renderField(t(`journal:thoughtRecord.labels.${field}`), thoughtRecord?.[field]))}
+    </div>
+  </article>`;
+}
+
+/** Returns the registrations of `recordedDays` in full, oldest first. */
+export function renderEntries(recordedDays, context) {
+  return html`<div class="entries">
+    <h2>${context.t("report:document.registrations")}</h2>
+    ${recordedDays.map(
+      ({ date, registrations }) =>
+        html`<h3>${context.formatLongDate(date)}</h3>
+          ${sortBy(registrations, ["occurredAt"]).map((registration) => renderEntry(registration, context))}`,
+    )}
+  </div>`;
+}

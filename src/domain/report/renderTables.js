@@ -1,0 +1,81 @@
+import { MAX_MOOD } from "#domain/registration";
+import { html } from "#domain/report/html";
+
+function renderBarRow({ label, fraction, color, values }) {
+  return html`<tr>
+    <td class="label">${label}</td>
+    <td>
+      <div
+        class="bar"
+        style="background: ${color}; width: ${100 * fraction}%"
+      ></div>
+    </td>
+    ${values.map((value) => html`<td class="number">${value}</td>`)}
+  </tr>`;
+}
+
+function renderPattern(title, groups, context) {
+  const { t, describePattern, formatDecimal, getMoodColor } = context;
+  const rows = groups.map(({ key, meanMood, count }) =>
+    renderBarRow({
+      label: t(`insights:groups.${key}.name`),
+      fraction: (meanMood ?? 0) / MAX_MOOD,
+      color: meanMood && getMoodColor(meanMood),
+      values: [meanMood ? formatDecimal(meanMood) : "–", count],
+    }),
+  );
+
+  return html`<div>
+    <h2>${title}</h2>
+    <p class="note">${describePattern(groups)}</p>
+    <table class="bars">
+      <tr class="note">
+        <th class="label"></th>
+        <th></th>
+        <th class="number">${t("report:document.mean")}</th>
+        <th class="number">${t("report:document.count")}</th>
+      </tr>
+      ${rows}
+    </table>
+  </div>`;
+}
+
+export function renderPatterns({ moodByWeekday, moodByDayPart }, context) {
+  const { t } = context;
+  return html`<section class="columns">
+    ${renderPattern(t("insights:patterns.byWeekday"), moodByWeekday, context)}
+    ${renderPattern(t("insights:patterns.byDayPart"), moodByDayPart, context)}
+  </section>`;
+}
+
+export function renderCounts({ topFeelings, typeCounts }, context) {
+  const { t, colors, getFeelingLabel, getTypeLabel } = context;
+  const maxCount = Math.max(
+    ...[...topFeelings, ...typeCounts].map(({ count }) => count),
+  );
+  const renderCountRow = (label, count) =>
+    renderBarRow({
+      label,
+      fraction: count / maxCount,
+      color: colors.primary,
+      values: [count],
+    });
+
+  return html`<section class="columns">
+    <div>
+      <h2>${t("insights:feelings.title")}</h2>
+      <p class="note">
+        ${topFeelings.length === 0 ? t("insights:feelings.empty") : null}
+      </p>
+      <table class="bars">
+        ${topFeelings.map(({ feeling, count }) => renderCountRow(getFeelingLabel(feeling), count))}
+      </table>
+    </div>
+    <div>
+      <h2>${t("insights:types.title")}</h2>
+      <table class="bars">
+        ${typeCounts.map(({ type, count }) => renderCountRow(getTypeLabel(type), count))}
+      </table>
+    </div>
+  </section>`;
+}
