@@ -5,8 +5,10 @@ import { ROUTES } from "#constants/routes";
 import { SHARED_SCREENS } from "#navigation/sharedRoutes";
 import { TabNavigator } from "#navigation/TabNavigator";
 import { HomeScreen } from "#screens/home/HomeScreen";
+import { InsightsScreen } from "#screens/insights/InsightsScreen";
 import { JournalScreen } from "#screens/journal/JournalScreen";
 import { RegistrationEditorScreen } from "#screens/journal/RegistrationEditorScreen";
+import { ReportScreen } from "#screens/report/ReportScreen";
 
 export const CLIENT_TABS = [
   { name: ROUTES.HOME, component: HomeScreen, icon: House },
@@ -20,5 +22,7 @@ function ClientTabs() {
 export const CLIENT_SCREENS = {
   [ROUTES.MAIN]: ClientTabs,
   [ROUTES.REGISTRATION_EDITOR]: RegistrationEditorScreen,
+  [ROUTES.INSIGHTS]: InsightsScreen,
+  [ROUTES.REPORT]: ReportScreen,
   ...SHARED_SCREENS,
 };

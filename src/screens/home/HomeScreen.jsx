@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { WeekMoodCard } from "#blocks/insights/WeekMoodCard";
 import { MoodPromptCard } from "#blocks/journal/MoodPromptCard";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { getDayPart, toDeviceDate, toDeviceTime } from "#domain/calendar";
@@ -20,6 +21,7 @@ export function HomeScreen() {
       subtitle={formatLongDate(toDeviceDate(now))}
     >
       <MoodPromptCard />
+      <WeekMoodCard />
     </ScreenLayout>
   );
 }
