@@ -6,12 +6,14 @@ import { DEV_ENVIRONMENT } from "../emulators/environments.js";
 import { seedAccounts } from "./accounts.js";
 import { seedJournals } from "./journal.js";
 import { DEV_INSTITUTION, DEV_PASSWORD, LOGINS } from "./logins.js";
+import { seedTasks } from "./tasks.js";
 
 const app = initializeApp({ projectId: DEV_ENVIRONMENT.projectId });
 const admin = { auth: getAuth(app), firestore: getFirestore(app) };
 
 await seedAccounts(admin);
 await seedJournals(admin);
+await seedTasks(admin);
 
 console.log(`
 Browser preview: http://localhost:${DEV_ENVIRONMENT.ports.metro}

@@ -1,5 +1,6 @@
 import { createMemoryFileSystem } from "./memoryFileSystem.js";
 import { TextDatePicker } from "./TextDatePicker.jsx";
+import { createTimerNotifier } from "./timerNotifier.js";
 
 const localStorageKeyStore = {
   getItemAsync: async (name) => localStorage.getItem(name),
@@ -7,11 +8,24 @@ const localStorageKeyStore = {
   deleteItemAsync: async (name) => localStorage.removeItem(name),
 };
 
+/** Shows a due reminder in a dialog, where "OK" is the tap. */
+function createBrowserNotifier() {
+  const notifier = createTimerNotifier({
+    onDeliver: (reminder) => {
+      if (window.confirm(reminder.title)) {
+        notifier.tapReminder(reminder);
+      }
+    },
+  });
+  return notifier;
+}
+
 /** Returns the adapters for what a browser lacks. */
 export function createBrowserStandIns() {
   return {
     keyStore: localStorageKeyStore,
     fileSystem: createMemoryFileSystem(),
+    notifier: createBrowserNotifier(),
     DatePicker: TextDatePicker,
   };
 }

@@ -4,6 +4,7 @@ import DatePicker from "react-native-date-picker";
 
 import { createConnectivity } from "#adapters/connectivity";
 import { fileSystem } from "#adapters/fileSystem";
+import { createNotifier } from "#adapters/notifier";
 
 /** Returns the phone's implementation of each API that <App> is handed. */
 export function createDeviceAdapters() {
@@ -12,6 +13,7 @@ export function createDeviceAdapters() {
     keyStore: SecureStore,
     connectivity: createConnectivity(),
     fileSystem,
+    notifier: createNotifier(),
     DatePicker,
   };
 }

@@ -19,6 +19,7 @@ export const ROUTES = {
   REPORT: "Report",
   IMPORT: "Import",
   ARTICLE: "Article",
+  TASK: "Task",
   TASK_EDITOR: "TaskEditor",
   CONNECT: "Connect",
   SAFETY_PLAN: "SafetyPlan",

@@ -1,4 +1,5 @@
 import House from "lucide-react-native/icons/house";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 
 import { ROUTES } from "#constants/routes";
@@ -9,10 +10,14 @@ import { InsightsScreen } from "#screens/insights/InsightsScreen";
 import { JournalScreen } from "#screens/journal/JournalScreen";
 import { RegistrationEditorScreen } from "#screens/journal/RegistrationEditorScreen";
 import { ReportScreen } from "#screens/report/ReportScreen";
+import { TaskEditorScreen } from "#screens/tasks/TaskEditorScreen";
+import { TaskScreen } from "#screens/tasks/TaskScreen";
+import { TasksScreen } from "#screens/tasks/TasksScreen";
 
 export const CLIENT_TABS = [
   { name: ROUTES.HOME, component: HomeScreen, icon: House },
   { name: ROUTES.JOURNAL, component: JournalScreen, icon: NotebookPen },
+  { name: ROUTES.TASKS, component: TasksScreen, icon: ListChecks },
 ];
 
 function ClientTabs() {
@@ -24,5 +29,7 @@ export const CLIENT_SCREENS = {
   [ROUTES.REGISTRATION_EDITOR]: RegistrationEditorScreen,
   [ROUTES.INSIGHTS]: InsightsScreen,
   [ROUTES.REPORT]: ReportScreen,
+  [ROUTES.TASK]: TaskScreen,
+  [ROUTES.TASK_EDITOR]: TaskEditorScreen,
   ...SHARED_SCREENS,
 };

@@ -4,6 +4,7 @@ import { ROUTES } from "#constants/routes";
 import { SHARED_SCREENS } from "#navigation/sharedRoutes";
 import { TabNavigator } from "#navigation/TabNavigator";
 import { HomeScreen } from "#screens/home/HomeScreen";
+import { AssignTaskScreen } from "#screens/tasks/AssignTaskScreen";
 
 export const THERAPIST_TABS = [
   { name: ROUTES.HOME, component: HomeScreen, icon: House },
@@ -15,5 +16,6 @@ function TherapistTabs() {
 
 export const THERAPIST_SCREENS = {
   [ROUTES.MAIN]: TherapistTabs,
+  [ROUTES.ASSIGN_TASK]: AssignTaskScreen,
   ...SHARED_SCREENS,
 };

@@ -2,12 +2,16 @@ import { randomUUID } from "node:crypto";
 
 import { createMemoryFileSystem } from "../../dev/standIns/memoryFileSystem.js";
 import { TextDatePicker } from "../../dev/standIns/TextDatePicker.jsx";
+import { createTimerNotifier } from "../../dev/standIns/timerNotifier.js";
 import { createConnectivitySwitch } from "../fakes/connectivitySwitch.js";
 import { createMemoryKeyStore } from "../fakes/memoryKeyStore.js";
 import { createMemoryKeyValueStorage } from "../fakes/memoryKeyValueStorage.js";
+import { addTeardown } from "./teardowns.js";
 
 /** Returns a phone whose adapters outlive a restart of the app. */
 export function createTestDevice(adapterOverrides) {
+  const notifier = createTimerNotifier();
+  addTeardown(notifier.cancelAll);
   return {
     id: randomUUID(),
     adapters: {
@@ -15,6 +19,7 @@ export function createTestDevice(adapterOverrides) {
       keyStore: createMemoryKeyStore(),
       connectivity: createConnectivitySwitch(),
       fileSystem: createMemoryFileSystem(),
+      notifier,
       DatePicker: TextDatePicker,
       ...adapterOverrides,
     },

@@ -32,7 +32,14 @@ function Footer({ bottomInset, ...stackProps }) {
   );
 }
 
-function ScrollingBody({ heading, footer, bottomInset, scrollRef, children }) {
+function ScrollingBody({
+  heading,
+  footer,
+  bottomInset,
+  scrollRef,
+  onScroll,
+  children,
+}) {
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = spacing.xl + (footer ? 0 : bottomInset);
 
@@ -40,6 +47,7 @@ function ScrollingBody({ heading, footer, bottomInset, scrollRef, children }) {
     <>
       <KeyboardAwareScrollView
         ref={scrollRef}
+        onScroll={onScroll}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         style={styles.body}

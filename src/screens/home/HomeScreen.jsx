@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { WeekMoodCard } from "#blocks/insights/WeekMoodCard";
 import { MoodPromptCard } from "#blocks/journal/MoodPromptCard";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { TodayTasksCard } from "#blocks/tasks/TodayTasksCard";
 import { getDayPart, toDeviceDate, toDeviceTime } from "#domain/calendar";
 import { useCurrentMinute } from "#hooks/app/useClock";
 import { useFormatters } from "#hooks/locale/useFormatters";
@@ -21,6 +22,7 @@ export function HomeScreen() {
       subtitle={formatLongDate(toDeviceDate(now))}
     >
       <MoodPromptCard />
+      <TodayTasksCard />
       <WeekMoodCard />
     </ScreenLayout>
   );

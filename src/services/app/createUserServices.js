@@ -6,10 +6,14 @@ import { createProfileService } from "#services/profile/createProfileService";
 import { createLiveQueries } from "#services/query/createLiveQueries";
 import { createQueryClient } from "#services/query/createQueryClient";
 import { createQueryPersister } from "#services/query/createQueryPersister";
+import { createReminderService } from "#services/reminders/createReminderService";
+import { createReminderSources } from "#services/reminders/createReminderSources";
+import { createUpcomingSessionsQuery } from "#services/sessions/upcomingSessionsQuery";
 import { createDraftStore } from "#services/storage/createDraftStore";
 import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
 import { createPersistedValues } from "#services/storage/createPersistedValues";
 import { createSyncedCollections } from "#services/sync/createSyncedCollections";
+import { createTaskService } from "#services/tasks/createTaskService";
 
 function createUserSettings({ storage, role }) {
   return createPersistedValues({
@@ -58,10 +62,23 @@ export function createUserServices({
     // A therapist's device keeps nothing about clients on disk.
     persister: isClient ? createQueryPersister({ queryClient, storage }) : null,
   });
+  const tasks = isClient
+    ? createTaskService({ collection: sync.collections.tasks, userId })
+    : null;
+  const reminders = createReminderService({
+    notifier: adapters.notifier,
+    sources: createReminderSources({
+      settings,
+      collections: sync?.collections,
+      sessionsQuery: createUpcomingSessionsQuery({ firestore, userId, role }),
+      queryClient,
+      liveQueries,
+    }),
+  });
 
   // Each has `start` and `stop`. One that stores data has `removeSyncedData`,
   // which resolves with the storage keys to keep at sign-out.
-  const backgroundServices = compact([profile, sync]);
+  const backgroundServices = compact([profile, sync, reminders]);
   let unsubscribeFromConnectivity = noop;
 
   /** Reads what the first screen needs. Collections load after `start`. */
@@ -96,6 +113,7 @@ export function createUserServices({
 
   /** Removes the user's data from the device, except what exists only here. */
   async function removeSyncedData() {
+    await reminders.cancelAll();
     const keptKeys = await Promise.all(
       [...backgroundServices, drafts].map(
         (service) => service.removeSyncedData?.() ?? [],
@@ -111,6 +129,7 @@ export function createUserServices({
   }
 
   async function removeAllData() {
+    await reminders.cancelAll();
     await storage.destroy();
     await adapters.fileSystem.clearCache();
   }
@@ -126,6 +145,8 @@ export function createUserServices({
     collections: sync?.collections,
     queryClient,
     liveQueries,
+    tasks,
+    reminders,
     load,
     start,
     stop,

@@ -1,0 +1,69 @@
+import { useMemo, useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useToast } from "#components/feedback/Toast";
+import { getNextDueDate } from "#domain/recurrence";
+import { useFormatters } from "#hooks/locale/useFormatters";
+import { useTaskService } from "#hooks/tasks/useTasks";
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/**
+ * Returns the stable actions of a list of tasks. A completion offers Undo, and
+ * a failed write is reported in a toast.
+ */
+export function useTaskActions() {
+  const { t } = useTranslation("tasks");
+  const service = useTaskService();
+  const showToast = useToast();
+  const { formatShortDay } = useFormatters();
+  const lastTapRef = useRef({ taskId: null, time: -Infinity });
+
+  return useMemo(() => {
+    const showError = () => showToast({ message: t("errors.notSaved") });
+
+    function getCompletionMessage(task) {
+      const nextDate = getNextDueDate(task, task.completedAt);
+      return nextDate
+        ? t("completedWithNext", { day: formatShortDay(nextDate) })
+        : t("completed");
+    }
+
+    async function applyTick(setDone, isDone) {
+      const { task, isCompletion } = await setDone(isDone);
+      if (isCompletion) {
+        showToast({
+          message: getCompletionMessage(task),
+          actionLabel: t("common:undo"),
+          onActionPress: () => setDone(false).catch(showError),
+        });
+      }
+    }
+
+    function setTaskDone(taskId, isDone) {
+      const time = performance.now();
+      const lastTap = lastTapRef.current;
+      // The first tap of a double tap moves another task under the second.
+      if (
+        taskId !== lastTap.taskId &&
+        time - lastTap.time < DOUBLE_TAP_INTERVAL_MS
+      ) {
+        return;
+      }
+      lastTapRef.current = { taskId, time };
+      const setDone = (value) => service.setTaskDone(taskId, value);
+      applyTick(setDone, isDone).catch(showError);
+    }
+
+    function setStepDone(taskId, stepId, isDone) {
+      const setDone = (value) => service.setStepDone(taskId, stepId, value);
+      applyTick(setDone, isDone).catch(showError);
+    }
+
+    return {
+      setTaskDone,
+      setStepDone,
+      retrySync: (taskId) => service.retrySync(taskId).catch(showError),
+    };
+  }, [service, showToast, t, formatShortDay]);
+}
