@@ -4,6 +4,7 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { DEV_ENVIRONMENT } from "../emulators/environments.js";
 import { seedAccounts } from "./accounts.js";
+import { seedChats } from "./chat.js";
 import { seedJournals } from "./journal.js";
 import { DEV_INSTITUTION, DEV_PASSWORD, LOGINS } from "./logins.js";
 import { seedTasks } from "./tasks.js";
@@ -14,6 +15,7 @@ const admin = { auth: getAuth(app), firestore: getFirestore(app) };
 await seedAccounts(admin);
 await seedJournals(admin);
 await seedTasks(admin);
+await seedChats(admin);
 
 console.log(`
 Browser preview: http://localhost:${DEV_ENVIRONMENT.ports.metro}

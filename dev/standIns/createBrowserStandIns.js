@@ -1,4 +1,5 @@
-import { createMemoryFileSystem } from "./memoryFileSystem.js";
+import { createBrowserFileSystem } from "./browserFileSystem.js";
+import { createBrowserMediaStore } from "./browserMediaStore.js";
 import { TextDatePicker } from "./TextDatePicker.jsx";
 import { createTimerNotifier } from "./timerNotifier.js";
 
@@ -24,7 +25,8 @@ function createBrowserNotifier() {
 export function createBrowserStandIns() {
   return {
     keyStore: localStorageKeyStore,
-    fileSystem: createMemoryFileSystem(),
+    fileSystem: createBrowserFileSystem(),
+    createMediaStore: createBrowserMediaStore,
     notifier: createBrowserNotifier(),
     DatePicker: TextDatePicker,
   };

@@ -5,6 +5,7 @@ import DatePicker from "react-native-date-picker";
 import { createConnectivity } from "#adapters/connectivity";
 import { fileSystem } from "#adapters/fileSystem";
 import { createNotifier } from "#adapters/notifier";
+import { createFirestoreMediaStore } from "#services/media/createFirestoreMediaStore";
 
 /** Returns the phone's implementation of each API that <App> is handed. */
 export function createDeviceAdapters() {
@@ -13,6 +14,7 @@ export function createDeviceAdapters() {
     keyStore: SecureStore,
     connectivity: createConnectivity(),
     fileSystem,
+    createMediaStore: createFirestoreMediaStore,
     notifier: createNotifier(),
     DatePicker,
   };

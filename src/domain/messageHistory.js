@@ -51,7 +51,10 @@ export function addOlderPage(history, { cursor, page }) {
 export function addConfirmedMessage(history, message) {
   return {
     ...history,
-    confirmedMessages: [message, ...history.confirmedMessages],
+    confirmedMessages: [
+      { ...message, state: "sent" },
+      ...history.confirmedMessages,
+    ],
   };
 }
 

@@ -1,7 +1,9 @@
 import { ROUTES } from "#constants/routes";
+import { ChatScreen } from "#screens/chat/ChatScreen";
 import { SettingsScreen } from "#screens/settings/SettingsScreen";
 
 /** The root stack's screens that both roles have. */
 export const SHARED_SCREENS = {
+  [ROUTES.CHAT]: ChatScreen,
   [ROUTES.SETTINGS]: SettingsScreen,
 };

@@ -1,13 +1,18 @@
-import House from "lucide-react-native/icons/house";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 
 import { ROUTES } from "#constants/routes";
 import { SHARED_SCREENS } from "#navigation/sharedRoutes";
 import { TabNavigator } from "#navigation/TabNavigator";
-import { HomeScreen } from "#screens/home/HomeScreen";
+import { ConversationsScreen } from "#screens/chat/ConversationsScreen";
 import { AssignTaskScreen } from "#screens/tasks/AssignTaskScreen";
 
 export const THERAPIST_TABS = [
-  { name: ROUTES.HOME, component: HomeScreen, icon: House },
+  {
+    name: ROUTES.CONVERSATIONS,
+    component: ConversationsScreen,
+    icon: MessageCircle,
+    hasUnreadBadge: true,
+  },
 ];
 
 function TherapistTabs() {

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { createFirestoreMediaStore } from "#services/media/createFirestoreMediaStore";
+
 import { createMemoryFileSystem } from "../../dev/standIns/memoryFileSystem.js";
 import { TextDatePicker } from "../../dev/standIns/TextDatePicker.jsx";
 import { createTimerNotifier } from "../../dev/standIns/timerNotifier.js";
@@ -20,6 +22,7 @@ export function createTestDevice(adapterOverrides) {
       connectivity: createConnectivitySwitch(),
       fileSystem: createMemoryFileSystem(),
       notifier,
+      createMediaStore: createFirestoreMediaStore,
       DatePicker: TextDatePicker,
       ...adapterOverrides,
     },

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { UnreadMessagesCard } from "#blocks/chat/UnreadMessagesCard";
 import { WeekMoodCard } from "#blocks/insights/WeekMoodCard";
 import { MoodPromptCard } from "#blocks/journal/MoodPromptCard";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
@@ -23,6 +24,7 @@ export function HomeScreen() {
     >
       <MoodPromptCard />
       <TodayTasksCard />
+      <UnreadMessagesCard />
       <WeekMoodCard />
     </ScreenLayout>
   );

@@ -1,6 +1,7 @@
-import { compact, difference, noop } from "es-toolkit";
+import { compact, difference, memoize, noop } from "es-toolkit";
 import { disableNetwork, enableNetwork, terminate } from "firebase/firestore";
 
+import { createOutbox } from "#services/chat/createOutbox";
 import { createFunctionCaller } from "#services/firebase/createFunctionCaller";
 import { createProfileService } from "#services/profile/createProfileService";
 import { createLiveQueries } from "#services/query/createLiveQueries";
@@ -55,6 +56,11 @@ export function createUserServices({
   const settings = createUserSettings({ storage, role });
   const drafts = createDraftStore({ storage });
   const sync = isClient ? createSyncedCollections(dependencies) : null;
+  const { fileSystem } = adapters;
+  const getMediaStore = memoize((connectionId) =>
+    adapters.createMediaStore({ firestore, fileSystem, userId, connectionId }),
+  );
+  const outbox = createOutbox({ ...dependencies, fileSystem, getMediaStore });
   const queryClient = createQueryClient();
   const liveQueries = createLiveQueries({
     queryClient,
@@ -70,6 +76,8 @@ export function createUserServices({
     sources: createReminderSources({
       settings,
       collections: sync?.collections,
+      getMediaStore,
+      outbox,
       sessionsQuery: createUpcomingSessionsQuery({ firestore, userId, role }),
       queryClient,
       liveQueries,
@@ -78,7 +86,7 @@ export function createUserServices({
 
   // Each has `start` and `stop`. One that stores data has `removeSyncedData`,
   // which resolves with the storage keys to keep at sign-out.
-  const backgroundServices = compact([profile, sync, reminders]);
+  const backgroundServices = compact([profile, sync, outbox, reminders]);
   let unsubscribeFromConnectivity = noop;
 
   /** Reads what the first screen needs. Collections load after `start`. */

@@ -133,6 +133,8 @@ export function createAccountService({
   function start() {
     return transitionMutex.runExclusive(async () => {
       setStatus("loading");
+      // Exports and opened attachments last only until the next launch.
+      await adapters.fileSystem.clearCache().catch(noop);
       try {
         const [currentUser] = await Promise.all([
           deviceStorage.getItem(CURRENT_USER_KEY),

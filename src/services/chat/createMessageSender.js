@@ -3,15 +3,16 @@ import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
 
 import { throwIfAborted } from "#services/sync/abort";
 
-/** Returns the fields that an outbox `record` and its document share. */
-export function getMessageFields(record, senderId) {
-  const { id, connectionId, body, attachment } = record;
+/** Returns the message of an outbox `record`, with the device's time. */
+export function toMessage(record, senderId) {
+  const { id, connectionId, body, attachment, createdAt } = record;
   return {
     id,
     connectionId,
     senderId,
     body,
     attachmentId: attachment?.id ?? null,
+    sentAt: createdAt,
   };
 }
 
@@ -52,7 +53,7 @@ export function createMessageSender({
         throw new AbortError();
       }
       transaction.set(message.ref, {
-        ...getMessageFields(record, userId),
+        ...toMessage(record, userId),
         sentAt: serverTimestamp(),
       });
     }

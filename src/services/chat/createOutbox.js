@@ -136,6 +136,7 @@ export function createOutbox(dependencies) {
     /** Calls a listener with each record that the server has confirmed. */
     subscribeToSent: lastSentStore.subscribe,
     getAttachmentUri: files.getUri,
+    confirmSent: queue.remove,
     enqueue,
     retry,
     remove,

@@ -22,6 +22,28 @@ jest.mock("expo-clipboard", () => ({
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
+// The system's photo picker needs no permission, so it stays undetermined.
+jest.mock("expo-image-picker", () => ({
+  launchImageLibraryAsync: jest.fn(async () => ({
+    canceled: true,
+    assets: null,
+  })),
+  getMediaLibraryPermissionsAsync: jest.fn(async () => ({
+    status: "undetermined",
+    granted: false,
+    canAskAgain: true,
+    expires: "never",
+  })),
+}));
+
+jest.mock("expo-image-manipulator", () =>
+  require("../../fakes/expoImageManipulator.js"),
+);
+
+jest.mock("react-native/Libraries/AppState/AppState", () =>
+  require("../../fakes/appState.js"),
+);
+
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));

@@ -1,0 +1,22 @@
+import { createMemoryFileSystem } from "./memoryFileSystem.js";
+
+/** The memory file system, which also reads the files of a browser's pickers. */
+export function createBrowserFileSystem() {
+  const fileSystem = createMemoryFileSystem();
+
+  function withPickedFiles(read) {
+    return async (uri, ...parameters) => {
+      if (/^(blob|data):/.test(uri) && !(await fileSystem.hasFile(uri))) {
+        const response = await fetch(uri);
+        fileSystem.writeFile(uri, new Uint8Array(await response.arrayBuffer()));
+      }
+      return read(uri, ...parameters);
+    };
+  }
+
+  return {
+    ...fileSystem,
+    getSize: withPickedFiles(fileSystem.getSize),
+    readBytes: withPickedFiles(fileSystem.readBytes),
+  };
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from "react-native";
+
+import { Stack } from "#components/containers/Stack";
+import { Icon } from "#components/icons/Icon";
+import { AppText } from "#components/texts/AppText";
+import { spacing } from "#styles/tokens";
+
+/** Stands where an attachment is loading, or cannot be shown. */
+export function AttachmentPlaceholder({ icon, text, style, children }) {
+  return (
+    <Stack gap="xs" style={[styles.placeholder, style]}>
+      <Icon icon={icon} color="secondaryText" style={styles.icon} />
+      <AppText variant="bodySmall" color="secondaryText" align="center">
+        {text}
+      </AppText>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { justifyContent: "center", padding: spacing.md },
+  icon: { alignSelf: "center" },
+});

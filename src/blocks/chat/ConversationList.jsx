@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+
+import { AvailabilityEditor } from "#blocks/chat/AvailabilityEditor";
+import { ChatLoadState } from "#blocks/chat/ChatLoadState";
+import { ConversationRow } from "#blocks/chat/ConversationRow";
+import { Stack } from "#components/containers/Stack";
+import { SearchField } from "#components/inputs/SearchField";
+import { EmptyState } from "#components/states/EmptyState";
+import { ROUTES } from "#constants/routes";
+import { normalizeSearchText } from "#domain/text";
+import { useConversations } from "#hooks/chat/useConversations";
+import { spacing } from "#styles/tokens";
+
+function filterByClientName(connections, searchText) {
+  const searchTerm = normalizeSearchText(searchText.trim());
+  return connections.filter(({ clientName }) =>
+    normalizeSearchText(clientName ?? "").includes(searchTerm),
+  );
+}
+
+function NoConversations({ isFiltered }) {
+  const { t } = useTranslation("chat");
+  const navigation = useNavigation();
+
+  return isFiltered ? (
+    <EmptyState
+      illustration="search"
+      title={t("conversations.noMatchTitle")}
+      message={t("conversations.noMatchMessage")}
+    />
+  ) : (
+    <EmptyState
+      illustration="chat"
+      title={t("conversations.emptyTitle")}
+      message={t("conversations.emptyMessage")}
+      actionLabel={t("conversations.invite")}
+      onActionPress={() => navigation.navigate(ROUTES.INVITE)}
+    />
+  );
+}
+
+export function ConversationList() {
+  const { t } = useTranslation("chat");
+  const { conversations, status, retry } = useConversations();
+  const [searchText, setSearchText] = useState("");
+  const hasConversations = conversations.length > 0;
+
+  if (status !== "ready") {
+    return <ChatLoadState status={status} onRetry={retry} />;
+  }
+  return (
+    <FlatList
+      data={filterByClientName(conversations, searchText)}
+      renderItem={({ item }) => <ConversationRow connection={item} />}
+      ListHeaderComponent={
+        <Stack gap="lg" style={styles.header}>
+          <AvailabilityEditor />
+          {hasConversations && (
+            <SearchField
+              label={t("conversations.search")}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )}
+        </Stack>
+      }
+      ListEmptyComponent={<NoConversations isFiltered={hasConversations} />}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+  header: { paddingBottom: spacing.xs },
+});

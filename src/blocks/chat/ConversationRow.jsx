@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "#components/containers/Card";
+import { Row } from "#components/containers/Row";
+import { Avatar } from "#components/labels/Avatar";
+import { CountBadge } from "#components/labels/CountBadge";
+import { AppText } from "#components/texts/AppText";
+import { ROUTES } from "#constants/routes";
+import { toDeviceDate, toDeviceTime } from "#domain/calendar";
+import { useToday } from "#hooks/app/useClock";
+import { useUserServices } from "#hooks/app/useUserServices";
+import { useLastMessage } from "#hooks/chat/useConversations";
+import { useFailedCount } from "#hooks/chat/useOutbox";
+import { useFormatters } from "#hooks/locale/useFormatters";
+import { spacing } from "#styles/tokens";
+
+function usePreview(connection, userId) {
+  const { t } = useTranslation("chat");
+  const lastMessage = useLastMessage(connection);
+  const failedCount = useFailedCount(connection.id);
+
+  if (connection.status !== "active") {
+    return { text: t("conversations.ended") };
+  }
+  if (failedCount > 0) {
+    return { text: t("home.failed", { count: failedCount }), color: "danger" };
+  }
+  if (!lastMessage) {
+    return { text: connection.lastMessageAt ? " " : t("empty.title") };
+  }
+  const text = lastMessage.body ?? t("attachments.attachment");
+  const isOwn = lastMessage.senderId === userId;
+  return { text: isOwn ? t("conversations.ownPreview", { text }) : text };
+}
+
+function LastMessageTime({ instant, color }) {
+  const { formatDate, formatTime } = useFormatters();
+  const today = useToday();
+  const date = toDeviceDate(instant);
+
+  return (
+    <AppText variant="caption" color={color}>
+      {date === today ? formatTime(toDeviceTime(instant)) : formatDate(date)}
+    </AppText>
+  );
+}
+
+export function ConversationRow({ connection }) {
+  const { t } = useTranslation("chat");
+  const navigation = useNavigation();
+  const { userId } = useUserServices();
+  const preview = usePreview(connection, userId);
+  const name = connection.clientName ?? t("formerClient");
+  const unreadCount = connection.unreadCounts[userId] ?? 0;
+  const isUnread = unreadCount > 0;
+
+  return (
+    <Card
+      accessibilityLabel={t("conversations.chatWith", { name })}
+      accessibilityHint={preview.text}
+      aria-valuetext={
+        isUnread ? t("home.unread", { count: unreadCount }) : undefined
+      }
+      onPress={() =>
+        navigation.navigate(ROUTES.CHAT, { connectionId: connection.id })
+      }
+      style={styles.card}
+    >
+      <Avatar name={connection.clientName} size={44} />
+      <View style={styles.fill}>
+        <Row>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            {name}
+          </AppText>
+          {connection.lastMessageAt && (
+            <LastMessageTime
+              instant={connection.lastMessageAt}
+              color={isUnread ? "primary" : "secondaryText"}
+            />
+          )}
+        </Row>
+        <Row>
+          <AppText
+            variant={isUnread ? "label" : "bodySmall"}
+            color={preview.color ?? (isUnread ? "text" : "secondaryText")}
+            numberOfLines={2}
+            style={styles.fill}
+          >
+            {preview.text}
+          </AppText>
+          <CountBadge count={unreadCount} />
+        </Row>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CopyTextButton } from "#blocks/chat/CopyTextButton";
+import { ErrorNotice } from "#blocks/forms/ErrorNotice";
+import { LinkButton } from "#components/buttons/LinkButton";
+import { Row } from "#components/containers/Row";
+import { AppText } from "#components/texts/AppText";
+import { useRetryMessage } from "#hooks/chat/useOutbox";
+import { spacing } from "#styles/tokens";
+
+/** What the user can do with a failed message, or with a running upload. */
+export function UnsentMessageActions({ message, canSend, onRemovePress }) {
+  const { t } = useTranslation("chat");
+  const retry = useRetryMessage();
+  const hasFailed = message.state === "failed";
+
+  return (
+    <View style={styles.actions}>
+      {hasFailed && canSend && !message.isRefused && (
+        <AppText variant="caption" color="secondaryText" align="right">
+          {t("retryHint")}
+        </AppText>
+      )}
+      <Row gap="lg" justify="flex-end" wrap>
+        <LinkButton
+          label={t("common:remove")}
+          color="danger"
+          onPress={() => onRemovePress(message)}
+        />
+        {hasFailed && message.body && <CopyTextButton text={message.body} />}
+        {hasFailed && canSend && (
+          <LinkButton
+            label={t("common:retry")}
+            onPress={() => retry.mutate(message.id)}
+          />
+        )}
+      </Row>
+      <ErrorNotice error={retry.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: spacing.xs },
+});

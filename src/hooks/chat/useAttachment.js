@@ -1,0 +1,64 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { useIsOnline } from "#hooks/app/useIsOnline";
+import { useUserServices } from "#hooks/app/useUserServices";
+import { useLiveQuery } from "#hooks/query/useLiveQuery";
+import { createAttachmentQuery } from "#services/chat/messageQueries";
+import { shareFile } from "#services/files/shareFile";
+
+/**
+ * Returns the name, type and size of a message's attachment. An unsent message
+ * carries its own, which stay in use once it is sent.
+ */
+export function useAttachment(message) {
+  const services = useUserServices();
+  const [ownAttachment] = useState(message.attachment);
+  const { data, status } = useLiveQuery(
+    message.attachment ? null : createAttachmentQuery(services, message),
+  );
+  return { attachment: ownAttachment ?? data, status };
+}
+
+function useFileLoader({ connectionId, attachmentId, attachment }) {
+  const { outbox, getMediaStore } = useUserServices();
+  const [progress, setProgress] = useState(0);
+
+  function loadUri() {
+    return attachment
+      ? outbox.getAttachmentUri(attachment)
+      : getMediaStore(connectionId).getUrl(attachmentId, {
+          onProgress: setProgress,
+        });
+  }
+
+  return { loadUri, progress };
+}
+
+/** Loads a message's image, now or as soon as there is a connection. */
+export function useImageUri(message) {
+  const { loadUri, progress } = useFileLoader(message);
+  const isReachable = useIsOnline() || Boolean(message.attachment);
+  const { data, isError, refetch } = useQuery({
+    queryKey: ["imageUri", message.connectionId, message.attachmentId],
+    queryFn: loadUri,
+    enabled: isReachable,
+  });
+  return { uri: data, progress, isReachable, isError, reload: refetch };
+}
+
+/** Downloads a message's PDF on `open`, and hands it to the system. */
+export function useOpenFile(message, mime) {
+  const { loadUri, progress } = useFileLoader(message);
+  const share = useMutation({ mutationFn: (uri) => shareFile(uri, mime) });
+  const download = useMutation({ mutationFn: loadUri });
+
+  return {
+    // React Query skips this `onSuccess` if the user has left the chat.
+    open: () =>
+      download.mutate(undefined, { onSuccess: (uri) => share.mutate(uri) }),
+    isDownloading: download.isPending,
+    progress,
+    error: download.error ?? share.error,
+  };
+}

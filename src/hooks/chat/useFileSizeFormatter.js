@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+
+import { BYTES_PER_KB, BYTES_PER_MB } from "#domain/attachment";
+
+/** Sizes round up, so a file over the limit never reads as the limit itself. */
+export function useFileSizeFormatter() {
+  const { t } = useTranslation("chat");
+
+  return function formatFileSize(sizeBytes) {
+    return sizeBytes < BYTES_PER_MB
+      ? t("attachments.kilobytes", {
+          size: Math.ceil(sizeBytes / BYTES_PER_KB),
+        })
+      : t("attachments.megabytes", {
+          size: Math.ceil((sizeBytes / BYTES_PER_MB) * 10) / 10,
+        });
+  };
+}
