@@ -8,7 +8,8 @@ const isLive = (record) => record !== undefined && !record.isDeleted;
 
 function createLocalRecord(record, storedRecord) {
   return {
-    ...getContent(record),
+    // Memory must equal the disk, where JSON has no undefined and no -0.
+    ...JSON.parse(JSON.stringify(getContent(record))),
     isDeleted: false,
     revision: record.revision ?? 0,
     foreignRevision: storedRecord?.foreignRevision ?? 0,

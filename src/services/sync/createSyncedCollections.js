@@ -12,9 +12,10 @@ export function createSyncedCollections({
   storage,
   connectivity,
   userId,
+  definitions = COLLECTION_DEFINITIONS,
 }) {
   const { getDeviceId, removeDeviceId } = createDeviceIdStore(storage);
-  const syncsByName = mapValues(COLLECTION_DEFINITIONS, (definition, name) => {
+  const syncsByName = mapValues(definitions, (definition, name) => {
     const { resolveConflict, isTopLevel, ...localOptions } = definition;
     const parentPath = isTopLevel ? "" : `users/${userId}`;
     return createCollectionSync({

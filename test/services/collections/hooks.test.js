@@ -1,0 +1,78 @@
+import { act, renderHook } from "@testing-library/react-native";
+
+import { useRecord } from "#hooks/collections/useRecord";
+import { useRecords } from "#hooks/collections/useRecords";
+import { useSyncProgress } from "#hooks/collections/useSyncProgress";
+import { createLocalCollection } from "#services/collections/createLocalCollection";
+
+import { createOneDevice } from "../sync/support/devices.js";
+import { buildRegistration } from "../sync/support/records.js";
+import { createTestStorage, throwStorageError } from "./testStorage.js";
+
+function createNotes() {
+  const { storage, keyValueStorage } = createTestStorage();
+  const notes = createLocalCollection({
+    storage,
+    name: "notes",
+    shardCount: 1,
+  });
+  return { notes, keyValueStorage };
+}
+
+test("useRecords goes from loading to error, and to ready after reload", async () => {
+  const { notes, keyValueStorage } = createNotes();
+  const { result } = renderHook(() => useRecords(notes));
+  expect(result.current.status).toBe("loading");
+
+  keyValueStorage.beforeRead = throwStorageError;
+  await act(notes.load);
+  expect(result.current.status).toBe("error");
+
+  keyValueStorage.beforeRead = null;
+  await act(result.current.reload);
+  expect(result.current.status).toBe("ready");
+});
+
+test("useRecords returns a saved record", async () => {
+  const { notes } = createNotes();
+  const { result } = renderHook(() => useRecords(notes));
+
+  await act(() => notes.save({ id: "a" }));
+
+  expect(result.current.records).toMatchObject([{ id: "a" }]);
+});
+
+test("useRecord renders again only for its own record", async () => {
+  const { notes } = createNotes();
+  await notes.load();
+  const useNote = jest.fn(function useNote() {
+    return useRecord(notes, "a");
+  });
+  const { result } = renderHook(useNote);
+
+  await act(() => notes.save({ id: "b" }));
+  expect(useNote).toHaveBeenCalledTimes(1);
+
+  await act(() => notes.save({ id: "a", text: "One" }));
+  expect(result.current.record.text).toBe("One");
+});
+
+test("useSyncProgress reports the first pull and the unsynced count", async () => {
+  const { client, phone } = await createOneDevice();
+  await phone.registrations.save(buildRegistration(client));
+  const { result, unmount } = renderHook(() =>
+    useSyncProgress(phone.registrations),
+  );
+  expect(result.current).toMatchObject({
+    hasCompletedFirstPull: false,
+    unsyncedCount: 1,
+  });
+
+  await act(phone.syncOnce);
+
+  expect(result.current).toMatchObject({
+    hasCompletedFirstPull: true,
+    unsyncedCount: 0,
+  });
+  unmount();
+});
