@@ -40,6 +40,7 @@ export const lightArtwork = {
   ink: "#14677f",
   accent: "#8a7be6",
   reflection: "#fff6df",
+  deepWater: "#14677f",
   cloudOpacity: 0.8,
 };
 
@@ -52,6 +53,7 @@ export const darkArtwork = {
   ink: "#1d5670",
   accent: "#9488e8",
   reflection: "#f6dea4",
+  deepWater: "#15324b",
   cloudOpacity: 0.14,
 };
 
@@ -64,6 +66,7 @@ export const highContrastArtwork = {
   ink: "#000000",
   accent: "#ffe600",
   reflection: "#ffe600",
+  deepWater: "#000000",
   cloudOpacity: 1,
   outline: "#ffffff",
 };

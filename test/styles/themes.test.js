@@ -59,6 +59,7 @@ describe.each(Object.values(themes))("$name theme", (theme) => {
     ["onPrimary", "danger"],
     ["onPrimary", "accent"],
     ["onPrimary", "success"],
+    ["placeholder", "surface"],
     ["onSelection", "selection"],
     ["onInverseSurface", "inverseSurface"],
     ["inversePrimary", "inverseSurface"],

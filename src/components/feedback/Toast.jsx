@@ -110,9 +110,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     flexDirection: "row",
     gap: spacing.lg,
-    maxWidth: "100%",
+    maxWidth: 480,
     paddingHorizontal: spacing.lg,
+    width: "100%",
   },
-  message: { flexShrink: 1, paddingVertical: 14 },
+  message: { flex: 1, paddingVertical: 14 },
   action: { alignItems: "center", maxWidth: "50%" },
 });

@@ -10,6 +10,7 @@ export function ArtworkFrame({ canvas, height, style, children }) {
         height="100%"
         viewBox={`0 0 ${canvas.width} ${canvas.height}`}
         preserveAspectRatio="xMidYMid slice"
+        style={StyleSheet.absoluteFill}
       >
         {children}
       </Svg>

@@ -93,6 +93,14 @@ export function WaveIllustration({ height = 240, style }) {
         depth={20}
         fill={nearColor}
       />
+      <Wave
+        {...waveProps}
+        x={290}
+        y={326}
+        wavelength={380}
+        depth={26}
+        fill={palette.deepWater}
+      />
       <WavyLine x={181} y={222} segmentCount={10} color={palette.reflection} />
       <WavyLine
         x={192}

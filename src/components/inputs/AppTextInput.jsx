@@ -41,7 +41,7 @@ export function AppTextInput({
         aria-label={label}
         cursorColor={theme.colors.primary}
         keyboardAppearance={theme.isDark ? "dark" : "light"}
-        placeholderTextColor={theme.colors.secondaryText}
+        placeholderTextColor={theme.colors.placeholder}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[

@@ -49,7 +49,7 @@ export function PickerField({
         >
           {icon ? <Icon icon={icon} color="primary" /> : null}
           <AppText
-            color={valueText ? "text" : "secondaryText"}
+            color={valueText ? "text" : "placeholder"}
             style={styles.value}
           >
             {displayText}

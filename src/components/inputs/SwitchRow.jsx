@@ -1,10 +1,8 @@
-import { StyleSheet, Switch, View } from "react-native";
-
 import { Touchable } from "#components/buttons/Touchable";
 import { IconTile } from "#components/icons/IconTile";
+import { SwitchIndicator } from "#components/inputs/SwitchIndicator";
 import { useListRowStyle } from "#components/lists/ListGroup";
 import { LabelWithDescription } from "#components/texts/LabelWithDescription";
-import { useTheme } from "#styles/useTheme";
 
 /** A row that is one switch: a press anywhere calls `onChange(!value)`. */
 export function SwitchRow({
@@ -15,7 +13,6 @@ export function SwitchRow({
   onChange,
   isDisabled,
 }) {
-  const { colors } = useTheme();
   const rowStyle = useListRowStyle();
 
   return (
@@ -30,18 +27,7 @@ export function SwitchRow({
     >
       {icon ? <IconTile icon={icon} /> : null}
       <LabelWithDescription label={label} description={description} />
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          thumbColor={colors.onPrimary}
-          trackColor={{ false: colors.inputBorder, true: colors.primary }}
-          ios_backgroundColor={colors.inputBorder}
-        />
-      </View>
+      <SwitchIndicator isChecked={value} />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: "none" },
-});

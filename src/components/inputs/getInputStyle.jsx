@@ -8,7 +8,8 @@ export function getInputStyle({ colors, borderWidth }, hasError) {
     borderRadius: radii.md,
     borderWidth,
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.md,
     paddingVertical: spacing.md - borderWidth,
   };
 }

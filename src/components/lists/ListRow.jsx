@@ -1,13 +1,12 @@
 import { compact } from "es-toolkit";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Touchable } from "#components/buttons/Touchable";
 import { Icon } from "#components/icons/Icon";
 import { IconTile } from "#components/icons/IconTile";
 import { CountBadge } from "#components/labels/CountBadge";
 import { useListRowStyle } from "#components/lists/ListGroup";
-import { AppText } from "#components/texts/AppText";
 import { LabelWithDescription } from "#components/texts/LabelWithDescription";
 
 /** A row of a ListGroup. With `onPress` it is a button named by `label`. */
@@ -31,19 +30,10 @@ export function ListRow({
       ) : null}
       <LabelWithDescription
         label={label}
+        valueText={valueText}
         description={description}
         color={isDestructive ? "danger" : "text"}
       />
-      {valueText ? (
-        <AppText
-          variant="bodySmall"
-          color="secondaryText"
-          align="right"
-          style={styles.value}
-        >
-          {valueText}
-        </AppText>
-      ) : null}
       <CountBadge count={badgeCount} />
     </>
   );
@@ -65,7 +55,3 @@ export function ListRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { maxWidth: "36%" },
-});

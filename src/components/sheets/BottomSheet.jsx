@@ -11,6 +11,8 @@ import { AppText } from "#components/texts/AppText";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
+const MIN_BACKDROP_HEIGHT = 56;
+
 /**
  * A modal sheet whose children scroll, 16 pt apart, above the keyboard. The
  * close button, the backdrop and the system's back action call `onClose`.
@@ -31,7 +33,10 @@ export function BottomSheet({ isVisible, title, onClose, children }) {
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+        style={[
+          styles.container,
+          { paddingTop: insets.top + MIN_BACKDROP_HEIGHT },
+        ]}
       >
         <View
           onAccessibilityEscape={onClose}

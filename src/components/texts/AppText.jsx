@@ -27,7 +27,7 @@ export function AppText({
       maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : undefined}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align },
+        { color: colors[color], minWidth: 0, textAlign: align },
         style,
       ]}
       {...textProps}

@@ -1,12 +1,23 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "#components/texts/AppText";
+import { spacing } from "#styles/tokens";
 
-/** The text column of a row: fills the remaining width and wraps. */
-export function LabelWithDescription({ label, description, color }) {
+/**
+ * The text column of a row, which fills the remaining width. `valueText` ends
+ * the label's line, or moves below it when the two do not fit.
+ */
+export function LabelWithDescription({ label, valueText, description, color }) {
   return (
     <View style={styles.column}>
-      <AppText color={color}>{label}</AppText>
+      <View style={styles.labelLine}>
+        <AppText color={color}>{label}</AppText>
+        {valueText ? (
+          <AppText variant="bodySmall" color="secondaryText">
+            {valueText}
+          </AppText>
+        ) : null}
+      </View>
       {description ? (
         <AppText variant="bodySmall" color="secondaryText">
           {description}
@@ -18,4 +29,11 @@ export function LabelWithDescription({ label, description, color }) {
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
+  labelLine: {
+    alignItems: "center",
+    columnGap: spacing.md,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+  },
 });

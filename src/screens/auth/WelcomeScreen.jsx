@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { Button } from "#components/buttons/Button";
@@ -12,21 +12,19 @@ import { AppText } from "#components/texts/AppText";
 import { ROUTES } from "#constants/routes";
 import { useAccountState } from "#hooks/auth/useAccount";
 
-// The height that the header, the texts and the buttons take together.
-const CONTENT_HEIGHT = 540;
 const MIN_ILLUSTRATION_HEIGHT = 96;
 
 export function WelcomeScreen() {
   const { t } = useTranslation("auth");
   const navigation = useNavigation();
   const { isForced } = useAccountState();
-  const { height } = useWindowDimensions();
 
   return (
     <ScreenLayout>
       {isForced && <Notice message={t("welcome.signedOut")} />}
       <WaveIllustration
-        height={Math.max(height - CONTENT_HEIGHT, MIN_ILLUSTRATION_HEIGHT)}
+        height={MIN_ILLUSTRATION_HEIGHT}
+        style={styles.illustration}
       />
       <Stack gap="sm" style={styles.introduction}>
         <AppText variant="display" align="center">
@@ -53,5 +51,6 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  illustration: { flexGrow: 8, maxHeight: 400 },
   introduction: { flexGrow: 1, justifyContent: "center" },
 });
