@@ -18,6 +18,12 @@ async function purgeClientData(firestore, client) {
   await deleteDocumentTrees(
     firestore.collection("sessions").where("clientId", "==", client.id),
   );
+  // The topics of a cancelled session have no parent that a query could find.
+  await deleteDocuments(
+    firestore
+      .collectionGroup("agendaTopics")
+      .where("authorId", "==", client.id),
+  );
   await deleteDocumentTrees(queryConnections(firestore, client));
 }
 

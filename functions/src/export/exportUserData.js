@@ -8,7 +8,7 @@ import { getExportSources } from "./exportSources.js";
 import { iterateSource } from "./iterateSource.js";
 import { toExportRecord } from "./toExportRecord.js";
 
-export const MAX_PAGE_BYTES = 3 * 1024 * 1024;
+const MAX_PAGE_BYTES = 3 * 1024 * 1024;
 const RECORD_BATCH_SIZE = 500;
 const CHUNK_BATCH_SIZE = 5;
 
