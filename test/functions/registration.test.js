@@ -1,0 +1,141 @@
+import { buildUserDocument } from "../../dev/seed/documents.js";
+import { readData } from "./support/database.js";
+import {
+  auth,
+  callFunction,
+  expectRefusal,
+  repeatCall,
+} from "./support/functions.js";
+import {
+  addInstitution,
+  createAuthAccount,
+  registerClient,
+} from "./support/users.js";
+
+function registerAsClient(account, displayName = "Robin") {
+  return callFunction(account, "registerClient", { displayName });
+}
+
+function registerAsTherapist(account, institutionCode) {
+  return callFunction(account, "registerTherapist", {
+    displayName: "Sam Vos",
+    institutionCode,
+  });
+}
+
+async function expectRole(account, role) {
+  expect((await readData(`users/${account.id}`))?.role).toBe(role);
+  expect((await auth.getUser(account.id)).customClaims?.role).toBe(role);
+}
+
+describe("registerClient", () => {
+  test("creates the user document and sets the role claim", async () => {
+    const account = await createAuthAccount();
+
+    await registerAsClient(account, "  Robin ");
+
+    await expectRole(account, "client");
+    expect(await readData(`users/${account.id}`)).toEqual({
+      ...buildUserDocument({
+        ...account,
+        role: "client",
+        displayName: "Robin",
+      }),
+      createdAt: expect.anything(),
+    });
+  });
+
+  test("completes a registration that was cut short before the claim", async () => {
+    const client = await registerClient();
+    await auth.setCustomUserClaims(client.id, {});
+
+    await registerAsClient(client);
+
+    await expectRole(client, "client");
+  });
+
+  test.each([
+    ["only spaces", "   "],
+    ["81 letters", "a".repeat(81)],
+    ["82 UTF-16 units", "🌊".repeat(41)],
+  ])("refuses a name of %s", async (_, displayName) => {
+    const account = await createAuthAccount();
+
+    await expectRefusal(
+      registerAsClient(account, displayName),
+      "invalid-input",
+    );
+  });
+
+  test("refuses an unverified address", async () => {
+    const account = await createAuthAccount();
+
+    await expectRefusal(
+      registerAsClient({ ...account, claims: { email_verified: false } }),
+      "unauthenticated",
+    );
+  });
+
+  test("refuses the token of a deleted Auth account", async () => {
+    const account = await createAuthAccount();
+    await auth.deleteUser(account.id);
+
+    await expectRefusal(registerAsClient(account), "unauthenticated");
+  });
+});
+
+describe("registerTherapist", () => {
+  test("accepts a code in lower case with dashes", async () => {
+    const account = await createAuthAccount();
+    const institution = await addInstitution();
+    const typedCode = institution.therapistCode
+      .toLowerCase()
+      .match(/.{4}/g)
+      .join("-");
+
+    await registerAsTherapist(account, ` ${typedCode} `);
+
+    await expectRole(account, "therapist");
+    expect(await readData(`therapistProfiles/${account.id}`)).toEqual({
+      userId: account.id,
+      institutionId: institution.id,
+      availabilityNote: "",
+      deactivatedAt: null,
+    });
+  });
+
+  test("gives no role for a wrong code", async () => {
+    const account = await createAuthAccount();
+
+    await expectRefusal(
+      registerAsTherapist(account, "WRONG"),
+      "invalid-institution-code",
+    );
+
+    await expectRole(account, undefined);
+  });
+
+  test("leaves a client's role unchanged", async () => {
+    const client = await registerClient();
+    const { therapistCode } = await addInstitution();
+
+    await expectRefusal(
+      registerAsTherapist(client, therapistCode),
+      "already-registered",
+    );
+
+    await expectRole(client, "client");
+  });
+
+  test("refuses the right code after ten wrong ones", async () => {
+    const account = await createAuthAccount();
+    const { therapistCode } = await addInstitution();
+
+    await repeatCall(10, () => registerAsTherapist(account, "WRONG"));
+
+    await expectRefusal(
+      registerAsTherapist(account, therapistCode),
+      "rate-limited",
+    );
+  });
+});

@@ -1,0 +1,120 @@
+import { range } from "es-toolkit";
+
+import { createEmail } from "../support/accounts.js";
+import { listMails } from "../support/mailInbox.js";
+import { createChat } from "./support/chat.js";
+import { firestore, functions } from "./support/functions.js";
+
+// The trigger's wait for a read receipt, so that a test can act during it.
+const mockSleep = jest.fn();
+jest.mock("node:timers/promises", () => ({
+  setTimeout: (delayMs) => mockSleep(delayMs),
+}));
+
+let chat;
+
+beforeEach(async () => {
+  chat = await createChat();
+});
+
+function updateClient(changes) {
+  return firestore.doc(`users/${chat.client.id}`).update(changes);
+}
+
+async function countClientMails() {
+  return (await listMails(chat.client.email)).length;
+}
+
+test("mails only the recipient, with no name and no content", async () => {
+  await chat.sendMessage(chat.therapist);
+
+  const [{ subject, text }] = await listMails(chat.client.email);
+  expect(text).toContain("You have an unread message");
+  expect(`${subject} ${text}`).not.toMatch(/Sam|Robin|Hello|therapist/);
+  expect(await listMails(chat.therapist.email)).toEqual([]);
+});
+
+test("writes in the recipient's language", async () => {
+  await updateClient({ "preferences.language": "nl" });
+
+  await chat.sendMessage(chat.therapist);
+
+  const [{ text }] = await listMails(chat.client.email);
+  expect(text).toContain("Je hebt een ongelezen bericht");
+});
+
+test("mails once while the chat stays unread", async () => {
+  await chat.sendMessage(chat.therapist);
+  await chat.sendMessage(chat.therapist);
+
+  expect(await countClientMails()).toBe(1);
+});
+
+test("mails once for ten events that run at once", async () => {
+  const events = await Promise.all(
+    range(10).map(() => chat.storeMessage(chat.therapist)),
+  );
+
+  await Promise.all(
+    events.map((event) => functions.handleNewMessage.run(event)),
+  );
+
+  expect(await countClientMails()).toBe(1);
+});
+
+test("mails again after the recipient has read the chat", async () => {
+  await chat.sendMessage(chat.therapist);
+  await chat.readMessages(chat.client);
+
+  await chat.sendMessage(chat.therapist);
+
+  expect(await countClientMails()).toBe(2);
+});
+
+test("does not mail a recipient who has the chat open", async () => {
+  mockSleep.mockImplementationOnce(() => chat.readMessages(chat.client));
+
+  await chat.sendMessage(chat.therapist);
+
+  expect(await countClientMails()).toBe(0);
+});
+
+test("mails a recipient who closes the chat between two messages", async () => {
+  const firstEvent = await chat.storeMessage(chat.therapist);
+  mockSleep.mockImplementationOnce(async () => {
+    await chat.sendMessage(chat.therapist);
+    await chat.readMessages(chat.client, firstEvent.data.get("sentAt"));
+  });
+
+  await functions.handleNewMessage.run(firstEvent);
+
+  expect(await countClientMails()).toBe(1);
+});
+
+test("does not mail a recipient who turned it off", async () => {
+  await updateClient({ "preferences.isUnreadMailEnabled": false });
+
+  await chat.sendMessage(chat.therapist);
+
+  expect(await countClientMails()).toBe(0);
+});
+
+test("mails at the next message after it is turned back on", async () => {
+  await updateClient({ "preferences.isUnreadMailEnabled": false });
+  await chat.sendMessage(chat.therapist);
+  await updateClient({ "preferences.isUnreadMailEnabled": true });
+
+  await chat.sendMessage(chat.therapist);
+
+  expect(await countClientMails()).toBe(1);
+});
+
+test("mails at the next message after a failed delivery", async () => {
+  await updateClient({ email: createEmail("undeliverable") });
+  await chat.sendMessage(chat.therapist);
+  await updateClient({ email: chat.client.email });
+
+  await chat.sendMessage(chat.therapist);
+
+  expect(await countClientMails()).toBe(1);
+});
