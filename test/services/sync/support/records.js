@@ -1,6 +1,7 @@
 import { createId } from "#domain/ids";
 
 import { buildRegistration as buildBaseRegistration } from "../../../support/registrations.js";
+import { buildTask as buildBaseTask } from "../../../support/tasks.js";
 
 const INSTANT = "2027-02-10T09:00:00.000Z";
 
@@ -18,19 +19,7 @@ export function buildRegistrations(client, count) {
 
 export function buildTask(client, overrides) {
   return {
-    id: "series",
-    ownerId: client.id,
-    assignedBy: null,
-    seriesId: "series",
-    title: "Walk",
-    dueDate: "2027-02-10",
-    dueTime: null,
-    repeat: "daily",
-    status: "open",
-    completedAt: null,
-    steps: [],
-    isHidden: false,
-    updatedAt: INSTANT,
+    ...buildBaseTask({ id: "series", ownerId: client.id }),
     ...overrides,
   };
 }
