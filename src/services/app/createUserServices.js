@@ -76,8 +76,6 @@ export function createUserServices({
     sources: createReminderSources({
       settings,
       collections: sync?.collections,
-      getMediaStore,
-      outbox,
       sessionsQuery: createUpcomingSessionsQuery({ firestore, userId, role }),
       queryClient,
       liveQueries,
@@ -153,6 +151,8 @@ export function createUserServices({
     collections: sync?.collections,
     queryClient,
     liveQueries,
+    getMediaStore,
+    outbox,
     tasks,
     reminders,
     load,
