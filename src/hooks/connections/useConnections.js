@@ -27,6 +27,14 @@ export function useActiveConnection() {
   return { connection: connection ?? null, ...state };
 }
 
+/** Returns whether a therapist has an active connection with `clientId`. */
+export function useIsConnectedTo(clientId) {
+  return useConnections().connections.some(
+    (connection) =>
+      connection.clientId === clientId && connection.status === "active",
+  );
+}
+
 /** Returns the number of unread messages over all of the user's connections. */
 export function useUnreadCount() {
   const { userId } = useUserServices();

@@ -1,0 +1,13 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useUserServices } from "#hooks/app/useUserServices";
+
+/** `onSuccess` runs even if the ended connection has unmounted the caller. */
+export function useEndConnection({ onSuccess } = {}) {
+  const { callFunction } = useUserServices();
+  return useMutation({
+    mutationFn: (connectionId) =>
+      callFunction("endConnection", { connectionId }),
+    onSuccess,
+  });
+}
