@@ -33,6 +33,7 @@ export const ROUTES = {
   SESSION_EDITOR: "SessionEditor",
 
   CHAT: "Chat",
+  IMAGE_VIEWER: "ImageViewer",
   CONNECTION_SESSIONS: "ConnectionSessions",
   SESSION_ROOM: "SessionRoom",
   SETTINGS: "Settings",

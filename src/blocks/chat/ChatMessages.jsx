@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ChatLoadState } from "#blocks/chat/ChatLoadState";
-import { ImageViewer } from "#blocks/chat/ImageViewer";
 import { MessageList } from "#blocks/chat/MessageList";
 import { RemoveMessageSheet } from "#blocks/chat/RemoveMessageSheet";
 import { Notice } from "#components/feedback/Notice";
@@ -41,7 +40,6 @@ export function ChatMessages({ connectionId, connection, otherName }) {
   const { t } = useTranslation("chat");
   const { rows, status, retry, olderPages, outboxStatus, reloadOutbox } =
     useMessageRows(connectionId, connection);
-  const [imageUri, setImageUri] = useState(null);
   const [messageToRemove, setMessageToRemove] = useState(null);
   const isActive = connection?.status === "active";
   const hasRows = rows.length > 0;
@@ -71,7 +69,6 @@ export function ChatMessages({ connectionId, connection, otherName }) {
           olderPages={olderPages}
           otherName={otherName}
           canSend={isActive}
-          onImagePress={setImageUri}
           onRemovePress={setMessageToRemove}
         />
       ) : (
@@ -82,9 +79,6 @@ export function ChatMessages({ connectionId, connection, otherName }) {
             message={isActive ? t("empty.message", { name: otherName }) : null}
           />
         </ChatLoadState>
-      )}
-      {imageUri && (
-        <ImageViewer uri={imageUri} onClose={() => setImageUri(null)} />
       )}
       {messageToRemove && (
         <RemoveMessageSheet

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import ImageIcon from "lucide-react-native/icons/image";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useTranslation } from "react-i18next";
@@ -6,18 +7,24 @@ import { Image, StyleSheet } from "react-native";
 import { AttachmentPlaceholder } from "#blocks/chat/AttachmentPlaceholder";
 import { Touchable } from "#components/buttons/Touchable";
 import { ProgressBar } from "#components/feedback/ProgressBar";
+import { ROUTES } from "#constants/routes";
 import { useImageUri } from "#hooks/chat/useAttachment";
 
-/** A message's picture. `onPress` receives the URI of its file. */
-export function ImageAttachment({ message, onPress }) {
+export function ImageAttachment({ message }) {
   const { t } = useTranslation("chat");
+  const navigation = useNavigation();
   const { uri, progress, isReachable, isError, reload } = useImageUri(message);
 
   if (uri) {
     return (
       <Touchable
         aria-label={t("attachments.openPicture")}
-        onPress={() => onPress(uri)}
+        onPress={() =>
+          navigation.navigate(ROUTES.IMAGE_VIEWER, {
+            connectionId: message.connectionId,
+            uri,
+          })
+        }
       >
         <Image
           aria-label={t("attachments.picture")}

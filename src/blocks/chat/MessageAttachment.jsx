@@ -11,7 +11,7 @@ import { useUploadProgress } from "#hooks/chat/useOutbox";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
-function AttachmentContent({ message, onImagePress }) {
+function AttachmentContent({ message }) {
   const { t } = useTranslation("chat");
   const { attachment, status } = useAttachment(message);
 
@@ -24,7 +24,7 @@ function AttachmentContent({ message, onImagePress }) {
     return <AttachmentPlaceholder icon={Paperclip} text={text} />;
   }
   return attachment.kind === "image" ? (
-    <ImageAttachment message={message} onPress={onImagePress} />
+    <ImageAttachment message={message} />
   ) : (
     <FileAttachment message={message} attachment={attachment} />
   );
@@ -43,12 +43,12 @@ function UploadProgress({ messageId }) {
   );
 }
 
-export function MessageAttachment({ message, onImagePress }) {
+export function MessageAttachment({ message }) {
   const { colors } = useTheme();
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}>
-      <AttachmentContent message={message} onImagePress={onImagePress} />
+      <AttachmentContent message={message} />
       {message.state === "sending" && <UploadProgress messageId={message.id} />}
     </View>
   );

@@ -5,7 +5,7 @@ import { AppText } from "#components/texts/AppText";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
-export function MessageBubble({ message, isOwn, onImagePress }) {
+export function MessageBubble({ message, isOwn }) {
   const { colors, borderWidth } = useTheme();
   const themedStyle = {
     backgroundColor: isOwn ? colors.primary : colors.surface,
@@ -22,9 +22,7 @@ export function MessageBubble({ message, isOwn, onImagePress }) {
         themedStyle,
       ]}
     >
-      {message.attachmentId ? (
-        <MessageAttachment message={message} onImagePress={onImagePress} />
-      ) : null}
+      {message.attachmentId ? <MessageAttachment message={message} /> : null}
       {message.body ? (
         <AppText
           selectable

@@ -32,7 +32,6 @@ export const MessageRow = memo(function MessageRow({
   row: { message, date, state, isFirstOfDay, isFirstUnread, hasFooter },
   otherName,
   canSend,
-  onImagePress,
   onRemovePress,
 }) {
   const { t } = useTranslation("chat");
@@ -55,11 +54,7 @@ export const MessageRow = memo(function MessageRow({
           lineColor="primary"
         />
       )}
-      <MessageBubble
-        message={message}
-        isOwn={state !== "received"}
-        onImagePress={onImagePress}
-      />
+      <MessageBubble message={message} isOwn={state !== "received"} />
       {hasFooter && (
         <MessageFooter
           sentAt={message.sentAt}

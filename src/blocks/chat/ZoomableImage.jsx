@@ -17,7 +17,7 @@ function clampOffset(offset, size, scale) {
   return clamp(offset, -maxOffset, maxOffset);
 }
 
-/** An image that fills the window, and zooms on a pinch or a double tap. */
+/** An image that fills the screen, and zooms on a pinch or a double tap. */
 export function ZoomableImage({ uri, label }) {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
@@ -46,7 +46,7 @@ export function ZoomableImage({ uri, label }) {
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View style={styles.fill}>
+      <View style={styles.frame}>
         <Animated.Image
           accessible
           role="img"
@@ -55,7 +55,7 @@ export function ZoomableImage({ uri, label }) {
           resizeMode="contain"
           // Android would otherwise decode the image at the size of the view.
           resizeMethod="scale"
-          style={[styles.fill, zoomStyle]}
+          style={[styles.image, zoomStyle]}
         />
       </View>
     </GestureDetector>
@@ -63,5 +63,6 @@ export function ZoomableImage({ uri, label }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  frame: { flex: 1, overflow: "hidden" },
+  image: { flex: 1 },
 });

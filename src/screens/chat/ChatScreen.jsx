@@ -6,6 +6,7 @@ import { ChatMessages } from "#blocks/chat/ChatMessages";
 import { Composer } from "#blocks/chat/Composer";
 import { EndedChatFooter } from "#blocks/chat/EndedChatFooter";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { Divider } from "#components/containers/Divider";
 import { getOtherMember } from "#domain/message";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnection } from "#hooks/connections/useConnections";
@@ -39,8 +40,10 @@ export function ChatScreen({ route }) {
       isScrollable={false}
       footer={<Footer connectionId={connectionId} />}
     >
-      {isActive && role === "client" && (
+      {isActive && role === "client" ? (
         <ChatGuidance connection={connection} />
+      ) : (
+        <Divider />
       )}
       <ChatMessages
         connectionId={connectionId}

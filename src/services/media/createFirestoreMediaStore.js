@@ -1,5 +1,3 @@
-import { Mutex } from "async-mutex";
-import { memoize } from "es-toolkit";
 import {
   collection,
   doc,
@@ -35,7 +33,6 @@ export function createFirestoreMediaStore({
     doc(firestore, "connections", connectionId, "attachments", id);
   const getChunksRef = (id) => collection(getAttachmentRef(id), "chunks");
   const getChunkRef = (id, index) => doc(getChunksRef(id), String(index));
-  const getDownloadMutex = memoize((_id) => new Mutex());
 
   async function readUpload(id) {
     // The SDK can still hold a write of an interrupted upload.
@@ -80,7 +77,8 @@ export function createFirestoreMediaStore({
     return attachment;
   }
 
-  async function download(id, onProgress) {
+  /** Downloads a file once, and resolves with its `file://` URI in the cache. */
+  async function getUrl(id, { onProgress } = {}) {
     const attachment = (await getDoc(getAttachmentRef(id))).data();
     if (!attachment) {
       throw new AppError("not-found", `Attachment ${id} does not exist`);
@@ -96,11 +94,6 @@ export function createFirestoreMediaStore({
       onProgress?.((index + 1) / attachment.chunkCount);
       return chunk.get("data");
     });
-  }
-
-  /** Downloads a file once, and resolves with its `file://` URI in the cache. */
-  function getUrl(id, { onProgress } = {}) {
-    return getDownloadMutex(id).runExclusive(() => download(id, onProgress));
   }
 
   async function remove(id) {

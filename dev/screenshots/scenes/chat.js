@@ -1,0 +1,83 @@
+import { buildTextPdf } from "../../seed/chatFiles.js";
+import { LOGINS } from "../../seed/logins.js";
+
+/** Blocks read receipts until the next scene, so the messages stay unread. */
+async function blockCommits(page) {
+  const commitUrl = /documents:commit/;
+  await page.route(commitUrl, (route) => route.abort());
+  page.once("load", () => page.unroute(commitUrl));
+}
+
+async function openClientChat(driver) {
+  await blockCommits(driver.page);
+  await driver.openTab("Therapy");
+  await driver.press("chat:title");
+  await driver.findByRole("chat:attachments.openPicture").waitFor();
+}
+
+const openConversations = (driver) => driver.openTab("Conversations");
+
+async function openConversation(driver, clientName) {
+  await openConversations(driver);
+  await driver.press(new RegExp(`^Chat .*${clientName}`));
+}
+
+export const scenes = [
+  { name: "chat", login: LOGINS.client, open: openClientChat },
+  {
+    name: "chat-guidance",
+    login: LOGINS.client,
+    async open(driver) {
+      await openClientChat(driver);
+      await driver.press("chat:guidance.summary");
+    },
+  },
+  { name: "conversations", login: LOGINS.therapist, open: openConversations },
+  {
+    name: "conversations-empty",
+    login: LOGINS.newTherapist,
+    open: openConversations,
+  },
+  {
+    name: "conversations-availability",
+    login: LOGINS.therapist,
+    async open(driver) {
+      await openConversations(driver);
+      await driver.press("chat:availability.ownTitle");
+    },
+  },
+  {
+    name: "chat-picture",
+    login: LOGINS.therapist,
+    async open(driver) {
+      await openConversation(driver, "Robin");
+      await driver.press("chat:attachments.openPicture");
+    },
+  },
+  {
+    name: "chat-empty",
+    login: LOGINS.therapist,
+    async open(driver) {
+      await openConversation(driver, "Maximiliane");
+      await driver.press("chat:composer.attach");
+    },
+  },
+  {
+    name: "chat-attachment",
+    login: LOGINS.therapist,
+    async open(driver) {
+      await openConversation(driver, "Robin");
+      await driver.press("chat:composer.attach");
+      const fileChooser = driver.page.waitForEvent("filechooser");
+      await driver.press("chat:composer.files");
+      await (
+        await fileChooser
+      ).setFiles({
+        name: "Sleep diary.pdf",
+        mimeType: "application/pdf",
+        buffer: buildTextPdf(["Sleep diary"]),
+      });
+      await driver.waitForText("Sleep diary.pdf");
+    },
+  },
+];

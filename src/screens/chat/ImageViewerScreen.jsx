@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import { ZoomableImage } from "#blocks/chat/ZoomableImage";
+import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { EmptyState } from "#components/states/EmptyState";
+import { canReadMessages } from "#domain/message";
+import { useUserServices } from "#hooks/app/useUserServices";
+import { useConnection } from "#hooks/connections/useConnections";
+
+export function ImageViewerScreen({ route }) {
+  const { t } = useTranslation("chat");
+  const { connectionId, uri } = route.params;
+  const { userId } = useUserServices();
+  const { connection } = useConnection(connectionId);
+
+  return (
+    <ScreenLayout
+      title={t("attachments.picture")}
+      isTitleCompact
+      isScrollable={false}
+    >
+      {canReadMessages(connection, userId) ? (
+        <ZoomableImage uri={uri} label={t("attachments.fullScreenPicture")} />
+      ) : (
+        <EmptyState title={t("attachments.unavailable")} />
+      )}
+    </ScreenLayout>
+  );
+}
