@@ -1,5 +1,7 @@
 // Builders of server-written documents, shared by the seed and the tests.
 
+const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60_000;
+
 export function buildUserDocument({ id, role, displayName, email }) {
   return {
     id,
@@ -52,6 +54,23 @@ export function buildConnectionDocument({
     lastMessageAt: null,
     unreadCounts: {},
     unreadMailSince: {},
+  };
+}
+
+export function buildInviteDocument({
+  inviteCode,
+  invitedEmail = null,
+  createdAt = new Date(),
+  ...connection
+}) {
+  const client = { id: null, displayName: null, email: null };
+  return {
+    ...buildConnectionDocument({ ...connection, client, connectedAt: null }),
+    status: "pending",
+    inviteCode,
+    invitedEmail,
+    createdAt,
+    expiresAt: new Date(createdAt.getTime() + INVITE_LIFETIME_MS),
   };
 }
 

@@ -5,8 +5,14 @@ import { getFirestore } from "firebase-admin/firestore";
 import { DEV_ENVIRONMENT } from "../emulators/environments.js";
 import { seedAccounts } from "./accounts.js";
 import { seedChats } from "./chat.js";
+import { seedConnections } from "./connections.js";
 import { seedJournals } from "./journal.js";
-import { DEV_INSTITUTION, DEV_PASSWORD, LOGINS } from "./logins.js";
+import {
+  DEV_INSTITUTION,
+  DEV_INVITE_CODE,
+  DEV_PASSWORD,
+  LOGINS,
+} from "./logins.js";
 import { seedTasks } from "./tasks.js";
 
 const app = initializeApp({ projectId: DEV_ENVIRONMENT.projectId });
@@ -16,6 +22,7 @@ await seedAccounts(admin);
 await seedJournals(admin);
 await seedTasks(admin);
 await seedChats(admin);
+await seedConnections(admin);
 
 console.log(`
 Browser preview: http://localhost:${DEV_ENVIRONMENT.ports.metro}
@@ -27,4 +34,5 @@ Test logins, each with the password ${DEV_PASSWORD}
   ${LOGINS.therapist.email}      therapist with a caseload
   ${LOGINS.newTherapist.email}  therapist without clients
 Institution code: ${DEV_INSTITUTION.therapistCode}
+Invite code: ${DEV_INVITE_CODE}
 `);

@@ -6,6 +6,8 @@ export const DEV_INSTITUTION = {
   therapistCode: "HARBR2345678",
 };
 
+export const DEV_INVITE_CODE = "SEA2DAWN";
+
 function createLogin(id, role, displayName) {
   return { id, role, displayName, email: `${id}@example.org` };
 }
@@ -16,6 +18,7 @@ export const LOGINS = {
   newClient: createLogin("new", "client", "Kim"),
   therapist: createLogin("therapist", "therapist", "Sanne de Vries"),
   newTherapist: createLogin("new-therapist", "therapist", "Tom Bakker"),
+  formerTherapist: createLogin("former-therapist", "therapist", "Joost Meijer"),
 };
 
 /** The therapist's caseload. */

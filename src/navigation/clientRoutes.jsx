@@ -1,3 +1,4 @@
+import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import House from "lucide-react-native/icons/house";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
@@ -5,6 +6,8 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { ROUTES } from "#constants/routes";
 import { SHARED_SCREENS } from "#navigation/sharedRoutes";
 import { TabNavigator } from "#navigation/TabNavigator";
+import { ConnectScreen } from "#screens/connections/ConnectScreen";
+import { TherapyScreen } from "#screens/connections/TherapyScreen";
 import { HomeScreen } from "#screens/home/HomeScreen";
 import { InsightsScreen } from "#screens/insights/InsightsScreen";
 import { JournalScreen } from "#screens/journal/JournalScreen";
@@ -18,6 +21,12 @@ export const CLIENT_TABS = [
   { name: ROUTES.HOME, component: HomeScreen, icon: House },
   { name: ROUTES.JOURNAL, component: JournalScreen, icon: NotebookPen },
   { name: ROUTES.TASKS, component: TasksScreen, icon: ListChecks },
+  {
+    name: ROUTES.THERAPY,
+    component: TherapyScreen,
+    icon: HeartHandshake,
+    hasUnreadBadge: true,
+  },
 ];
 
 function ClientTabs() {
@@ -31,5 +40,6 @@ export const CLIENT_SCREENS = {
   [ROUTES.REPORT]: ReportScreen,
   [ROUTES.TASK]: TaskScreen,
   [ROUTES.TASK_EDITOR]: TaskEditorScreen,
+  [ROUTES.CONNECT]: ConnectScreen,
   ...SHARED_SCREENS,
 };

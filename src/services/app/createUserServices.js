@@ -3,6 +3,7 @@ import { disableNetwork, enableNetwork, terminate } from "firebase/firestore";
 
 import { createOutbox } from "#services/chat/createOutbox";
 import { createFunctionCaller } from "#services/firebase/createFunctionCaller";
+import { createAppLock } from "#services/lock/createAppLock";
 import { createProfileService } from "#services/profile/createProfileService";
 import { createLiveQueries } from "#services/query/createLiveQueries";
 import { createQueryClient } from "#services/query/createQueryClient";
@@ -27,6 +28,7 @@ function createUserSettings({ storage, role }) {
       isAppLockEnabled: role === "therapist",
       hasAnsweredAppLockOffer: false,
       lastSharedRevisions: {},
+      endingsDismissedUntil: null,
     },
   });
 }
@@ -54,6 +56,8 @@ export function createUserServices({
   });
   const profile = createProfileService({ ...dependencies, onAccessDenied });
   const settings = createUserSettings({ storage, role });
+  const { deviceAuthentication } = adapters;
+  const appLock = createAppLock({ settings, deviceAuthentication });
   const drafts = createDraftStore({ storage });
   const sync = isClient ? createSyncedCollections(dependencies) : null;
   const { fileSystem } = adapters;
@@ -84,7 +88,13 @@ export function createUserServices({
 
   // Each has `start` and `stop`. One that stores data has `removeSyncedData`,
   // which resolves with the storage keys to keep at sign-out.
-  const backgroundServices = compact([profile, sync, outbox, reminders]);
+  const backgroundServices = compact([
+    appLock,
+    profile,
+    sync,
+    outbox,
+    reminders,
+  ]);
   let unsubscribeFromConnectivity = noop;
 
   /** Reads what the first screen needs. Collections load after `start`. */
@@ -146,6 +156,7 @@ export function createUserServices({
     callFunction,
     profile,
     settings,
+    appLock,
     drafts,
     sync,
     collections: sync?.collections,

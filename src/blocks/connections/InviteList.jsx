@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+
+import { ConnectionLoadState } from "#blocks/connections/ConnectionLoadState";
+import { CreateInviteForm } from "#blocks/connections/CreateInviteForm";
+import { InviteCard } from "#blocks/connections/InviteCard";
+import { RevokeInviteSheet } from "#blocks/connections/RevokeInviteSheet";
+import { Stack } from "#components/containers/Stack";
+import { EmptyState } from "#components/states/EmptyState";
+import { SectionHeader } from "#components/texts/SectionHeader";
+import { useOpenInvites } from "#hooks/connections/useInvites";
+import { spacing } from "#styles/tokens";
+
+/** A therapist's open invites, below the form that creates one. */
+export function InviteList() {
+  const { t } = useTranslation("connections");
+  const { invites, status, retry } = useOpenInvites();
+  const [inviteToRevoke, setInviteToRevoke] = useState(null);
+
+  return (
+    <>
+      <FlatList
+        data={invites}
+        renderItem={({ item }) => (
+          <InviteCard
+            invite={item}
+            onRevokePress={() => setInviteToRevoke(item)}
+          />
+        )}
+        ListHeaderComponent={
+          <Stack gap="xl">
+            <CreateInviteForm openInvites={invites} />
+            <SectionHeader title={t("invite.openTitle")} />
+          </Stack>
+        }
+        ListEmptyComponent={
+          <ConnectionLoadState status={status} onRetry={retry}>
+            <EmptyState illustration="people" message={t("invite.empty")} />
+          </ConnectionLoadState>
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {inviteToRevoke && (
+        <RevokeInviteSheet
+          invite={inviteToRevoke}
+          onClose={() => setInviteToRevoke(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+
+import { ConsentStep } from "#blocks/connections/ConsentStep";
+import { InviteCodeForm } from "#blocks/connections/InviteCodeForm";
+import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { Button } from "#components/buttons/Button";
+import { useToast } from "#components/feedback/Toast";
+import { ROUTES } from "#constants/routes";
+
+/** Asks for a code and then for consent. With the param `invite`, only the latter. */
+export function ConnectScreen({ navigation, route }) {
+  const { t } = useTranslation("connections");
+  const showToast = useToast();
+  const invite = route.params?.invite;
+  const closeScreen = () => navigation.goBack();
+
+  function handleConnected() {
+    showToast({ message: t("connect.done", { name: invite.therapistName }) });
+    navigation.popTo(ROUTES.MAIN, { screen: ROUTES.THERAPY });
+  }
+
+  if (!invite) {
+    return (
+      <ScreenLayout title={t("connect.title")}>
+        <InviteCodeForm
+          onPreview={(preview) => navigation.setParams({ invite: preview })}
+        />
+        <Button
+          label={t("consent.decline")}
+          variant="text"
+          onPress={closeScreen}
+        />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout
+      // The consent step starts at the top, wherever the form had scrolled to.
+      key={invite.inviteCode}
+      title={t("consent.title")}
+      subtitle={t("consent.subtitle")}
+    >
+      <ConsentStep
+        invite={invite}
+        onConnected={handleConnected}
+        onDecline={closeScreen}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+
+import { ConnectionLoadState } from "#blocks/connections/ConnectionLoadState";
+import { CurrentTreatment } from "#blocks/connections/CurrentTreatment";
+import { EarlierTreatments } from "#blocks/connections/EarlierTreatments";
+import { InviteCodeForm } from "#blocks/connections/InviteCodeForm";
+import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { ROUTES } from "#constants/routes";
+import {
+  listActiveConnections,
+  listEndedConnections,
+} from "#domain/connection";
+import { useConnections } from "#hooks/connections/useConnections";
+
+export function TherapyScreen({ navigation }) {
+  const { t } = useTranslation("connections");
+  const { connections, status, retry } = useConnections();
+  const [connection] = listActiveConnections(connections);
+  const isSelfGuided = status === "ready" && !connection;
+
+  function openConsent(invite) {
+    navigation.navigate(ROUTES.CONNECT, { invite });
+  }
+
+  return (
+    <ScreenLayout
+      title={t("therapy.title")}
+      subtitle={isSelfGuided ? t("therapy.selfGuided") : null}
+    >
+      <ConnectionLoadState status={status} onRetry={retry}>
+        {connection ? (
+          <CurrentTreatment connection={connection} />
+        ) : (
+          <InviteCodeForm onPreview={openConsent} />
+        )}
+        <EarlierTreatments connections={listEndedConnections(connections)} />
+      </ConnectionLoadState>
+    </ScreenLayout>
+  );
+}
