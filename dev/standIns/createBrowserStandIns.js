@@ -1,5 +1,6 @@
 import { createBrowserFileSystem } from "./browserFileSystem.js";
 import { createBrowserMediaStore } from "./browserMediaStore.js";
+import { createScriptedDeviceAuthentication } from "./scriptedDeviceAuthentication.js";
 import { TextDatePicker } from "./TextDatePicker.jsx";
 import { createTimerNotifier } from "./timerNotifier.js";
 
@@ -25,6 +26,7 @@ function createBrowserNotifier() {
 export function createBrowserStandIns() {
   return {
     keyStore: localStorageKeyStore,
+    deviceAuthentication: createScriptedDeviceAuthentication(),
     fileSystem: createBrowserFileSystem(),
     createMediaStore: createBrowserMediaStore,
     notifier: createBrowserNotifier(),

@@ -3,6 +3,7 @@ import * as SecureStore from "expo-secure-store";
 import DatePicker from "react-native-date-picker";
 
 import { createConnectivity } from "#adapters/connectivity";
+import { deviceAuthentication } from "#adapters/deviceAuthentication";
 import { fileSystem } from "#adapters/fileSystem";
 import { createNotifier } from "#adapters/notifier";
 import { createFirestoreMediaStore } from "#services/media/createFirestoreMediaStore";
@@ -13,6 +14,7 @@ export function createDeviceAdapters() {
     keyValueStorage: AsyncStorage,
     keyStore: SecureStore,
     connectivity: createConnectivity(),
+    deviceAuthentication,
     fileSystem,
     createMediaStore: createFirestoreMediaStore,
     notifier: createNotifier(),

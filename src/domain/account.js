@@ -17,6 +17,8 @@ export const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, "errors:passwordTooShort");
 
+const existingPasswordSchema = z.string().min(1, "errors:passwordRequired");
+
 export const signInCodeSchema = z
   .string()
   .transform((text) => text.replace(/[\s-]/g, ""))
@@ -30,7 +32,7 @@ export const displayNameSchema = createTextSchema(
 export const emailFormSchema = z.object({ email: emailSchema });
 
 export const signInFormSchema = emailFormSchema.extend({
-  password: z.string().min(1, "errors:passwordRequired"),
+  password: existingPasswordSchema,
 });
 
 export const createAccountFormSchema = emailFormSchema.extend({
@@ -42,6 +44,12 @@ export const codeFormSchema = z.object({ code: signInCodeSchema });
 export const resetPasswordFormSchema = codeFormSchema.extend({
   password: newPasswordSchema,
 });
+
+/** The form of each method by which a signed-in user confirms who they are. */
+export const IDENTITY_PROOF_SCHEMAS = {
+  password: z.object({ currentPassword: existingPasswordSchema }),
+  code: codeFormSchema,
+};
 
 export const clientFormSchema = z.object({ displayName: displayNameSchema });
 

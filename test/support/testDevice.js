@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createFirestoreMediaStore } from "#services/media/createFirestoreMediaStore";
 
 import { createMemoryFileSystem } from "../../dev/standIns/memoryFileSystem.js";
+import { createScriptedDeviceAuthentication } from "../../dev/standIns/scriptedDeviceAuthentication.js";
 import { TextDatePicker } from "../../dev/standIns/TextDatePicker.jsx";
 import { createTimerNotifier } from "../../dev/standIns/timerNotifier.js";
 import { createConnectivitySwitch } from "../fakes/connectivitySwitch.js";
@@ -20,6 +21,7 @@ export function createTestDevice(adapterOverrides) {
       keyValueStorage: createMemoryKeyValueStorage(),
       keyStore: createMemoryKeyStore(),
       connectivity: createConnectivitySwitch(),
+      deviceAuthentication: createScriptedDeviceAuthentication(),
       fileSystem: createMemoryFileSystem(),
       notifier,
       createMediaStore: createFirestoreMediaStore,

@@ -1,5 +1,6 @@
 import { createAccountService } from "#services/auth/createAccountService";
 import { createCredentialService } from "#services/auth/createCredentialService";
+import { createSecurityService } from "#services/auth/createSecurityService";
 import { createQueryClient } from "#services/query/createQueryClient";
 import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
 import { createPersistedValues } from "#services/storage/createPersistedValues";
@@ -22,21 +23,25 @@ export function createAppServices({ firebase, adapters }) {
       gpPhone: null,
     },
   });
+  const account = createAccountService({
+    firebase,
+    adapters,
+    deviceStorage,
+    deviceSettings,
+  });
+  const server = {
+    auth: firebase.auth,
+    functions: firebase.functions,
+    connectivity: adapters.connectivity,
+  };
+  const credentials = createCredentialService(server);
 
   return {
     adapters,
     deviceSettings,
     queryClient: createQueryClient(),
-    account: createAccountService({
-      firebase,
-      adapters,
-      deviceStorage,
-      deviceSettings,
-    }),
-    credentials: createCredentialService({
-      auth: firebase.auth,
-      functions: firebase.functions,
-      connectivity: adapters.connectivity,
-    }),
+    account,
+    credentials,
+    security: createSecurityService({ ...server, account, credentials }),
   };
 }

@@ -3,69 +3,44 @@ import { noop } from "es-toolkit";
 import { onAuthStateChanged, signOut } from "firebase/auth";
 import { createStore } from "zustand/vanilla";
 
-import { createConnectivityState } from "#services/app/connectivity";
-import { createUserServices } from "#services/app/createUserServices";
-
-const CURRENT_USER_KEY = "currentUser";
+import { getErrorReason } from "#domain/errors";
+import { createServerAccess } from "#services/auth/createServerAccess";
+import { createUserLifecycle } from "#services/auth/createUserLifecycle";
 
 /**
- * Tracks who uses the app, and opens and closes that user's services. The
- * store's `status` is one of:
- * - "loading", or "storageError" if the device's storage cannot be read;
+ * Tracks who uses the app. The store's `status` is one of:
+ * - "loading", or "storageError" if the device's storage fails;
  * - "signedOut", with `isForced` if the user did not ask for it;
  * - "unverified" or "unregistered", while the address or the role is missing;
  * - "accountError", if the role or the profile could not be fetched;
  * - "signedIn", with `userServices` and perhaps a `nextRoute` to open.
  */
-export function createAccountService({
-  firebase,
-  adapters,
-  deviceStorage,
-  deviceSettings,
-}) {
-  const { auth } = firebase;
+export function createAccountService({ deviceSettings, ...dependencies }) {
+  const { auth } = dependencies.firebase;
+  const { connectivity, fileSystem } = dependencies.adapters;
   const store = createStore(() => ({ status: "loading", userServices: null }));
-  const serverConnectivity = createConnectivityState(false);
+  const getUserServices = () => store.getState().userServices;
+  const serverAccess = createServerAccess({
+    auth,
+    deviceConnectivity: connectivity,
+    getUserId: () => getUserServices()?.userId,
+  });
+  const lifecycle = createUserLifecycle({
+    ...dependencies,
+    connectivity: serverAccess.connectivity,
+  });
   const transitionMutex = new Mutex();
   let unsubscribers = [];
-  let isServerAccessPaused = false;
-
-  const getUserServices = () => store.getState().userServices;
-
-  function updateServerConnectivity() {
-    const userServices = getUserServices();
-    serverConnectivity.setOnline(
-      userServices !== null &&
-        userServices.userId === auth.currentUser?.uid &&
-        adapters.connectivity.isOnline() &&
-        !isServerAccessPaused,
-    );
-  }
 
   function setStatus(status, details) {
     store.setState({ status, userServices: null, ...details }, true);
-    updateServerConnectivity();
+    serverAccess.update();
   }
 
-  async function openUser({ userId, role }) {
-    const userServices = createUserServices({
-      firebase,
-      adapters,
-      connectivity: serverConnectivity,
-      userId,
-      role,
-      onAccessDenied: () => signOut(auth),
-    });
-    try {
-      await userServices.load();
-    } catch (error) {
-      await userServices.dispose();
-      throw error;
+  function showUser(userServices, { hasEnteredCredentials }) {
+    if (!hasEnteredCredentials) {
+      userServices.appLock.lock();
     }
-    return userServices;
-  }
-
-  function showUser(userServices) {
     userServices.start();
     setStatus("signedIn", { userServices });
   }
@@ -74,115 +49,126 @@ export function createAccountService({
     const userServices = getUserServices();
     setStatus("loading");
     try {
-      await userServices?.dispose();
-      await deviceStorage.removeItems([CURRENT_USER_KEY]);
-      await signOut(auth);
-      await (isAccountDeleted
-        ? userServices?.removeAllData()
-        : userServices?.removeSyncedData());
-    } finally {
+      await (userServices
+        ? lifecycle.removeUser(userServices, { isAccountDeleted })
+        : signOut(auth));
       setStatus("signedOut", { isForced });
+    } catch (error) {
+      // "signedOut" would hide that the user's data is still on the device.
+      stopListening();
+      setStatus("storageError", { error });
     }
   }
 
-  async function resolveAuthUser(user) {
+  async function resolveAuthUser(user, options) {
     if (!user.emailVerified) {
       setStatus("unverified", { email: user.email });
       return;
     }
     // A new role claim reaches the token only after a forced refresh.
-    const { claims } = await user.getIdTokenResult(true);
-    if (!claims.role) {
+    const { role } = (await user.getIdTokenResult(true)).claims;
+    if (!role) {
       setStatus("unregistered", { email: user.email });
       return;
     }
-    const currentUser = { userId: user.uid, role: claims.role };
-    const userServices = await openUser(currentUser);
-    showUser(userServices);
-    // Without this value, the next launch waits for Auth and loses nothing.
-    await deviceStorage.setItem(CURRENT_USER_KEY, currentUser).catch(noop);
+    showUser(await lifecycle.addUser({ userId: user.uid, role }), options);
   }
 
-  async function applyAuthState() {
+  async function applyAuthState(options) {
     const user = auth.currentUser;
-    if (getUserServices() && getUserServices().userId !== user?.uid) {
-      await closeUser({ isForced: true });
-    } else if (getUserServices()) {
-      updateServerConnectivity();
-    } else if (user) {
-      await resolveAuthUser(user).catch((error) =>
+    const { status, userServices, isDeletionUnconfirmed } = store.getState();
+    if (userServices && userServices.userId !== user?.uid) {
+      await closeUser(
+        isDeletionUnconfirmed ? { isAccountDeleted: true } : { isForced: true },
+      );
+    } else if (!userServices && user) {
+      await resolveAuthUser(user, options).catch((error) =>
         setStatus("accountError", { error }),
       );
-    } else if (store.getState().status !== "signedOut") {
+    } else if (!userServices && status !== "signedOut") {
       setStatus("signedOut");
     }
   }
 
-  /** Runs `changeCredentials`, then brings `status` in line with Auth. */
-  function runTransition(changeCredentials = noop, { nextRoute } = {}) {
+  /** Runs `changeCredentials`, if given, then brings `status` in line with Auth. */
+  function runTransition(changeCredentials, { nextRoute } = {}) {
     return transitionMutex.runExclusive(async () => {
-      await changeCredentials();
-      await applyAuthState();
+      await changeCredentials?.();
+      const isListening = unsubscribers.length > 0;
+      if (isListening) {
+        await applyAuthState({
+          hasEnteredCredentials: changeCredentials !== undefined,
+        });
+      }
       if (nextRoute) {
         store.setState({ nextRoute });
       }
     });
   }
 
-  /** Opens the last user from the device, without waiting for Auth. */
-  function start() {
-    return transitionMutex.runExclusive(async () => {
-      setStatus("loading");
-      // Exports and opened attachments last only until the next launch.
-      await adapters.fileSystem.clearCache().catch(noop);
-      try {
-        const [currentUser] = await Promise.all([
-          deviceStorage.getItem(CURRENT_USER_KEY),
-          deviceSettings.load(),
-        ]);
-        if (currentUser) {
-          showUser(await openUser(currentUser));
-        }
-      } catch (error) {
-        setStatus("storageError", { error });
-        return;
-      }
-      unsubscribers = [
-        adapters.connectivity.subscribe(updateServerConnectivity),
-        onAuthStateChanged(auth, () => {
-          updateServerConnectivity();
-          runTransition();
-        }),
-      ];
-    });
+  function startListening() {
+    unsubscribers = [
+      connectivity.subscribe(serverAccess.update),
+      onAuthStateChanged(auth, () => {
+        serverAccess.update();
+        runTransition();
+      }),
+    ];
   }
 
-  function stop() {
-    return transitionMutex.runExclusive(async () => {
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
-      await getUserServices()?.stop();
-    });
+  function stopListening() {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    unsubscribers = [];
   }
 
-  /** Closes every listener while `replaceToken` runs, so none is denied. */
-  async function pauseServerAccess(replaceToken) {
-    isServerAccessPaused = true;
-    updateServerConnectivity();
+  async function start() {
+    setStatus("loading");
+    // Exports and opened attachments last only until the next launch.
+    await fileSystem.clearCache().catch(noop);
     try {
-      return await replaceToken();
-    } finally {
-      isServerAccessPaused = false;
-      updateServerConnectivity();
+      await deviceSettings.load();
+      const userServices = await lifecycle.restoreUser();
+      if (userServices) {
+        showUser(userServices, { hasEnteredCredentials: false });
+      }
+      startListening();
+    } catch (error) {
+      setStatus("storageError", { error });
     }
+  }
+
+  async function stop() {
+    stopListening();
+    await getUserServices()?.stop();
+  }
+
+  function pauseServerAccess(replaceToken) {
+    return transitionMutex.runExclusive(() => serverAccess.pause(replaceToken));
+  }
+
+  /** Runs `requestDeletion`, then removes all of the user's data from the device. */
+  function deleteAccount(requestDeletion) {
+    return pauseServerAccess(async () => {
+      try {
+        await requestDeletion();
+      } catch (error) {
+        // If only the reply was lost, the server denies the next read.
+        if (getErrorReason(error) === "unreachable") {
+          store.setState({ isDeletionUnconfirmed: true });
+        }
+        throw error;
+      }
+      await closeUser({ isAccountDeleted: true });
+    });
   }
 
   return {
     store,
-    start,
-    stop,
     runTransition,
     pauseServerAccess,
-    signOut: (options = {}) =>
-      transitionMutex.runExclusive(() => closeUser(options)),
+    deleteAccount,
+    start: () => transitionMutex.runExclusive(start),
+    stop: () => transitionMutex.runExclusive(stop),
+    signOut: () => transitionMutex.runExclusive(() => closeUser({})),
   };
 }

@@ -14,13 +14,10 @@ export function shareFile(uri, mimeType) {
 
 /**
  * Writes `textParts`, an iterable or async iterable of strings, to a cache file
- * and shares it. The file stays until the next launch or sign-out, because on
- * Android the receiving app can read it after the share sheet has closed.
+ * and resolves with its URI. The file stays until the next launch or sign-out:
+ * on Android the receiving app can read it after the share sheet has closed.
  */
-export async function shareTextFile(
-  fileSystem,
-  { fileName, mimeType, textParts },
-) {
+export async function writeTextFile(fileSystem, { fileName, textParts }) {
   const uri = fileSystem.getCacheUri("exports", fileName);
   await fileSystem.createFile(uri);
   try {
@@ -31,5 +28,9 @@ export async function shareTextFile(
     await fileSystem.removeFile(uri);
     throw error;
   }
-  await shareFile(uri, mimeType);
+  return uri;
+}
+
+export async function shareTextFile(fileSystem, { mimeType, ...file }) {
+  await shareFile(await writeTextFile(fileSystem, file), mimeType);
 }

@@ -1,6 +1,8 @@
-import { mapKeys, noop, omitBy, pick } from "es-toolkit";
+import { Mutex } from "async-mutex";
+import { isEqual, mapKeys, noop, omit, omitBy, pick } from "es-toolkit";
 import { doc, getDocFromServer, updateDoc } from "firebase/firestore";
 
+import { AppError } from "#domain/errors";
 import { subscribeWhileOnline } from "#services/app/connectivity";
 import { subscribeToDocument } from "#services/firebase/snapshots";
 import { createPersistedValues } from "#services/storage/createPersistedValues";
@@ -44,28 +46,43 @@ export function createProfileService({
     key: "profile",
     defaultValues: { serverProfile: null, pendingChanges: {} },
   });
-  let unsubscribe = noop;
+  // Overlapping pushes could mark a value as stored while an older one follows.
+  const pushMutex = new Mutex();
+  let unsubscribe = null;
 
-  function storeUser(user) {
-    // The server holds this data, so a failed write loses nothing.
-    return state.update({ serverProfile: convertToProfile(user) }).catch(noop);
+  const getPendingChanges = () => state.getValues().pendingChanges;
+  const countPendingChanges = () => Object.keys(getPendingChanges()).length;
+
+  async function storeUser(user) {
+    const serverProfile = convertToProfile(user);
+    if (!isEqual(serverProfile, state.getValues().serverProfile)) {
+      // The server holds this data, so a failed write loses nothing.
+      await state.update({ serverProfile }).catch(noop);
+    }
   }
 
   /** Needs the network only the first time on a device. */
-  async function load() {
-    await state.load();
-    if (state.getValues().serverProfile === null) {
-      const snapshot = await getDocFromServer(reference);
-      await storeUser(snapshot.data());
+  async function fetchIfMissing() {
+    if (state.getValues().serverProfile !== null) {
+      return;
     }
+    const snapshot = await getDocFromServer(reference);
+    if (!snapshot.exists()) {
+      throw new AppError("unauthenticated", `User ${userId} has no document`);
+    }
+    await storeUser(snapshot.data());
   }
 
   async function pushChanges() {
-    const changes = state.getValues().pendingChanges;
-    if (!connectivity.isOnline() || Object.keys(changes).length === 0) {
+    const changes = getPendingChanges();
+    if (!connectivity.isOnline() || countPendingChanges() === 0) {
       return;
     }
     await updateDoc(reference, convertToFieldPaths(changes));
+    // After `stop`, a write would restore what a sign-out has removed.
+    if (!unsubscribe) {
+      return;
+    }
     const { serverProfile, pendingChanges } = state.getValues();
     await state.update({
       serverProfile: { ...serverProfile, ...changes },
@@ -77,13 +94,23 @@ export function createProfileService({
   }
 
   // Changes that fail stay pending, and go with the next change or reconnect.
-  const requestPush = () => pushChanges().catch(noop);
+  const requestPush = () => pushMutex.runExclusive(pushChanges).catch(noop);
 
   /** Resolves when `changes` are on the device. */
   async function update(changes) {
-    const { pendingChanges } = state.getValues();
-    await state.update({ pendingChanges: { ...pendingChanges, ...changes } });
+    const pendingChanges = { ...getPendingChanges(), ...changes };
+    await state.update({ pendingChanges });
     requestPush();
+  }
+
+  /** Returns the user document `user` as it will be after the next push. */
+  function applyPendingChanges(user) {
+    const changes = getPendingChanges();
+    return {
+      ...user,
+      ...pick(changes, TOP_LEVEL_FIELDS),
+      preferences: { ...user.preferences, ...omit(changes, TOP_LEVEL_FIELDS) },
+    };
   }
 
   function start() {
@@ -99,25 +126,28 @@ export function createProfileService({
   }
 
   async function stop() {
-    unsubscribe();
+    unsubscribe?.();
+    unsubscribe = null;
     await state.waitForWrites();
   }
 
   /** Resolves with the storage keys that still hold pending changes. */
   async function removeSyncedData() {
-    const { pendingChanges } = state.getValues();
-    if (Object.keys(pendingChanges).length === 0) {
+    if (countPendingChanges() === 0) {
       return [];
     }
-    await storage.setItem(state.key, { pendingChanges });
+    await storage.setItem(state.key, { pendingChanges: getPendingChanges() });
     return [state.key];
   }
 
   return {
     store: state.store,
     getProfile: () => selectProfile(state.getValues()),
-    load,
+    load: state.load,
+    fetchIfMissing,
     update,
+    countPendingChanges,
+    applyPendingChanges,
     start,
     stop,
     removeSyncedData,

@@ -44,6 +44,13 @@ jest.mock("react-native/Libraries/AppState/AppState", () =>
   require("../../fakes/appState.js"),
 );
 
+jest.mock("expo-screen-capture", () => ({
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+}));
+
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
