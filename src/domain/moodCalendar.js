@@ -9,6 +9,10 @@ export function getMonth(date) {
   return date.slice(0, 7);
 }
 
+export function getDayOfMonth(date) {
+  return Number(date.slice(8));
+}
+
 export function getFirstDate(month) {
   return `${month}-01`;
 }

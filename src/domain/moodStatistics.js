@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { round, sumBy } from "es-toolkit";
 
 /** The number of registrations that each side of a comparison needs. */
 export const MIN_COMPARISON_COUNT = 5;
@@ -20,6 +20,11 @@ export function summarizeMood(registrations) {
   };
 }
 
+/** Returns the difference of two summaries' `meanMood`, to one decimal. */
+export function subtractMeanMoods(minuend, subtrahend) {
+  return round(minuend.meanMood - subtrahend.meanMood, 1);
+}
+
 export function isComparable({ count }) {
   return count >= MIN_COMPARISON_COUNT;
 }
@@ -33,7 +38,7 @@ export function compareMood(currentRegistrations, previousRegistrations) {
   const previous = summarizeMood(previousRegistrations);
   const change =
     isComparable(current) && isComparable(previous)
-      ? Math.round((current.meanMood - previous.meanMood) * 10) / 10
+      ? subtractMeanMoods(current, previous)
       : null;
   return { current, previous, change };
 }

@@ -1,7 +1,11 @@
-import { groupBy, maxBy, minBy } from "es-toolkit";
+import { groupBy, maxBy, memoize, minBy } from "es-toolkit";
 
 import { getDayPart } from "#domain/calendar";
-import { isComparable, summarizeMood } from "#domain/moodStatistics";
+import {
+  isComparable,
+  subtractMeanMoods,
+  summarizeMood,
+} from "#domain/moodStatistics";
 import { getRegistrationDate, getRegistrationTime } from "#domain/registration";
 
 export const WEEKDAYS = [
@@ -13,6 +17,9 @@ export const WEEKDAYS = [
   "saturday",
   "sunday",
 ];
+
+/** Groups whose means differ by less than this are not ranked. */
+const MIN_NOTABLE_DIFFERENCE = 0.5;
 
 const ORDERED_DAY_PARTS = ["morning", "afternoon", "evening", "night"];
 
@@ -28,6 +35,10 @@ export function findMoodExtremes(items) {
     lowest: minBy(ratedItems, ({ meanMood }) => meanMood) ?? null,
     highest: maxBy(ratedItems, ({ meanMood }) => meanMood) ?? null,
   };
+}
+
+export function isNotableDifference({ lowest, highest }) {
+  return subtractMeanMoods(highest, lowest) >= MIN_NOTABLE_DIFFERENCE;
 }
 
 /**
@@ -48,8 +59,9 @@ function compareGroups(registrations, keys, getKey) {
 }
 
 export function calculateMoodByWeekday(registrations) {
+  const getCachedWeekday = memoize(getWeekday);
   return compareGroups(registrations, WEEKDAYS, (registration) =>
-    getWeekday(getRegistrationDate(registration)),
+    getCachedWeekday(getRegistrationDate(registration)),
   );
 }
 

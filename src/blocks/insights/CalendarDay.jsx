@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Touchable } from "#components/buttons/Touchable";
 import { MoodBadge } from "#components/mood/MoodBadge";
 import { AppText } from "#components/texts/AppText";
+import { getDayOfMonth } from "#domain/moodCalendar";
 import { useInsightsDescriptions } from "#hooks/insights/useInsightsDescriptions";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { getTintStyle } from "#styles/themes";
@@ -25,7 +26,7 @@ function DayNumber({ date, isToday }) {
         align="center"
         maxFontSizeMultiplier={1.5}
       >
-        {Number(date.slice(-2))}
+        {getDayOfMonth(date)}
       </AppText>
     </View>
   );

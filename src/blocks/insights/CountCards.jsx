@@ -13,7 +13,7 @@ export function CountCards({ typeCounts, topFeelings }) {
     <>
       <InsightCard title={t("types.title")}>
         <CountBars
-          color="primary"
+          tone="primary"
           items={typeCounts.map(({ type, count }) => ({
             key: type,
             label: getTypeLabel(type),
@@ -27,7 +27,7 @@ export function CountCards({ typeCounts, topFeelings }) {
       >
         {hasFeelings && (
           <CountBars
-            color="accent"
+            tone="accent"
             items={topFeelings.map(({ feeling, count }) => ({
               key: feeling,
               label: getFeelingLabel(feeling),

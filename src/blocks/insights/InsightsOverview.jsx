@@ -57,10 +57,12 @@ function PeriodPatterns({ insights }) {
     <>
       <PatternCard
         title={t("patterns.byWeekday")}
+        dayCount={insights.days.length}
         groups={insights.moodByWeekday}
       />
       <PatternCard
         title={t("patterns.byDayPart")}
+        dayCount={insights.days.length}
         groups={insights.moodByDayPart}
       />
       <AppText variant="bodySmall" color="secondaryText" align="center">

@@ -3,45 +3,48 @@ import { StyleSheet, View } from "react-native";
 import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { AppText } from "#components/texts/AppText";
-import { radii } from "#styles/tokens";
+import { getTintStyle } from "#styles/themes";
+import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
 /**
- * A horizontal bar for each of `items`, `{ key, label, count }`, scaled to the
- * largest count. `color` is a key of the theme's colours.
+ * A horizontal bar, tinted with `tone`, for each of `items`:
+ * `{ key, label, count }`. The largest count fills the width.
  */
-export function CountBars({ items, color }) {
-  const { colors } = useTheme();
-  const maxCount = Math.max(1, ...items.map(({ count }) => count));
+export function CountBars({ items, tone }) {
+  const tintStyle = getTintStyle(useTheme(), tone);
+  const maxCount = Math.max(...items.map(({ count }) => count));
 
   return (
-    <Stack>
+    <Stack gap="sm">
       {items.map(({ key, label, count }) => (
-        <Stack key={key} accessible aria-label={`${label}: ${count}`} gap="xs">
-          <Row align="flex-end">
+        <Row key={key} accessible aria-label={`${label}: ${count}`}>
+          <View style={styles.track}>
+            {count > 0 && (
+              <View
+                style={[
+                  styles.bar,
+                  tintStyle,
+                  { width: `${(100 * count) / maxCount}%` },
+                ]}
+              />
+            )}
             <AppText variant="label" style={styles.label}>
               {label}
             </AppText>
-            <AppText variant="labelStrong">{count}</AppText>
-          </Row>
-          <View style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  backgroundColor: colors[color],
-                  width: `${(100 * count) / maxCount}%`,
-                },
-              ]}
-            />
           </View>
-        </Stack>
+          <AppText variant="labelStrong" align="right" style={styles.count}>
+            {count}
+          </AppText>
+        </Row>
       ))}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
-  bar: { borderRadius: radii.pill, height: 8 },
+  track: { flex: 1 },
+  bar: { borderRadius: radii.sm, bottom: 0, position: "absolute", top: 0 },
+  label: { marginHorizontal: spacing.md, marginVertical: 6 },
+  count: { minWidth: 28 },
 });

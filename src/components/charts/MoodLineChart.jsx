@@ -8,19 +8,19 @@ import {
   MOOD_STEP_HEIGHT,
   MoodBands,
 } from "#components/charts/MoodBands";
+import { SelectionMarker } from "#components/charts/SelectionMarker";
 import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { AppText } from "#components/texts/AppText";
 import { calculateChartPoints } from "#domain/moodChart";
 import { MAX_MOOD, MIN_MOOD } from "#domain/registration";
-import { radii, spacing } from "#styles/tokens";
+import { spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
 const MOOD_SPAN = MAX_MOOD - MIN_MOOD;
 const PLOT_HEIGHT = (MOOD_SPAN + 1) * MOOD_STEP_HEIGHT;
 const PLOT_PADDING = MOOD_STEP_HEIGHT / 2;
 const PLOT_LEFT = MOOD_AXIS_WIDTH + spacing.sm;
-const MARKER_SIZE = 14;
 
 function MoodLine({ values, width }) {
   const { colors } = useTheme();
@@ -30,7 +30,7 @@ function MoodLine({ values, width }) {
     <LineChart
       data={values.map((value) => ({ value: value ?? undefined }))}
       interpolateMissingValues={false}
-      width={width}
+      width={width + 2 * spacing.sm}
       height={MOOD_SPAN * MOOD_STEP_HEIGHT}
       yAxisExtraHeight={PLOT_PADDING}
       yAxisOffset={MIN_MOOD}
@@ -54,22 +54,6 @@ function MoodLine({ values, width }) {
   );
 }
 
-function SelectionMarker({ point }) {
-  const { colors } = useTheme();
-  const ringStyle = {
-    backgroundColor: colors.surface,
-    borderColor: colors.accent,
-    top: point.y - MARKER_SIZE / 2,
-  };
-
-  return (
-    <View style={[styles.marker, { left: PLOT_LEFT + point.x }]}>
-      <View style={[styles.rule, { backgroundColor: colors.accent }]} />
-      <View style={[styles.ring, ringStyle]} />
-    </View>
-  );
-}
-
 /**
  * A line of daily mean moods. `values` are oldest first, with null for a gap.
  * A tap calls `onSelect` with the index of the nearest point. `axisLabels` are
@@ -78,6 +62,7 @@ function SelectionMarker({ point }) {
 export function MoodLineChart({
   values,
   selectedIndex,
+  selectedText,
   onSelect,
   axisLabels,
   label,
@@ -114,7 +99,12 @@ export function MoodLineChart({
         {width > 0 && (
           <>
             <MoodLine key={values.length} values={values} width={width} />
-            <SelectionMarker point={points[selectedIndex]} />
+            <SelectionMarker
+              x={PLOT_LEFT + points[selectedIndex].x}
+              y={points[selectedIndex].y}
+              text={selectedText}
+              chartWidth={layoutWidth}
+            />
           </>
         )}
       </View>
@@ -143,21 +133,6 @@ const styles = StyleSheet.create({
     height: PLOT_HEIGHT,
     overflow: "hidden",
     paddingLeft: MOOD_AXIS_WIDTH,
-  },
-  marker: {
-    alignItems: "center",
-    height: PLOT_HEIGHT,
-    marginLeft: -MARKER_SIZE / 2,
-    position: "absolute",
-    width: MARKER_SIZE,
-  },
-  rule: { flex: 1, opacity: 0.35, width: 1.5 },
-  ring: {
-    borderRadius: radii.pill,
-    borderWidth: 3.5,
-    height: MARKER_SIZE,
-    position: "absolute",
-    width: MARKER_SIZE,
   },
   axis: { gap: 0, paddingLeft: PLOT_LEFT, paddingRight: spacing.sm },
   columnLabel: { flex: 1 },

@@ -3,7 +3,7 @@ import { MIN_COMPARISON_COUNT } from "#domain/moodStatistics";
 import { findMoodExtremes } from "#domain/patterns";
 import { createPeriod } from "#domain/periods";
 import { html } from "#domain/report/html";
-import { renderCalendars } from "#domain/report/renderCalendars";
+import { renderCalendar } from "#domain/report/renderCalendar";
 import { renderChart } from "#domain/report/renderChart";
 import { renderEntries } from "#domain/report/renderEntries";
 import { renderStyles } from "#domain/report/renderStyles";
@@ -88,11 +88,11 @@ export function renderReport(registrations, options, context) {
           </section>
           ${renderPatterns(insights, context)}
           ${renderCounts(insights, context)}
+          ${renderCalendar(insights.days, context)}
           <section class="note">
             ${t("insights:disclaimer")}
             ${t("report:document.method", { minimum: MIN_COMPARISON_COUNT })}
           </section>
-          ${renderCalendars(insights.days, context)}
           ${options.includesEntries ? renderEntries(insights.recordedDays, context) : null}
         </body>
       </html>`,

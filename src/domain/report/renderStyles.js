@@ -11,6 +11,7 @@ export function renderStyles({ colors }) {
     * {
       box-sizing: border-box;
       margin: 0;
+      padding: 0;
     }
     body {
       color: ${colors.text};
@@ -52,7 +53,7 @@ export function renderStyles({ colors }) {
     }
     section {
       break-inside: avoid;
-      margin-top: 13pt;
+      margin-top: 11pt;
     }
     svg {
       display: block;
@@ -93,7 +94,7 @@ export function renderStyles({ colors }) {
       line-height: 1.2;
     }
     .bars td {
-      padding: 1.5pt 0;
+      padding: 1pt 0;
     }
     .bars .label {
       width: 46%;
@@ -109,19 +110,18 @@ export function renderStyles({ colors }) {
     }
     .calendar {
       border-collapse: separate;
-      border-spacing: 1.5pt;
-      font-size: 8pt;
-      line-height: 1.15;
+      border-spacing: 1pt;
+      font-size: 7pt;
       text-align: center;
+      white-space: nowrap;
     }
     .calendar td {
-      border-radius: 3pt;
-      height: 20pt;
-      vertical-align: top;
+      border-radius: 2pt;
+      height: 14pt;
     }
-    .calendar small {
-      display: block;
-      font-size: 6.5pt;
+    .calendar .month {
+      text-align: left;
+      width: 20pt;
     }
     .entries {
       margin-top: 18pt;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { MIN_COMPARISON_COUNT } from "#domain/moodStatistics";
-import { findMoodExtremes } from "#domain/patterns";
+import { findMoodExtremes, isNotableDifference } from "#domain/patterns";
 import { useFormatters } from "#hooks/locale/useFormatters";
 
 const DIRECTIONS_BY_SIGN = { [-1]: "lower", 0: "equal", 1: "higher" };
@@ -64,18 +64,18 @@ export function useInsightsDescriptions() {
     if (!lowest) {
       return t("patterns.tooFew", { minimum: MIN_COMPARISON_COUNT });
     }
-    if (lowest === highest) {
-      return t("patterns.equal");
+    if (!isNotableDifference({ lowest, highest })) {
+      return t("patterns.similar");
     }
     const listTies = ({ meanMood }) =>
       groups
         .filter((group) => group.meanMood === meanMood)
         .map(({ key }) => t(`groups.${key}.phrase`))
         .join(t("patterns.conjunction"));
-    return t("patterns.extremes", {
-      highest: listTies(highest),
-      lowest: listTies(lowest),
-    });
+    const phrases = { highest: listTies(highest), lowest: listTies(lowest) };
+    return groups.some(({ count, meanMood }) => count > 0 && meanMood === null)
+      ? t("patterns.partialExtremes", phrases)
+      : t("patterns.extremes", phrases);
   }
 
   return {

@@ -34,7 +34,7 @@ export function InsightsScreen({ navigation, route }) {
           <Button
             label={t("newRegistration")}
             icon={Plus}
-            onPress={() => openNewRegistration()}
+            onPress={openNewRegistration}
           />
         ) : (
           <ListGroup>

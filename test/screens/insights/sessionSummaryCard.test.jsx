@@ -1,0 +1,81 @@
+import { render, screen } from "@testing-library/react-native";
+import { I18nextProvider } from "react-i18next";
+
+import { SessionSummaryCard } from "#blocks/insights/SessionSummaryCard";
+import {
+  FormattersContext,
+  useCreateFormatters,
+} from "#hooks/locale/useFormatters";
+import { createI18n } from "#locales/createI18n";
+
+import { buildMoods } from "../../support/moods.js";
+import { buildSteps, buildTask } from "../../support/tasks.js";
+
+jest.useFakeTimers({ now: new Date("2027-02-15T10:00:00Z") });
+
+function FormattersProvider({ children }) {
+  return (
+    <FormattersContext value={useCreateFormatters()}>
+      {children}
+    </FormattersContext>
+  );
+}
+
+function renderCard(props) {
+  render(
+    <I18nextProvider i18n={createI18n("en")}>
+      <FormattersProvider>
+        <SessionSummaryCard
+          registrations={[]}
+          tasks={[]}
+          since="2027-02-08T10:00:00.000Z"
+          therapistId="therapist"
+          {...props}
+        />
+      </FormattersProvider>
+    </I18nextProvider>,
+  );
+}
+
+test("shows the figures of the shared entries since the session", () => {
+  renderCard({
+    registrations: [
+      ...buildMoods("2027-02-05", [4, 4, 4, 4, 4]),
+      ...buildMoods("2027-02-09", [2, 3]),
+      ...buildMoods("2027-02-10", [1], { isPrivate: true }),
+      ...buildMoods("2027-02-12", [8, 8, 9], { feelings: ["calm"] }),
+    ],
+  });
+
+  expect(screen.root).toHaveTextContent(/6\.0Average mood5 registrations/);
+  expect(screen.getByText("2.0 higher than the period before")).toBeVisible();
+  expect(screen.root).toHaveTextContent(/2\.5Lowest dayTue 9 Feb/);
+  expect(screen.root).toHaveTextContent(/8\.3Highest dayFri 12 Feb/);
+  expect(screen.getByText("Calm 3×")).toBeVisible();
+});
+
+test("shows the progress on assigned to-dos only", () => {
+  const assignedBy = "therapist";
+  renderCard({
+    tasks: [
+      buildTask({
+        assignedBy,
+        status: "done",
+        completedAt: "2027-02-10T08:00:00.000Z",
+      }),
+      buildTask({ assignedBy, steps: buildSteps(["a", "b", "c"], ["a"]) }),
+      buildTask({ title: "My own task" }),
+    ],
+  });
+
+  expect(screen.getByText("Assigned to-dos: 1 of 2 done")).toBeVisible();
+  expect(screen.getByText("1 of 3 steps")).toBeVisible();
+  expect(screen.queryByText("My own task")).toBeNull();
+});
+
+test("says so when there is no session and nothing to summarise", () => {
+  renderCard({ since: null });
+
+  expect(screen.getByText("Before the first session")).toBeVisible();
+  expect(screen.getByText("No shared entries in this time.")).toBeVisible();
+});
