@@ -13,6 +13,7 @@ import {
   DEV_PASSWORD,
   LOGINS,
 } from "./logins.js";
+import { seedSessions } from "./sessions.js";
 import { seedTasks } from "./tasks.js";
 
 const app = initializeApp({ projectId: DEV_ENVIRONMENT.projectId });
@@ -22,6 +23,7 @@ await seedAccounts(admin);
 await seedJournals(admin);
 await seedTasks(admin);
 await seedChats(admin);
+await seedSessions(admin);
 await seedConnections(admin);
 
 console.log(`

@@ -1,6 +1,5 @@
 import dayjs from "dayjs";
-
-import { createTextSchema } from "#domain/text";
+import { z } from "zod";
 
 export const MAX_TOPIC_LENGTH = 500;
 export const ENDED_SESSION_PAGE_SIZE = 20;
@@ -8,21 +7,26 @@ export const ENDED_SESSION_PAGE_SIZE = 20;
 // How far from `scheduledAt` a start is still expected.
 const START_TOLERANCE_MINUTES = 60;
 
-export const topicTextSchema = createTextSchema(
-  MAX_TOPIC_LENGTH,
-  "sessions:errors.topicTooLong",
-).min(1, "sessions:errors.topicRequired");
+// The pattern is that of the Firestore rules.
+const httpsUrlSchema = z
+  .string()
+  .regex(/^https:\/\/\S+$/i)
+  .pipe(z.url());
 
 export function isHttpsUrl(text) {
-  return /^https:\/\/[^\s/]\S*$/i.test(text);
+  return httpsUrlSchema.safeParse(text).success;
 }
 
-/** Returns whether `session` was not started at its time. */
-export function isOverdue(session, now) {
+function isOverdue(session, now) {
   return (
     session.status === "scheduled" &&
     dayjs(now).diff(session.scheduledAt, "minute") > START_TOLERANCE_MINUTES
   );
+}
+
+/** Returns the status of `session`, or "overdue" if it was not started in time. */
+export function getDisplayStatus(session, now) {
+  return isOverdue(session, now) ? "overdue" : session.status;
 }
 
 export function isEarlyStart({ scheduledAt }, now) {

@@ -1,3 +1,4 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import UsersRound from "lucide-react-native/icons/users-round";
@@ -10,6 +11,8 @@ import { ConversationsScreen } from "#screens/chat/ConversationsScreen";
 import { ClientDetailScreen } from "#screens/connections/ClientDetailScreen";
 import { ClientsScreen } from "#screens/connections/ClientsScreen";
 import { InviteScreen } from "#screens/connections/InviteScreen";
+import { SessionEditorScreen } from "#screens/sessions/SessionEditorScreen";
+import { SessionsScreen } from "#screens/sessions/SessionsScreen";
 import { AssignTaskScreen } from "#screens/tasks/AssignTaskScreen";
 
 export const THERAPIST_TABS = [
@@ -20,6 +23,7 @@ export const THERAPIST_TABS = [
     icon: MessageCircle,
     hasUnreadBadge: true,
   },
+  { name: ROUTES.SESSIONS, component: SessionsScreen, icon: CalendarDays },
   { name: ROUTES.INVITE, component: InviteScreen, icon: UserRoundPlus },
 ];
 
@@ -32,5 +36,6 @@ export const THERAPIST_SCREENS = {
   [ROUTES.MAIN]: TherapistTabs,
   [ROUTES.CLIENT_DETAIL]: ClientDetailScreen,
   [ROUTES.ASSIGN_TASK]: AssignTaskScreen,
+  [ROUTES.SESSION_EDITOR]: SessionEditorScreen,
   ...SHARED_SCREENS,
 };

@@ -4,6 +4,11 @@ import { UnreadMessagesCard } from "#blocks/chat/UnreadMessagesCard";
 import { WeekMoodCard } from "#blocks/insights/WeekMoodCard";
 import { MoodPromptCard } from "#blocks/journal/MoodPromptCard";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import {
+  LiveSessionCard,
+  NextSessionCard,
+} from "#blocks/sessions/NextSessionCard";
+import { OrphanedDrafts } from "#blocks/sessions/OrphanedDrafts";
 import { TodayTasksCard } from "#blocks/tasks/TodayTasksCard";
 import { getDayPart, toDeviceDate, toDeviceTime } from "#domain/calendar";
 import { useCurrentMinute } from "#hooks/app/useClock";
@@ -22,8 +27,11 @@ export function HomeScreen() {
       title={t(`greetings.${dayPart}`, { name: displayName })}
       subtitle={formatLongDate(toDeviceDate(now))}
     >
+      <LiveSessionCard />
       <MoodPromptCard />
       <TodayTasksCard />
+      <NextSessionCard />
+      <OrphanedDrafts />
       <UnreadMessagesCard />
       <WeekMoodCard />
     </ScreenLayout>

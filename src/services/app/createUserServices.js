@@ -10,7 +10,11 @@ import { createQueryClient } from "#services/query/createQueryClient";
 import { createQueryPersister } from "#services/query/createQueryPersister";
 import { createReminderService } from "#services/reminders/createReminderService";
 import { createReminderSources } from "#services/reminders/createReminderSources";
-import { createUpcomingSessionsQuery } from "#services/sessions/upcomingSessionsQuery";
+import { createNoteSync } from "#services/sessions/createNoteSync";
+import {
+  createUpcomingSessionsQuery,
+  isSessionClosed,
+} from "#services/sessions/sessionQueries";
 import { createDraftStore } from "#services/storage/createDraftStore";
 import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
 import { createPersistedValues } from "#services/storage/createPersistedValues";
@@ -75,6 +79,11 @@ export function createUserServices({
   const tasks = isClient
     ? createTaskService({ collection: sync.collections.tasks, userId })
     : null;
+  const noteSync = createNoteSync({
+    ...dependencies,
+    drafts,
+    isSessionClosed: (sessionId) => isSessionClosed(queryClient, sessionId),
+  });
   const reminders = createReminderService({
     notifier: adapters.notifier,
     sources: createReminderSources({
@@ -93,6 +102,7 @@ export function createUserServices({
     profile,
     sync,
     outbox,
+    noteSync,
     reminders,
   ]);
   let unsubscribeFromConnectivity = noop;
@@ -164,6 +174,7 @@ export function createUserServices({
     liveQueries,
     getMediaStore,
     outbox,
+    noteSync,
     tasks,
     reminders,
     load,

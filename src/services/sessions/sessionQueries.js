@@ -18,6 +18,8 @@ import {
   subscribeToQuery,
 } from "#services/firebase/snapshots";
 
+const UPCOMING_SESSIONS_KEY = ["upcomingSessions"];
+
 function queryOwnSessions({ firestore, userId, role }, ...constraints) {
   const memberField = role === "client" ? "clientId" : "activeTherapistId";
   return query(
@@ -49,13 +51,19 @@ function createLiveQuery(queryKey, firestoreQuery) {
 /** Returns the live query of a user's scheduled and live sessions, earliest first. */
 export function createUpcomingSessionsQuery(services) {
   return createLiveQuery(
-    ["upcomingSessions"],
+    UPCOMING_SESSIONS_KEY,
     queryOwnSessions(
       services,
       where("status", "in", ["scheduled", "live"]),
       orderBy("scheduledAt"),
     ),
   );
+}
+
+/** Returns whether a session is known to have ended or to have been deleted. */
+export function isSessionClosed(queryClient, sessionId) {
+  const sessions = queryClient.getQueryData(UPCOMING_SESSIONS_KEY)?.value;
+  return sessions?.every(({ id }) => id !== sessionId) ?? false;
 }
 
 /**

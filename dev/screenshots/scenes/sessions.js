@@ -1,0 +1,84 @@
+import { CONNECTED_CLIENTS, LOGINS } from "../../seed/logins.js";
+
+const { client, therapist, newTherapist } = LOGINS;
+const clientInLiveSession = CONNECTED_CLIENTS.find(({ id }) => id === "amira");
+
+const openSessions = (driver) => driver.openTab("Sessions");
+
+async function openFirstRow(driver, name) {
+  await driver.page.getByRole("button", { name }).first().click();
+  await driver.waitForText("sessions:agenda.title");
+}
+
+async function openScheduledRoom(driver) {
+  await openSessions(driver);
+  await openFirstRow(driver, /^Sessi.* Robin/);
+  await driver.waitForText("insights:summary.title");
+}
+
+async function openLiveRoom(driver) {
+  await openSessions(driver);
+  await openFirstRow(driver, /^Sessi.* Amira/);
+  await driver.waitForText(/^The third time/);
+}
+
+async function openClientSessions(driver) {
+  await driver.openTab("Therapy");
+  await driver.press("sessions:title");
+  await driver.waitForText("sessions:statuses.ended");
+}
+
+export const scenes = [
+  { name: "sessions", login: therapist, open: openSessions },
+  { name: "sessions-empty", login: newTherapist, open: openSessions },
+  {
+    name: "session-new",
+    login: therapist,
+    async open(driver) {
+      await openSessions(driver);
+      await driver.press("sessions:list.create");
+    },
+  },
+  { name: "session-scheduled", login: therapist, open: openScheduledRoom },
+  {
+    name: "session-edit",
+    login: therapist,
+    async open(driver) {
+      await openScheduledRoom(driver);
+      await driver.press("sessions:room.edit");
+    },
+  },
+  { name: "session-live", login: therapist, open: openLiveRoom },
+  {
+    name: "session-join",
+    login: clientInLiveSession,
+    open: (driver) => driver.waitForText("sessions:home.join"),
+  },
+  {
+    name: "session-live-client",
+    login: clientInLiveSession,
+    async open(driver) {
+      await driver.press("sessions:home.join");
+      await driver.waitForText(/^Two stops by train/);
+      await driver.scrollToText("sessions:notes.title");
+    },
+  },
+  {
+    name: "session-scheduled-client",
+    login: client,
+    async open(driver) {
+      await driver.press("sessions:home.next");
+      await driver.waitForText("insights:summary.title");
+    },
+  },
+  { name: "sessions-client", login: client, open: openClientSessions },
+  {
+    name: "session-ended",
+    login: client,
+    async open(driver) {
+      await openClientSessions(driver);
+      await openFirstRow(driver, /(Ended|Afgelopen)$/);
+      await driver.waitForText(/^The thought/);
+    },
+  },
+];

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+
+import { ScreenTitle } from "#blocks/layout/ScreenTitle";
+import { SessionStatusBadge } from "#blocks/sessions/SessionStatusBadge";
+import { Row } from "#components/containers/Row";
+import { Stack } from "#components/containers/Stack";
+import { useSessionLabels } from "#hooks/sessions/useSessionLabels";
+
+/** The status, time and other member of a session. `action` follows the status. */
+export function SessionHeader({ session, connection, action }) {
+  const { t } = useTranslation("sessions");
+  const { name, time, status } = useSessionLabels({ session, connection });
+
+  return (
+    <Stack gap="xs">
+      <Row justify="space-between" wrap>
+        <SessionStatusBadge status={status} />
+        {action}
+      </Row>
+      <ScreenTitle title={time} subtitle={t("withName", { name })} />
+    </Stack>
+  );
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet, View } from "react-native";
+
+import { ErrorNotice } from "#blocks/forms/ErrorNotice";
+import { CardLoadState } from "#blocks/sessions/CardLoadState";
+import { ScreenLoadState } from "#blocks/sessions/ScreenLoadState";
+import { SessionRow } from "#blocks/sessions/SessionRow";
+import { Button } from "#components/buttons/Button";
+import { Stack } from "#components/containers/Stack";
+import { SectionHeader } from "#components/texts/SectionHeader";
+import { useSessionSections } from "#hooks/sessions/useSessionSections";
+import { spacing } from "#styles/tokens";
+
+function ListFooter({ olderPages, loadState }) {
+  const { t } = useTranslation("sessions");
+
+  if (loadState.status !== "ready") {
+    return <CardLoadState title={t("list.more")} {...loadState} />;
+  }
+  return (
+    olderPages.hasMore && (
+      <Stack gap="sm">
+        <ErrorNotice error={olderPages.error} />
+        <Button
+          variant="text"
+          label={t("list.loadOlder")}
+          isBusy={olderPages.isLoading}
+          onPress={olderPages.load}
+        />
+      </Stack>
+    )
+  );
+}
+
+/** The live, scheduled and ended sessions of one connection, or else of all. */
+export function SessionList({ connectionId = null, header, empty }) {
+  const { t } = useTranslation("sessions");
+  const { sections, olderPages, ...loadState } =
+    useSessionSections(connectionId);
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={({ session }) => session.id}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader
+          title={t(`statuses.${section.key}`)}
+          style={styles.sectionHeader}
+        />
+      )}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <SessionRow {...item} isNameShown={connectionId === null} />
+        </View>
+      )}
+      ListHeaderComponent={<Stack>{header}</Stack>}
+      ListEmptyComponent={
+        <ScreenLoadState {...loadState}>{empty}</ScreenLoadState>
+      }
+      ListFooterComponent={
+        sections.length > 0 ? (
+          <ListFooter olderPages={olderPages} loadState={loadState} />
+        ) : null
+      }
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, paddingTop: 0 },
+  sectionHeader: { paddingVertical: spacing.sm },
+  row: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { OrphanedDrafts } from "#blocks/sessions/OrphanedDrafts";
+import { ScreenLoadState } from "#blocks/sessions/ScreenLoadState";
+import { EmptyState } from "#components/states/EmptyState";
+
+/** The screen of a session that has not loaded, was deleted or is not readable. */
+export function UnavailableSession({ sessionId, status, retry }) {
+  const { t } = useTranslation("sessions");
+  const navigation = useNavigation();
+
+  return (
+    <ScreenLayout title={t("room.title")} isTitleCompact>
+      <OrphanedDrafts sessionId={sessionId} />
+      <ScreenLoadState status={status} retry={retry}>
+        <EmptyState
+          illustration="sessions"
+          title={t("room.unavailableTitle")}
+          message={t("room.unavailable")}
+          actionLabel={t("room.leave")}
+          onActionPress={() => navigation.popToTop()}
+        />
+      </ScreenLoadState>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+
+import { toDeviceDate, toDeviceTime } from "#domain/calendar";
+import { getAuthor, getSessionStart } from "#domain/session";
+import { renderNotesFile } from "#domain/sessionNotes";
+import { useFormatters } from "#hooks/locale/useFormatters";
+import { useNotes } from "#hooks/sessions/useNotes";
+import { useTopics } from "#hooks/sessions/useTopics";
+
+/** Returns an ended session as a file for useShareTextFile, once it has loaded. */
+export function useNotesFile({ session, connection }) {
+  const { t } = useTranslation("sessions");
+  const { formatPattern, formatTime } = useFormatters();
+  const { notes, status: notesStatus } = useNotes(session.id);
+  const { topics, status: topicsStatus } = useTopics(session.id);
+
+  if (notesStatus !== "ready" || topicsStatus !== "ready") {
+    return null;
+  }
+
+  function formatAuthor(authorId) {
+    const { name, role } = getAuthor(connection, authorId);
+    return `${name} (${t(`roles.${role}`)})`;
+  }
+
+  const date = toDeviceDate(getSessionStart(session));
+  const time = toDeviceTime(getSessionStart(session));
+  const headerLines = [
+    `${formatPattern(date, "D MMMM YYYY")}, ${formatTime(time)}`,
+    formatAuthor(connection.clientId),
+    `${formatAuthor(connection.therapistId)}, ${connection.institutionName}`,
+  ];
+  const fileText = renderNotesFile([
+    { heading: t("file.title"), text: headerLines.join("\n") },
+    { heading: t("agenda.title"), text: session.agenda },
+    {
+      heading: t("topics.title", { name: connection.clientName }),
+      text: topics.map(({ text }) => `- ${text}`).join("\n"),
+    },
+    ...notes.map(({ authorId, text }) => ({
+      heading: formatAuthor(authorId),
+      text,
+    })),
+  ]);
+
+  return {
+    fileName: t("file.name", { date }),
+    mimeType: "text/plain",
+    textParts: [fileText],
+  };
+}

@@ -1,0 +1,47 @@
+import { canReadMessages } from "#domain/message";
+import { useIsOnline } from "#hooks/app/useIsOnline";
+import { useUserServices } from "#hooks/app/useUserServices";
+import { useConnection } from "#hooks/connections/useConnections";
+import { combineLoadStates } from "#hooks/query/combineLoadStates";
+import { useLiveQuery } from "#hooks/query/useLiveQuery";
+import { useUpcomingSessions } from "#hooks/sessions/useUpcomingSessions";
+import { createSessionQuery } from "#services/sessions/sessionQueries";
+
+function useSessionDocument(sessionId) {
+  const isOnline = useIsOnline();
+  const upcomingSession = useUpcomingSessions().sessions.find(
+    ({ id }) => id === sessionId,
+  );
+  const { data, status, errorCode, retry } = useLiveQuery(
+    createSessionQuery(useUserServices(), sessionId),
+  );
+
+  if (upcomingSession) {
+    return { session: upcomingSession, status: "ready", retry };
+  }
+  if (errorCode === "permission-denied") {
+    return { session: null, status: "ready", retry };
+  }
+  // The session has closed since the device stored this version.
+  if (!isOnline && data && data.status !== "ended") {
+    return { session: null, status: "offline", retry };
+  }
+  return { session: data ?? null, status, retry };
+}
+
+/**
+ * Returns a session and its connection. With `status` "ready", both are null if
+ * the session was deleted or the user may no longer read it.
+ */
+export function useSession(sessionId) {
+  const { userId } = useUserServices();
+  const { session, ...sessionState } = useSessionDocument(sessionId);
+  const { connection, ...connectionState } = useConnection(
+    session?.connectionId,
+  );
+  const loadState = combineLoadStates([sessionState, connectionState]);
+
+  return canReadMessages(connection, userId)
+    ? { session, connection, ...loadState }
+    : { session: null, connection: null, ...loadState };
+}

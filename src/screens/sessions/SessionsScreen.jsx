@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+
+import { OrphanedDrafts } from "#blocks/sessions/OrphanedDrafts";
+import { SessionListLayout } from "#blocks/sessions/SessionListLayout";
+import { ROUTES } from "#constants/routes";
+import { useActiveConnections } from "#hooks/sessions/useActiveConnections";
+
+export function SessionsScreen({ navigation }) {
+  const { t } = useTranslation("sessions");
+  const { connections } = useActiveConnections();
+
+  return (
+    <SessionListLayout
+      canSchedule={connections.length > 0}
+      header={<OrphanedDrafts />}
+      emptyProps={{
+        message: t("list.noClients"),
+        actionLabel: t("list.invite"),
+        onActionPress: () => navigation.navigate(ROUTES.INVITE),
+      }}
+    />
+  );
+}
