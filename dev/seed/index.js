@@ -7,6 +7,7 @@ import { seedAccounts } from "./accounts.js";
 import { seedChats } from "./chat.js";
 import { seedConnections } from "./connections.js";
 import { seedJournals } from "./journal.js";
+import { seedLibrary } from "./library.js";
 import {
   DEV_INSTITUTION,
   DEV_INVITE_CODE,
@@ -14,6 +15,7 @@ import {
   LOGINS,
 } from "./logins.js";
 import { seedSessions } from "./sessions.js";
+import { seedHelpTickets } from "./settings.js";
 import { seedTasks } from "./tasks.js";
 
 const app = initializeApp({ projectId: DEV_ENVIRONMENT.projectId });
@@ -21,10 +23,12 @@ const admin = { auth: getAuth(app), firestore: getFirestore(app) };
 
 await seedAccounts(admin);
 await seedJournals(admin);
+await seedLibrary(admin);
 await seedTasks(admin);
 await seedChats(admin);
 await seedSessions(admin);
 await seedConnections(admin);
+await seedHelpTickets(admin);
 
 console.log(`
 Browser preview: http://localhost:${DEV_ENVIRONMENT.ports.metro}

@@ -1,0 +1,79 @@
+import { resolve } from "node:path";
+
+import { countBy, difference } from "es-toolkit";
+
+import {
+  publishArticles,
+  unpublishArticle,
+} from "../articles/publishArticles.js";
+import {
+  DEFAULT_ARTICLE_DIRECTORY,
+  readArticles,
+} from "../articles/readArticles.js";
+import { createAction } from "../createAction.js";
+
+const OUTCOMES = ["added", "updated", "unchanged", "skipped"];
+
+// npm runs scripts in the package root, and keeps the shell's directory in INIT_CWD.
+const resolveDirectory = (path) => resolve(process.env.INIT_CWD ?? "", path);
+
+function formatResult({ id, outcome }) {
+  return outcome === "skipped"
+    ? `skipped ${id}: it was unpublished. To restore it, pass --republish ${id}`
+    : `${outcome} ${id}`;
+}
+
+async function publishDirectory(firestore, directory, options) {
+  const { dryRun: isDryRun, republish: republishedIds = [] } = options;
+  const articles = readArticles(directory);
+  const [unknownId] = difference(
+    republishedIds,
+    articles.map(({ id }) => id),
+  );
+  if (unknownId) {
+    throw new Error(`--republish "${unknownId}" has no file in ${directory}`);
+  }
+
+  const results = await publishArticles(firestore, articles, {
+    isDryRun,
+    republishedIds,
+  });
+  const counts = countBy(results, ({ outcome }) => outcome);
+  const totals = OUTCOMES.map((name) => `${counts[name] ?? 0} ${name}`);
+  return [
+    ...results
+      .filter(({ outcome }) => outcome !== "unchanged")
+      .map(formatResult),
+    `${isDryRun ? "Dry run, nothing written" : "Published"}: ${totals.join(", ")}.`,
+  ];
+}
+
+async function unpublishById(firestore, id) {
+  await unpublishArticle(firestore, id);
+  return [`Unpublished ${id}.`];
+}
+
+export function addArticleCommands(program) {
+  const articles = program
+    .command("articles")
+    .description("publish and withdraw library articles");
+
+  articles
+    .command("publish")
+    .description("validate every markdown file, then write those that changed")
+    .argument(
+      "[directory]",
+      "directory of .md files",
+      resolveDirectory,
+      DEFAULT_ARTICLE_DIRECTORY,
+    )
+    .option("--dry-run", "show what would change, and write nothing")
+    .option("--republish <ids...>", "restore these unpublished articles")
+    .action(createAction(publishDirectory));
+
+  articles
+    .command("unpublish")
+    .description("remove an article from the library on every phone")
+    .argument("<id>", "the article's file name without .md")
+    .action(createAction(unpublishById));
+}

@@ -1,0 +1,25 @@
+import { Command, Option } from "commander";
+
+import { addArticleCommands } from "./commands/articles.js";
+import { addInstitutionCommands } from "./commands/institutions.js";
+import { addTherapistCommands } from "./commands/therapists.js";
+import { addTicketCommands } from "./commands/tickets.js";
+
+export function createProgram() {
+  const program = new Command("npm run admin --")
+    .description("Tidenote's back office. Needs --emulator or --project.")
+    .addOption(
+      new Option(
+        "--emulator",
+        "use the emulators of a running `npm run dev`",
+      ).conflicts("project"),
+    )
+    .option("--project <id>", "use this Firebase project")
+    .configureHelp({ showGlobalOptions: true });
+
+  addArticleCommands(program);
+  addInstitutionCommands(program);
+  addTherapistCommands(program);
+  addTicketCommands(program);
+  return program;
+}
