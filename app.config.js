@@ -21,6 +21,8 @@ export function createAppConfig({ rootDirectory, identifier }) {
         backgroundColor: BRAND_COLOR,
       },
       permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+      // expo-screen-capture adds this for its unused screenshot listener.
+      blockedPermissions: ["android.permission.READ_MEDIA_IMAGES"],
     },
     plugins: [
       [

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { PrivacyProvider } from "#blocks/lock/PrivacyProvider";
 import { ToastProvider } from "#components/feedback/Toast";
 import { AppServicesContext } from "#hooks/app/useAppServices";
 import { useDeviceSettings } from "#hooks/app/useSettings";
@@ -57,7 +58,9 @@ export function AppProviders({ services, children }) {
             <QueryClientProvider client={services.queryClient}>
               <LanguageProvider>
                 <ThemeProvider>
-                  <ToastProvider>{children}</ToastProvider>
+                  <PrivacyProvider>
+                    <ToastProvider>{children}</ToastProvider>
+                  </PrivacyProvider>
                 </ThemeProvider>
               </LanguageProvider>
             </QueryClientProvider>

@@ -9,7 +9,7 @@ import { groupBy } from "es-toolkit";
 import { chromium } from "playwright-core";
 
 import { DEV_ENVIRONMENT } from "../emulators/environments.js";
-import { DEV_PASSWORD } from "../seed/logins.js";
+import { DEV_PASSWORD, LOGINS } from "../seed/logins.js";
 import { createDriver } from "./createDriver.js";
 
 const PREVIEW_URL = `http://localhost:${DEV_ENVIRONMENT.ports.metro}`;
@@ -72,12 +72,25 @@ async function signIn(driver, login) {
   await driver.press("auth:signIn");
 }
 
+/** No browser setting selects this theme. The choice outlasts a sign-out. */
+async function chooseHighContrast(driver) {
+  await signIn(driver, LOGINS.newTherapist);
+  await driver.press("layout:settings");
+  await driver.press("settings:appearance.labels.themeName");
+  await driver.press("settings:appearance.options.highContrast", "radio");
+  await driver.press("settings:signOut.label");
+  await driver.press("settings:signOut.confirm");
+}
+
 async function captureScene(driver, scene, { isFirstOfLogin }) {
   const { page } = driver;
   const { theme, language, width } = options;
   const path = `screenshots/${theme}-${language}-${width}/${scene.name}.png`;
   try {
     await page.goto(PREVIEW_URL);
+    if (theme === "highContrast" && isFirstOfLogin) {
+      await chooseHighContrast(driver);
+    }
     if (scene.login && isFirstOfLogin) {
       await signIn(driver, scene.login);
     }

@@ -22,11 +22,19 @@ function createBrowserNotifier() {
   return notifier;
 }
 
+/** Unlocks at once, unless the page's URL ends in "?refuseUnlock". */
+function createBrowserAuthentication() {
+  const authentication = createScriptedDeviceAuthentication();
+  authentication.answerPrompt = () =>
+    window.location.search !== "?refuseUnlock";
+  return authentication;
+}
+
 /** Returns the adapters for what a browser lacks. */
 export function createBrowserStandIns() {
   return {
     keyStore: localStorageKeyStore,
-    deviceAuthentication: createScriptedDeviceAuthentication(),
+    deviceAuthentication: createBrowserAuthentication(),
     fileSystem: createBrowserFileSystem(),
     createMediaStore: createBrowserMediaStore,
     notifier: createBrowserNotifier(),

@@ -37,4 +37,9 @@ export const ROUTES = {
   CONNECTION_SESSIONS: "ConnectionSessions",
   SESSION_ROOM: "SessionRoom",
   SETTINGS: "Settings",
+  PASSWORD: "Password",
+  HELPDESK: "Helpdesk",
+  ABOUT: "About",
+  PRIVACY_NOTICE: "PrivacyNotice",
+  DELETE_ACCOUNT: "DeleteAccount",
 };

@@ -8,6 +8,7 @@ import { Icon } from "#components/icons/Icon";
 import { CountBadge } from "#components/labels/CountBadge";
 import { AppText } from "#components/texts/AppText";
 import { useUnreadCount } from "#hooks/connections/useConnections";
+import { useProfileLanguageSync } from "#hooks/profile/useProfileLanguageSync";
 import { useReminders } from "#hooks/reminders/useReminders";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
@@ -86,6 +87,7 @@ function TabBar({ tabs, state, navigation }) {
 /** Each of `tabs` is `{ name, component, icon, hasUnreadBadge }`. */
 export function TabNavigator({ tabs }) {
   useReminders();
+  useProfileLanguageSync();
 
   return (
     <Tabs.Navigator

@@ -3,6 +3,11 @@ import { ChatScreen } from "#screens/chat/ChatScreen";
 import { ImageViewerScreen } from "#screens/chat/ImageViewerScreen";
 import { ConnectionSessionsScreen } from "#screens/sessions/ConnectionSessionsScreen";
 import { SessionRoomScreen } from "#screens/sessions/SessionRoomScreen";
+import { AboutScreen } from "#screens/settings/AboutScreen";
+import { DeleteAccountScreen } from "#screens/settings/DeleteAccountScreen";
+import { HelpdeskScreen } from "#screens/settings/HelpdeskScreen";
+import { PasswordScreen } from "#screens/settings/PasswordScreen";
+import { PrivacyNoticeScreen } from "#screens/settings/PrivacyNoticeScreen";
 import { SettingsScreen } from "#screens/settings/SettingsScreen";
 
 /** The root stack's screens that both roles have. */
@@ -12,4 +17,9 @@ export const SHARED_SCREENS = {
   [ROUTES.CONNECTION_SESSIONS]: ConnectionSessionsScreen,
   [ROUTES.SESSION_ROOM]: SessionRoomScreen,
   [ROUTES.SETTINGS]: SettingsScreen,
+  [ROUTES.PASSWORD]: PasswordScreen,
+  [ROUTES.HELPDESK]: HelpdeskScreen,
+  [ROUTES.ABOUT]: AboutScreen,
+  [ROUTES.PRIVACY_NOTICE]: PrivacyNoticeScreen,
+  [ROUTES.DELETE_ACCOUNT]: DeleteAccountScreen,
 };

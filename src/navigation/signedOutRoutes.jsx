@@ -11,6 +11,7 @@ import { StorageErrorScreen } from "#screens/auth/StorageErrorScreen";
 import { TherapistOnboardingScreen } from "#screens/auth/TherapistOnboardingScreen";
 import { VerifyEmailScreen } from "#screens/auth/VerifyEmailScreen";
 import { WelcomeScreen } from "#screens/auth/WelcomeScreen";
+import { PrivacyNoticeScreen } from "#screens/settings/PrivacyNoticeScreen";
 
 /** The root stack's screens for each account status before "signedIn". */
 export const SCREENS_BY_STATUS = {
@@ -23,6 +24,7 @@ export const SCREENS_BY_STATUS = {
     [ROUTES.SIGN_IN]: SignInScreen,
     [ROUTES.CODE_SIGN_IN]: CodeSignInScreen,
     [ROUTES.RESET_PASSWORD]: ResetPasswordScreen,
+    [ROUTES.PRIVACY_NOTICE]: PrivacyNoticeScreen,
   },
   unverified: { [ROUTES.MAIN]: VerifyEmailScreen },
   unregistered: {

@@ -7,6 +7,7 @@ import { LinkButton } from "#components/buttons/LinkButton";
 import { Row } from "#components/containers/Row";
 import { useToast } from "#components/feedback/Toast";
 import { OptionSheet } from "#components/sheets/OptionSheet";
+import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
 import { AppText } from "#components/texts/AppText";
 import { CRISIS_NUMBERS, UNLISTED_COUNTRY } from "#constants/crisisLines";
 import { useCrisisSettings } from "#hooks/crisis/useCrisisSettings";
@@ -45,14 +46,17 @@ export function CrisisCountryRow() {
         accessibilityLabel={t("country.changeLabel")}
         onPress={() => setIsChoosing(true)}
       />
-      <OptionSheet
-        isVisible={isChoosing}
-        title={t("country.title")}
-        options={options}
-        value={country}
-        onChange={handleChange}
-        onClose={() => setIsChoosing(false)}
-      />
+      {/* The right numbers must be within reach while the app is locked. */}
+      <OverlayVisibilityContext value={true}>
+        <OptionSheet
+          isVisible={isChoosing}
+          title={t("country.title")}
+          options={options}
+          value={country}
+          onChange={handleChange}
+          onClose={() => setIsChoosing(false)}
+        />
+      </OverlayVisibilityContext>
     </Row>
   );
 }

@@ -8,14 +8,19 @@ import { Button } from "#components/buttons/Button";
 import { LinkButton } from "#components/buttons/LinkButton";
 import { Stack } from "#components/containers/Stack";
 import { useCrisisSettings } from "#hooks/crisis/useCrisisSettings";
+import { useIsLocked } from "#hooks/lock/useIsLocked";
 
-/** Calls the user's number `name`, or asks for it. */
+/** Calls the user's number `name`, or asks for it unless the app is locked. */
 export function OwnNumberButton({ name, variant }) {
   const { t } = useTranslation("crisis");
   const phoneNumber = useCrisisSettings()[name];
+  const isLocked = useIsLocked();
   const [isEditing, setIsEditing] = useState(false);
   const handleEdit = () => setIsEditing(true);
 
+  if (isLocked && !phoneNumber) {
+    return null;
+  }
   return (
     <Stack gap="xs">
       {phoneNumber ? (
@@ -25,10 +30,12 @@ export function OwnNumberButton({ name, variant }) {
             phoneNumber={phoneNumber}
             variant={variant}
           />
-          <LinkButton
-            label={t(`numbers.${name}.change`)}
-            onPress={handleEdit}
-          />
+          {!isLocked && (
+            <LinkButton
+              label={t(`numbers.${name}.change`)}
+              onPress={handleEdit}
+            />
+          )}
         </>
       ) : (
         <Button

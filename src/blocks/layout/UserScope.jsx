@@ -1,16 +1,18 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 
+import { LockGate } from "#blocks/lock/LockGate";
 import { UserServicesContext } from "#hooks/app/useUserServices";
 
 /**
- * Gives one screen its user's services. Each screen has its own scope, because
- * the stack keeps a screen mounted while it closes after a sign-out.
+ * Gives one screen its user's services and app lock. Each screen has its own
+ * scope, because the stack keeps a screen mounted while it closes after a
+ * sign-out.
  */
 export function UserScope({ userServices, children }) {
   return (
     <UserServicesContext value={userServices}>
       <QueryClientProvider client={userServices.queryClient}>
-        {children}
+        <LockGate>{children}</LockGate>
       </QueryClientProvider>
     </UserServicesContext>
   );

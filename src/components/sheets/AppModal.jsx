@@ -2,6 +2,7 @@ import { useContext } from "react";
 import { Modal } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { PrivacyCover } from "#components/containers/PrivacyCover";
 import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
 
 /**
@@ -26,6 +27,7 @@ export function AppModal({ isVisible, onClose, children }) {
       navigationBarTranslucent
     >
       {children}
+      <PrivacyCover />
     </Modal>
   );
 }

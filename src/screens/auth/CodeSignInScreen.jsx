@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { CodeSignInSteps } from "#blocks/auth/CodeSignInSteps";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { PrivacyNoticeButton } from "#blocks/settings/PrivacyNoticeButton";
 
 export function CodeSignInScreen({ route }) {
   const { t } = useTranslation("auth");
@@ -12,6 +13,7 @@ export function CodeSignInScreen({ route }) {
         initialEmail={route.params.email}
         submitLabel={t("signIn")}
       />
+      <PrivacyNoticeButton />
     </ScreenLayout>
   );
 }

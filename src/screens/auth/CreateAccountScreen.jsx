@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { PasswordForm } from "#blocks/auth/PasswordForm";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { PrivacyNoticeButton } from "#blocks/settings/PrivacyNoticeButton";
 import { Button } from "#components/buttons/Button";
 import { ROUTES } from "#constants/routes";
 import { createAccountFormSchema } from "#domain/account";
@@ -35,6 +36,7 @@ export function CreateAccountScreen({ navigation }) {
         autoComplete="new-password"
       />
       <Button label={t("useCode")} variant="text" onPress={handleUseCode} />
+      <PrivacyNoticeButton />
     </ScreenLayout>
   );
 }

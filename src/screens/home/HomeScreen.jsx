@@ -4,6 +4,7 @@ import { UnreadMessagesCard } from "#blocks/chat/UnreadMessagesCard";
 import { WeekMoodCard } from "#blocks/insights/WeekMoodCard";
 import { MoodPromptCard } from "#blocks/journal/MoodPromptCard";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { AppLockOfferCard } from "#blocks/lock/AppLockOfferCard";
 import {
   LiveSessionCard,
   NextSessionCard,
@@ -29,6 +30,7 @@ export function HomeScreen() {
     >
       <LiveSessionCard />
       <MoodPromptCard />
+      <AppLockOfferCard />
       <TodayTasksCard />
       <NextSessionCard />
       <OrphanedDrafts />

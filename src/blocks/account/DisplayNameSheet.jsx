@@ -1,0 +1,39 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { FormTextField } from "#blocks/forms/FormTextField";
+import { SubmitButton } from "#blocks/forms/SubmitButton";
+import { BottomSheet } from "#components/sheets/BottomSheet";
+import { clientFormSchema } from "#domain/account";
+import { useUserServices } from "#hooks/app/useUserServices";
+import { useSchemaForm } from "#hooks/forms/useSchemaForm";
+import { useProfile } from "#hooks/profile/useProfile";
+
+export function DisplayNameSheet({ onClose }) {
+  const { t } = useTranslation("settings");
+  const { role } = useUserServices();
+  const [{ displayName }, updateProfile] = useProfile();
+  const save = useMutation({ mutationFn: updateProfile, onSuccess: onClose });
+  const form = useSchemaForm({
+    schema: clientFormSchema,
+    defaultValues: { displayName },
+    onSubmit: save.mutate,
+  });
+
+  return (
+    <BottomSheet isVisible title={t("profile.changeName")} onClose={onClose}>
+      <FormTextField
+        form={form}
+        name="displayName"
+        label={t("auth:onboarding.name")}
+        hint={t(`profile.nameHints.${role}`)}
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+        onSubmitEditing={() => form.handleSubmit()}
+        autoFocus
+      />
+      <SubmitButton form={form} mutation={save} label={t("common:save")} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,119 @@
+import Mail from "lucide-react-native/icons/mail";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorNotice } from "#blocks/forms/ErrorNotice";
+import { FormTextField } from "#blocks/forms/FormTextField";
+import { SubmitButton } from "#blocks/forms/SubmitButton";
+import { Button } from "#components/buttons/Button";
+import { Card } from "#components/containers/Card";
+import { Stack } from "#components/containers/Stack";
+import { PasswordField } from "#components/inputs/PasswordField";
+import { SegmentedControl } from "#components/inputs/SegmentedControl";
+import { AppText } from "#components/texts/AppText";
+import { IDENTITY_PROOF_SCHEMAS, newPasswordSchema } from "#domain/account";
+import { useRequestCode } from "#hooks/auth/useAccount";
+import { useHasPassword } from "#hooks/auth/useSecurity";
+import { useSchemaForm } from "#hooks/forms/useSchemaForm";
+import { useProfile } from "#hooks/profile/useProfile";
+
+function CodeFields({ form }) {
+  const { t } = useTranslation("settings");
+  const [{ email }] = useProfile();
+  const { mutate, isPending, isSuccess, error } = useRequestCode();
+
+  return (
+    <>
+      <AppText variant="bodySmall" color="secondaryText" aria-live="polite">
+        {t(isSuccess ? "auth:code.sent" : "identity.codeMessage", { email })}
+      </AppText>
+      <ErrorNotice error={error} />
+      <Button
+        icon={Mail}
+        label={t(isSuccess ? "auth:code.resend" : "auth:code.send")}
+        variant="secondary"
+        isBusy={isPending}
+        onPress={() => mutate({ email })}
+      />
+      <FormTextField
+        form={form}
+        name="code"
+        label={t("auth:code.label")}
+        autoComplete="one-time-code"
+        keyboardType="number-pad"
+      />
+    </>
+  );
+}
+
+function MethodForm({ method, hasNewPassword, mutation, ...buttonProps }) {
+  const { t } = useTranslation("settings");
+  const schema = IDENTITY_PROOF_SCHEMAS[method];
+  const form = useSchemaForm({
+    schema: hasNewPassword
+      ? schema.extend({ newPassword: newPasswordSchema })
+      : schema,
+    defaultValues: { currentPassword: "", code: "", newPassword: "" },
+    onSubmit: (values) => mutation.mutate(values),
+  });
+
+  return (
+    <>
+      {method === "code" ? (
+        <CodeFields form={form} />
+      ) : (
+        <FormTextField
+          form={form}
+          name="currentPassword"
+          Input={PasswordField}
+          label={t("identity.currentPassword")}
+          autoComplete="current-password"
+        />
+      )}
+      {hasNewPassword && (
+        <FormTextField
+          form={form}
+          name="newPassword"
+          Input={PasswordField}
+          label={t("auth:newPassword")}
+          hint={t("auth:passwordHint")}
+          autoComplete="new-password"
+        />
+      )}
+      <SubmitButton form={form} mutation={mutation} {...buttonProps} />
+    </>
+  );
+}
+
+/**
+ * Runs `mutation` with the user's `currentPassword` or an e-mailed `code`, and
+ * with a `newPassword` if `hasNewPassword`. Other props go to the submit button.
+ */
+export function IdentityProofForm(formProps) {
+  const { t } = useTranslation("settings");
+  const hasPassword = useHasPassword();
+  const [method, setMethod] = useState(hasPassword ? "password" : "code");
+  const options = Object.keys(IDENTITY_PROOF_SCHEMAS).map((value) => ({
+    value,
+    label: t(`identity.methods.${value}`),
+  }));
+
+  return (
+    <Card>
+      <Stack gap="lg">
+        <AppText role="heading" variant="bodyStrong">
+          {t("identity.title")}
+        </AppText>
+        {hasPassword && (
+          <SegmentedControl
+            label={t("identity.title")}
+            options={options}
+            value={method}
+            onChange={setMethod}
+          />
+        )}
+        <MethodForm key={method} method={method} {...formProps} />
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "#components/buttons/Button";
+import { ROUTES } from "#constants/routes";
+
+export function PrivacyNoticeButton({ variant = "text" }) {
+  const { t } = useTranslation("settings");
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      icon={ShieldCheck}
+      label={t("privacyNotice.title")}
+      variant={variant}
+      onPress={() => navigation.navigate(ROUTES.PRIVACY_NOTICE)}
+    />
+  );
+}

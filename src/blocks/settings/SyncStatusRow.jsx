@@ -1,0 +1,29 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "#components/lists/ListRow";
+import { useSyncStatus } from "#hooks/settings/useSyncStatus";
+
+const ICONS_BY_STATUS = {
+  synced: CloudCheck,
+  syncing: RefreshCw,
+  failed: CloudAlert,
+  offline: CloudOff,
+};
+
+export function SyncStatusRow() {
+  const { t } = useTranslation("settings");
+  const { status, unsyncedCount, syncNow } = useSyncStatus();
+
+  return (
+    <ListRow
+      icon={ICONS_BY_STATUS[status]}
+      label={t(`sync.statuses.${status}`)}
+      description={t("sync.unsynced", { count: unsyncedCount })}
+      onPress={status === "failed" ? syncNow : undefined}
+    />
+  );
+}

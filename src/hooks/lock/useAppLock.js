@@ -1,0 +1,57 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { useAppServices } from "#hooks/app/useAppServices";
+import { useIsAppActive } from "#hooks/app/useIsAppActive";
+import { useUserServices } from "#hooks/app/useUserServices";
+
+function usePromptTexts() {
+  const { t } = useTranslation("settings");
+  return { promptMessage: t("lock.prompt"), cancelLabel: t("common:cancel") };
+}
+
+/** Returns the mutation that unlocks. It runs once by itself on the focused screen. */
+export function useUnlock({ onSuccess }) {
+  const { appLock } = useUserServices();
+  const promptTexts = usePromptTexts();
+  const isPromptDue = useStore(appLock.store, (state) => state.isPromptDue);
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const unlock = useMutation({
+    mutationFn: () => appLock.unlock(promptTexts),
+    onSuccess,
+  });
+  const { mutate } = unlock;
+
+  useEffect(() => {
+    if (isPromptDue && isFocused && isAppActive) {
+      mutate();
+    }
+  }, [isPromptDue, isFocused, isAppActive, mutate]);
+
+  return unlock;
+}
+
+/** Returns a mutation of `isEnabled`, whose result is whether the user confirmed. */
+export function useSetAppLockEnabled({ onSuccess } = {}) {
+  const { appLock } = useUserServices();
+  const promptTexts = usePromptTexts();
+  return useMutation({
+    mutationFn: (isEnabled) => appLock.setEnabled(isEnabled, promptTexts),
+    onSuccess,
+  });
+}
+
+/** Checks again each time the app returns, such as from the system's settings. */
+export function useIsPasscodeMissing() {
+  const { deviceAuthentication } = useAppServices().adapters;
+  const { data: isEnrolled } = useQuery({
+    queryKey: ["deviceEnrolment"],
+    queryFn: () => deviceAuthentication.isEnrolled(),
+    enabled: useIsAppActive(),
+  });
+  return isEnrolled === false;
+}

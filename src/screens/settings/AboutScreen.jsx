@@ -1,0 +1,33 @@
+import Constants from "expo-constants";
+import BookOpen from "lucide-react-native/icons/book-open";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
+import { useTranslation } from "react-i18next";
+
+import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { PrivacyNoticeButton } from "#blocks/settings/PrivacyNoticeButton";
+import { TextSection } from "#blocks/settings/TextSection";
+import { WaveIllustration } from "#components/illustrations/WaveIllustration";
+
+export function AboutScreen() {
+  const { t } = useTranslation("settings");
+
+  return (
+    <ScreenLayout
+      title={t("about.title")}
+      subtitle={t("about.version", { version: Constants.expoConfig.version })}
+    >
+      <WaveIllustration height={140} />
+      <PrivacyNoticeButton variant="secondary" />
+      <TextSection
+        icon={Stethoscope}
+        title={t("about.medicalTitle")}
+        paragraphs={[t("about.medical"), t("auth:welcome.safetyNotice")]}
+      />
+      <TextSection
+        icon={BookOpen}
+        title={t("about.authorshipTitle")}
+        paragraphs={[t("about.articles"), t("about.translation")]}
+      />
+    </ScreenLayout>
+  );
+}
