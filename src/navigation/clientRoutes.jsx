@@ -1,3 +1,4 @@
+import BookOpen from "lucide-react-native/icons/book-open";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import House from "lucide-react-native/icons/house";
 import ListChecks from "lucide-react-native/icons/list-checks";
@@ -12,6 +13,8 @@ import { HomeScreen } from "#screens/home/HomeScreen";
 import { InsightsScreen } from "#screens/insights/InsightsScreen";
 import { JournalScreen } from "#screens/journal/JournalScreen";
 import { RegistrationEditorScreen } from "#screens/journal/RegistrationEditorScreen";
+import { ArticleScreen } from "#screens/library/ArticleScreen";
+import { LibraryScreen } from "#screens/library/LibraryScreen";
 import { ReportScreen } from "#screens/report/ReportScreen";
 import { TaskEditorScreen } from "#screens/tasks/TaskEditorScreen";
 import { TaskScreen } from "#screens/tasks/TaskScreen";
@@ -20,6 +23,7 @@ import { TasksScreen } from "#screens/tasks/TasksScreen";
 export const CLIENT_TABS = [
   { name: ROUTES.HOME, component: HomeScreen, icon: House },
   { name: ROUTES.JOURNAL, component: JournalScreen, icon: NotebookPen },
+  { name: ROUTES.LIBRARY, component: LibraryScreen, icon: BookOpen },
   { name: ROUTES.TASKS, component: TasksScreen, icon: ListChecks },
   {
     name: ROUTES.THERAPY,
@@ -38,6 +42,7 @@ export const CLIENT_SCREENS = {
   [ROUTES.REGISTRATION_EDITOR]: RegistrationEditorScreen,
   [ROUTES.INSIGHTS]: InsightsScreen,
   [ROUTES.REPORT]: ReportScreen,
+  [ROUTES.ARTICLE]: ArticleScreen,
   [ROUTES.TASK]: TaskScreen,
   [ROUTES.TASK_EDITOR]: TaskEditorScreen,
   [ROUTES.CONNECT]: ConnectScreen,

@@ -6,7 +6,13 @@ import { spacing } from "#styles/tokens";
  * Lays out Chip children. They wrap, or with `isScrollable` form one row that
  * scrolls across the parent's 16 pt side padding.
  */
-export function ChipGroup({ label, isScrollable = false, style, children }) {
+export function ChipGroup({
+  label,
+  isScrollable = false,
+  scrollRef,
+  style,
+  children,
+}) {
   if (!isScrollable) {
     return (
       <View role="group" aria-label={label} style={[styles.wrapping, style]}>
@@ -16,6 +22,7 @@ export function ChipGroup({ label, isScrollable = false, style, children }) {
   }
   return (
     <ScrollView
+      ref={scrollRef}
       role="group"
       aria-label={label}
       horizontal

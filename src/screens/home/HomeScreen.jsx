@@ -4,6 +4,7 @@ import { UnreadMessagesCard } from "#blocks/chat/UnreadMessagesCard";
 import { WeekMoodCard } from "#blocks/insights/WeekMoodCard";
 import { MoodPromptCard } from "#blocks/journal/MoodPromptCard";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { SuggestedArticleCard } from "#blocks/library/SuggestedArticleCard";
 import { AppLockOfferCard } from "#blocks/lock/AppLockOfferCard";
 import {
   LiveSessionCard,
@@ -36,6 +37,7 @@ export function HomeScreen() {
       <OrphanedDrafts />
       <UnreadMessagesCard />
       <WeekMoodCard />
+      <SuggestedArticleCard />
     </ScreenLayout>
   );
 }

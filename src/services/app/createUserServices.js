@@ -33,6 +33,7 @@ function createUserSettings({ storage, role }) {
       hasAnsweredAppLockOffer: false,
       lastSharedRevisions: {},
       endingsDismissedUntil: null,
+      readArticleIds: [],
     },
   });
 }
