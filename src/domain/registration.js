@@ -1,4 +1,3 @@
-import { memoize } from "es-toolkit";
 import { z } from "zod";
 
 import {
@@ -28,6 +27,7 @@ export const MAX_THOUGHT_RECORD_TEXT_LENGTH = 2000;
 export const MAX_UTC_OFFSET_MINUTES = 840;
 
 const MS_PER_MINUTE = 60_000;
+const MINUTES_PER_DAY = 1440;
 
 // A schema's error message is the key of its translation.
 
@@ -101,23 +101,35 @@ export const registrationSchema = z
     message: "journal:errors.empty",
   });
 
-// Registrations are immutable, so the result is cached by identity.
-const getLocalDateTime = memoize(
-  ({ occurredAt, utcOffsetMinutes }) =>
-    new Date(
-      Date.parse(occurredAt) + utcOffsetMinutes * MS_PER_MINUTE,
-    ).toISOString(),
-  { cache: new WeakMap() },
-);
+/** Counts from the midnight of the UTC date, so it can leave that day's range. */
+function getLocalMinute({ occurredAt, utcOffsetMinutes }) {
+  const hour = Number(occurredAt.slice(11, 13));
+  return hour * 60 + Number(occurredAt.slice(14, 16)) + utcOffsetMinutes;
+}
+
+function getLocalDateTime({ occurredAt, utcOffsetMinutes }) {
+  const localMs = Date.parse(occurredAt) + utcOffsetMinutes * MS_PER_MINUTE;
+  return new Date(localMs).toISOString();
+}
 
 /** Returns the "YYYY-MM-DD" in the time zone where it was recorded. */
 export function getRegistrationDate(registration) {
-  return getLocalDateTime(registration).slice(0, 10);
+  // Most registrations fall on their UTC date, and a Date is slow to format.
+  const localMinute = getLocalMinute(registration);
+  const isOnUtcDate = localMinute >= 0 && localMinute < MINUTES_PER_DAY;
+  const dateTime = isOnUtcDate
+    ? registration.occurredAt
+    : getLocalDateTime(registration);
+  return dateTime.slice(0, 10);
 }
+
+const padNumber = (number) => String(number).padStart(2, "0");
 
 /** Returns the "HH:mm" in the time zone where it was recorded. */
 export function getRegistrationTime(registration) {
-  return getLocalDateTime(registration).slice(11, 16);
+  const minute =
+    (getLocalMinute(registration) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return `${padNumber(Math.floor(minute / 60))}:${padNumber(minute % 60)}`;
 }
 
 /** Returns the device's `utcOffsetMinutes` at `instant`, east positive. */

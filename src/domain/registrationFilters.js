@@ -45,6 +45,14 @@ function createSearchPredicate(searchText, getFeelingLabel) {
     );
 }
 
+function isInDateRange(registration, { startDate, endDate }) {
+  if (!startDate && !endDate) {
+    return true;
+  }
+  const date = getRegistrationDate(registration);
+  return (!startDate || date >= startDate) && (!endDate || date <= endDate);
+}
+
 export function hasActiveFilters({ searchText, type, startDate, endDate }) {
   return Boolean(searchText.trim() || type || startDate || endDate);
 }
@@ -54,13 +62,12 @@ export function hasActiveFilters({ searchText, type, startDate, endDate }) {
  * in a text field or in a feeling's label, whatever its case and accents.
  */
 export function filterRegistrations(registrations, filters, getFeelingLabel) {
-  const { searchText, type, startDate, endDate } = filters;
+  const { searchText, type } = filters;
   const matchesSearch = createSearchPredicate(searchText, getFeelingLabel);
   return registrations.filter(
     (registration) =>
       (!type || registration.type === type) &&
-      (!startDate || getRegistrationDate(registration) >= startDate) &&
-      (!endDate || getRegistrationDate(registration) <= endDate) &&
+      isInDateRange(registration, filters) &&
       matchesSearch(registration),
   );
 }

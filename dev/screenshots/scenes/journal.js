@@ -60,5 +60,17 @@ export const scenes = [
       await driver.press("journal:thoughtRecord.next");
     },
   },
+  {
+    name: "journal-draft",
+    login: LOGINS.soloClient,
+    async open(driver) {
+      await openJournal(driver);
+      await driver.press("journal:newRegistration");
+      await driver.fill("journal:editor.text", "On the way home I noticed");
+      await driver.press("journal:editor.addOwnFeeling");
+      await driver.fill("journal:editor.ownFeeling", "Wistful");
+      await driver.press("common:back");
+    },
+  },
   { name: "journal-empty", login: LOGINS.newClient, open: openJournal },
 ];

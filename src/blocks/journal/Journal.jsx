@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DraftNotice } from "#blocks/journal/DraftNotice";
 import { FirstSyncNotice } from "#blocks/journal/FirstSyncNotice";
 import { JournalEmptyState } from "#blocks/journal/JournalEmptyState";
+import { PendingUnshareNotice } from "#blocks/journal/PendingUnshareNotice";
 import { RegistrationFilters } from "#blocks/journal/RegistrationFilters";
 import { RegistrationList } from "#blocks/journal/RegistrationList";
 import { LinkButton } from "#components/buttons/LinkButton";
@@ -50,6 +51,7 @@ export function Journal() {
           onActionPress={reload}
         />
       )}
+      <PendingUnshareNotice />
       <DraftNotice />
       {hasRegistrations && (
         <RegistrationFilters filters={filters} onChange={setFilters} />

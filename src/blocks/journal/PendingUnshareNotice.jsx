@@ -6,7 +6,7 @@ import { useActiveConnection } from "#hooks/connections/useConnections";
 import { usePendingUnshareCount } from "#hooks/journal/useRegistrationWrites";
 
 /** Shows until the server has each deletion and each change to private. */
-export function PendingUnshareNotice({ style }) {
+export function PendingUnshareNotice() {
   const { t } = useTranslation("journal");
   const { connection } = useActiveConnection();
   const count = usePendingUnshareCount();
@@ -15,11 +15,6 @@ export function PendingUnshareNotice({ style }) {
     return null;
   }
   return (
-    <Notice
-      tone="accent"
-      icon={Eye}
-      message={t("pendingUnshare", { count })}
-      style={style}
-    />
+    <Notice tone="accent" icon={Eye} message={t("pendingUnshare", { count })} />
   );
 }

@@ -25,7 +25,7 @@ function Heading({ registration }) {
   const { mood, type, isPrivate, syncState } = registration;
 
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <MoodBadge mood={mood} size={44} />
       <View style={styles.titles}>
         <Row justify="space-between" gap="xs" wrap>
@@ -34,7 +34,7 @@ function Heading({ registration }) {
             <Badge label={t("private")} tone="neutral" icon={Lock} />
           )}
         </Row>
-        <Row justify="space-between">
+        <Row justify="space-between" gap="xs" wrap>
           <AppText variant="bodySmall" color="secondaryText">
             {formatTime(getRegistrationTime(registration))}
           </AppText>

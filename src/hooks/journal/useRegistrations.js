@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { shallow } from "zustand/shallow";
 
 import { useUserServices } from "#hooks/app/useUserServices";
@@ -28,5 +28,6 @@ export function useRegistrations() {
   if (isFocused && !shallow(result, latest)) {
     setResult(latest);
   }
-  return result;
+  // Deferred, so that the editor closes before the screen beneath it recomputes.
+  return useDeferredValue(result);
 }

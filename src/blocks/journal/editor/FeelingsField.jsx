@@ -1,5 +1,5 @@
 import { useField } from "@tanstack/react-form";
-import { union, xor } from "es-toolkit";
+import { union, uniq, xor } from "es-toolkit";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -69,16 +69,19 @@ export function FeelingsField({ form }) {
   const [issue] = state.meta.errors;
   const suggestions = useSuggestedFeelings();
   // Chips are only appended, so a deselected one can be selected again.
-  const [options, setOptions] = useState(() =>
-    union(suggestions.slice(0, INITIAL_CHIP_COUNT), state.value),
-  );
+  const [addedOptions, setAddedOptions] = useState(state.value);
   const [isInputVisible, setIsInputVisible] = useState(
     form.state.values.typedFeelings !== "",
   );
+  const options = uniq([
+    ...suggestions.slice(0, INITIAL_CHIP_COUNT),
+    ...addedOptions,
+    ...state.value,
+  ]);
   const allOptions = union(options, suggestions);
 
   function handleAdd(feelings) {
-    setOptions(union(options, feelings));
+    setAddedOptions(union(options, feelings));
     handleChange(feelings);
   }
 
@@ -98,7 +101,7 @@ export function FeelingsField({ form }) {
             label={t("editor.more")}
             accessibilityLabel={t("editor.moreFeelings")}
             icon={ChevronDown}
-            onPress={() => setOptions(allOptions)}
+            onPress={() => setAddedOptions(allOptions)}
           />
         )}
         {!isInputVisible && (

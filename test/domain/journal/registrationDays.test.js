@@ -1,0 +1,50 @@
+import fc from "fast-check";
+
+import { getRegistrationDate, getRegistrationTime } from "#domain/registration";
+import { groupRegistrationsByDay } from "#domain/registrationDays";
+
+import { buildRegistration } from "../../support/registrations.js";
+
+function buildAt(time, utcOffsetMinutes) {
+  const occurredAt = new Date(time).toISOString();
+  return buildRegistration({ occurredAt, utcOffsetMinutes });
+}
+
+test("orders days and their registrations newest first", () => {
+  const morning = buildAt("2027-02-10T08:00Z", 0);
+  const evening = buildAt("2027-02-10T20:00Z", 0);
+  const nextDay = buildAt("2027-02-11T08:00Z", 0);
+
+  expect(groupRegistrationsByDay([morning, nextDay, evening])).toEqual([
+    { date: "2027-02-11", registrations: [nextDay] },
+    { date: "2027-02-10", registrations: [evening, morning] },
+  ]);
+});
+
+test("lists each day once after travel across the date line", () => {
+  const days = groupRegistrationsByDay([
+    buildAt("2027-02-10T20:00+09:00", 540),
+    buildAt("2027-02-11T00:30+09:00", 540),
+    buildAt("2027-02-10T22:30-08:00", -480),
+  ]);
+
+  expect(days.map(({ date }) => date)).toEqual(["2027-02-11", "2027-02-10"]);
+});
+
+test("the recorded date, time and offset identify the instant", () => {
+  const epochMinutes = fc.integer({ min: 0, max: 60_000_000 });
+  const offsets = fc.integer({ min: -840, max: 840 });
+
+  fc.assert(
+    fc.property(epochMinutes, offsets, (epochMinute, offset) => {
+      const registration = buildAt(epochMinute * 60_000, offset);
+      const date = getRegistrationDate(registration);
+      const time = getRegistrationTime(registration);
+
+      expect(Date.parse(`${date}T${time}Z`) / 60_000 - offset).toBe(
+        epochMinute,
+      );
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});

@@ -1,0 +1,181 @@
+import { inspect } from "node:util";
+
+import { waitFor } from "@testing-library/react-native";
+import { Mutex } from "async-mutex";
+import { range } from "es-toolkit";
+import { signOut } from "firebase/auth";
+
+import { createClient, createConnectedUsers } from "../../support/accounts.js";
+import {
+  addRegistration,
+  launchJournal,
+  openRegistration,
+  readRegistrations,
+  saveRegistration,
+  startRegistration,
+  SHARD_KEY_PREFIX,
+  TEXT_LABEL,
+  waitForTextRemoval,
+  writeRegistrations,
+} from "../../support/journal.js";
+import { launchApp } from "../../support/launchApp.jsx";
+import { signInWithPassword } from "../../support/signIn.js";
+import { addTeardown } from "../../support/teardowns.js";
+import { createTestDevice } from "../../support/testDevice.js";
+
+// The rules deny each edit of this registration, for its `clientId`.
+const UNWRITABLE_REGISTRATION = { text: "Unwritable", clientId: "other" };
+
+async function editText(app, previousText, text) {
+  await openRegistration(app, previousText);
+  await app.fill(TEXT_LABEL, text);
+  await saveRegistration(app);
+}
+
+test("finds a registration on a second device", async () => {
+  const { app, client } = await launchJournal();
+  await addRegistration(app, { text: "From the first phone" });
+  await app.findByText("Synced");
+
+  const { app: secondApp } = await launchJournal({ client });
+
+  expect(secondApp.getByText("From the first phone")).toBeVisible();
+});
+
+test("shows progress on a new device, and never the empty state", async () => {
+  const client = await createClient();
+  await writeRegistrations(client, [{ text: "From the old phone" }]);
+  const device = createTestDevice();
+  const writeMutex = new Mutex();
+  const releaseWrites = await writeMutex.acquire();
+  device.adapters.keyValueStorage.beforeWrite = (key) =>
+    key.includes(SHARD_KEY_PREFIX) && writeMutex.waitForUnlock();
+
+  const app = await launchApp({ account: client, device });
+  await app.openTab("Journal");
+
+  expect(await app.findByLabelText("Fetching your journal")).toBeVisible();
+  app.setOnline(false);
+  expect(await app.findByText(/once this phone is online/)).toBeVisible();
+  expect(app.queryByText("No registrations yet")).toBeNull();
+  app.setOnline(true);
+  releaseWrites();
+  expect(await app.findByText("From the old phone")).toBeVisible();
+});
+
+test("keeps both texts when an edit arrives while the editor is open", async () => {
+  const { app, client } = await launchJournal({
+    registrations: [{ id: "entry", text: "First text" }],
+  });
+  const writeSpy = jest.fn();
+  await openRegistration(app, "First text");
+  await app.fill(TEXT_LABEL, "Text from this phone");
+  app.adapters.keyValueStorage.beforeWrite = writeSpy;
+  await writeRegistrations(client, [
+    { id: "entry", text: "Text from the tablet" },
+  ]);
+  await waitFor(() =>
+    expect(writeSpy).toHaveBeenCalledWith(
+      expect.stringContaining(SHARD_KEY_PREFIX),
+      expect.anything(),
+    ),
+  );
+
+  await saveRegistration(app);
+
+  expect(await app.findByText(/changed on two devices/)).toBeVisible();
+  expect(app.getByText("Text from this phone")).toBeVisible();
+  expect(app.getByText("Text from the tablet")).toBeVisible();
+});
+
+test("syncs 3 unsynced registrations after Auth drops the session", async () => {
+  const { app, client } = await launchJournal();
+  const texts = range(3).map((index) => `Entry ${index}`);
+  app.setOnline(false);
+  for (const text of texts) {
+    await addRegistration(app, { text });
+  }
+
+  await signOut(app.firebase.auth);
+  await app.findByText(/You were signed out/);
+  app.setOnline(true);
+  await signInWithPassword(app, client);
+  await app.openTab("Journal");
+
+  await waitFor(() => expect(app.getAllByText("Synced").length).toBe(3));
+  const documents = await readRegistrations(client);
+  expect(documents.map(({ text }) => text).sort()).toEqual(texts);
+});
+
+test("queues a rejected registration again on Retry", async () => {
+  const { app } = await launchJournal({
+    registrations: [UNWRITABLE_REGISTRATION],
+  });
+  await editText(app, "Unwritable", "Rejected text");
+  await app.findByText("Not synced. Retry");
+  app.setOnline(false);
+
+  await app.press("Not synced. Retry");
+
+  expect(await app.findByText("Saved on this phone")).toBeVisible();
+  expect(app.getByText("Rejected text")).toBeVisible();
+});
+
+test("says that the therapist sees what was hidden or deleted offline, until it syncs", async () => {
+  const { client } = await createConnectedUsers();
+  const { app } = await launchJournal({
+    client,
+    registrations: [{ text: "To hide" }, { text: "To delete" }],
+  });
+  await openRegistration(app, "To hide");
+  await app.findByText(/Sam Vos can read it/);
+  app.setOnline(false);
+
+  await app.press("Only for me", "switch");
+  expect(await app.findByText(/can still see this registration/)).toBeVisible();
+  await saveRegistration(app);
+  await openRegistration(app, "To delete");
+  await app.press("Delete registration");
+  expect(await app.findByText(/can still see this registration/)).toBeVisible();
+  await app.press("Delete");
+  await app.findByText(/can still see 2 registrations/);
+  const restartedApp = await app.restart();
+
+  expect(
+    await restartedApp.findByText(/can still see 2 registrations/),
+  ).toBeVisible();
+  restartedApp.setOnline(true);
+  await waitForTextRemoval(restartedApp, /can still see/);
+});
+
+test("leaves no registration text in raw storage or in console output", async () => {
+  const secret = "confidential sentence";
+  const consoleSpies = ["debug", "log", "info", "warn", "error"].map((method) =>
+    jest.spyOn(console, method),
+  );
+  addTeardown(() => consoleSpies.forEach((spy) => spy.mockRestore()));
+  const { app } = await launchJournal({
+    registrations: [UNWRITABLE_REGISTRATION],
+  });
+  const writeSpy = jest.fn();
+  app.adapters.keyValueStorage.beforeWrite = writeSpy;
+
+  await editText(app, "Unwritable", `A rejected ${secret}`);
+  await app.findByText("Not synced. Retry");
+  await addRegistration(app, { text: `A synced ${secret}` });
+  await app.findByText("Synced");
+  await startRegistration(app, { text: `A drafted ${secret}` });
+  await app.close();
+
+  const writtenText = writeSpy.mock.calls
+    .map(([key, value]) => `${key} ${value} ${Buffer.from(value, "base64")}`)
+    .join("\n");
+  const consoleText = inspect(
+    consoleSpies.map((spy) => spy.mock.calls),
+    { depth: null, maxArrayLength: null, maxStringLength: null },
+  );
+  expect(writtenText).toContain(SHARD_KEY_PREFIX);
+  expect(writtenText).toContain("drafts");
+  expect(writtenText).not.toContain(secret);
+  expect(consoleText).not.toContain(secret);
+});
