@@ -5,7 +5,8 @@ import { addInstitutionCommands } from "./commands/institutions.js";
 import { addTherapistCommands } from "./commands/therapists.js";
 import { addTicketCommands } from "./commands/tickets.js";
 
-export function createProgram() {
+/** `output` replaces commander's `writeOut` and `writeErr`. */
+export function createProgram(output = {}) {
   const program = new Command("npm run admin --")
     .description("Tidenote's back office. Needs --emulator or --project.")
     .addOption(
@@ -15,6 +16,7 @@ export function createProgram() {
       ).conflicts("project"),
     )
     .option("--project <id>", "use this Firebase project")
+    .configureOutput(output)
     .configureHelp({ showGlobalOptions: true });
 
   addArticleCommands(program);

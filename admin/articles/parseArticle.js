@@ -6,6 +6,7 @@ import { isString } from "es-toolkit";
 import { articleFileSchema } from "./articleSchema.js";
 import { splitFrontMatter } from "./splitFrontMatter.js";
 
+const MAX_FILE_BYTES = 100_000;
 const WORDS_PER_MINUTE = 200;
 const ID_PATTERN = /^[a-z\d][a-z\d-]{0,127}$/;
 
@@ -16,14 +17,32 @@ export function countWords(markdown) {
 }
 
 function decodeText(bytes) {
-  if (!isUtf8(bytes) || bytes.includes(0)) {
+  if (bytes.length === 0) {
+    throw new Error("the file is empty");
+  }
+  if (bytes.length > MAX_FILE_BYTES) {
+    throw new Error(`the file is larger than ${MAX_FILE_BYTES} bytes`);
+  }
+  if (!isUtf8(bytes)) {
     throw new Error("the file is not UTF-8: save it with that encoding");
   }
-  return new TextDecoder()
-    .decode(bytes)
-    .normalize("NFC")
-    .replace(/\r*\n|\r/g, "\n")
-    .trimStart();
+  if (bytes.includes(0)) {
+    throw new Error("the file has a NUL byte: save it as plain UTF-8 text");
+  }
+  return new TextDecoder().decode(bytes);
+}
+
+/** Removes the invisible differences between editors and operating systems. */
+function normalizeText(text) {
+  return (
+    text
+      .normalize("NFC")
+      .replace(/\r*\n|\r/g, "\n")
+      .replaceAll("\u00a0", " ")
+      // Two trailing spaces within a paragraph are a line break in markdown.
+      .replace(/( {2}) *(?=\n *\S)|[ \t]+$/gm, "$1")
+      .trimStart()
+  );
 }
 
 /**
@@ -38,7 +57,7 @@ export function parseArticle(fileName, bytes) {
     );
   }
   const { data, error } = articleFileSchema.safeParse(
-    splitFrontMatter(decodeText(bytes)),
+    splitFrontMatter(normalizeText(decodeText(bytes))),
   );
   if (error) {
     throw new Error(

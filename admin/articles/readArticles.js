@@ -1,48 +1,52 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
-import { join, sep } from "node:path";
+import { join } from "node:path";
 
 import { parseArticle } from "./parseArticle.js";
 
 export const DEFAULT_ARTICLE_DIRECTORY = "content/articles";
 
-const isHidden = (path) => path.split(sep).some((name) => name.startsWith("."));
+// Leaves out hidden files, such as the "._name.md" that macOS adds.
+const MARKDOWN_FILE_PATTERN = /^[^.].*\.(md|markdown)$/i;
 
 function listMarkdownFiles(directory) {
   if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
     throw new Error(`${directory} is not a directory`);
   }
-  const paths = readdirSync(directory, { recursive: true }).filter(
-    (path) => /\.(md|markdown)$/i.test(path) && !isHidden(path),
+  const fileNames = readdirSync(directory).filter((fileName) =>
+    MARKDOWN_FILE_PATTERN.test(fileName),
   );
-  if (paths.length === 0) {
+  if (fileNames.length === 0) {
     throw new Error(`${directory} has no .md files`);
   }
-  return paths.sort();
+  return fileNames.sort();
 }
 
 /**
- * Returns the articles in `directory` and its subdirectories. If any file is
- * invalid, throws one error with the name and cause of each.
+ * Returns the articles in `directory`, but not in its subdirectories. If any
+ * file is invalid, throws one error with the name and cause of each.
  */
 export function readArticles(directory) {
-  const paths = listMarkdownFiles(directory);
+  const fileNames = listMarkdownFiles(directory);
   const articlesById = new Map();
   const failures = [];
 
-  for (const path of paths) {
+  for (const fileName of fileNames) {
     try {
-      const article = parseArticle(path, readFileSync(join(directory, path)));
+      const article = parseArticle(
+        fileName,
+        readFileSync(join(directory, fileName)),
+      );
       if (articlesById.has(article.id)) {
         throw new Error(`another file also has the id "${article.id}"`);
       }
       articlesById.set(article.id, article);
     } catch (error) {
-      failures.push(`  ${path}: ${error.message}`);
+      failures.push(`  ${fileName}: ${error.message}`);
     }
   }
   if (failures.length > 0) {
     throw new Error(
-      `nothing was published. Invalid files (${failures.length} of ${paths.length}):\n${failures.join("\n")}`,
+      `nothing was published. Invalid files (${failures.length} of ${fileNames.length}):\n${failures.join("\n")}`,
     );
   }
   return [...articlesById.values()];
