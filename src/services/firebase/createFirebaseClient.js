@@ -1,6 +1,11 @@
 import { initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { initializeFirestore, setLogLevel } from "firebase/firestore";
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  setLogLevel,
+} from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 
 /**
@@ -17,11 +22,17 @@ export function createFirebaseClient({
   // At its default level the SDK logs a failed request with the user's text.
   setLogLevel("silent");
 
+  // The default cache keeps documents after their listener ends, and replays
+  // them to the next one even if the user may no longer read them.
+  const localCache = memoryLocalCache({
+    garbageCollector: memoryEagerGarbageCollector(),
+  });
   const app = initializeApp(config, appName);
   return {
     app,
     auth: initializeAuth(app, { persistence }),
     functions: getFunctions(app, functionsRegion),
-    createFirestore: () => initializeFirestore(app, firestoreSettings),
+    createFirestore: () =>
+      initializeFirestore(app, { ...firestoreSettings, localCache }),
   };
 }

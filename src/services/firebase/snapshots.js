@@ -9,11 +9,14 @@ export function convertDocument(snapshot) {
 }
 
 function subscribeToSnapshots(source, { isEmpty, convert }, onValue, onError) {
+  let hasValue = false;
   function handleSnapshot(snapshot) {
-    // An empty snapshot from the cache means "unreachable", not "no data".
-    if (snapshot.metadata.fromCache && isEmpty(snapshot)) {
+    // At first, an empty snapshot from the cache means "unreachable", not "no
+    // data". After a value, it means that the last document was removed.
+    if (!hasValue && snapshot.metadata.fromCache && isEmpty(snapshot)) {
       onError({ code: "unavailable" });
     } else {
+      hasValue = true;
       onValue(convert(snapshot));
     }
   }
