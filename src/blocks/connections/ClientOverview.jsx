@@ -4,6 +4,7 @@ import { ConnectionLinks } from "#blocks/connections/ConnectionLinks";
 import { EndTreatmentButton } from "#blocks/connections/EndTreatmentButton";
 import { MemberCard } from "#blocks/connections/MemberCard";
 import { ScrollingSection } from "#blocks/connections/ScrollingSection";
+import { ClientSummary } from "#blocks/sessions/ClientSummary";
 import { toDeviceDate } from "#domain/calendar";
 import { useFormatters } from "#hooks/locale/useFormatters";
 
@@ -21,6 +22,7 @@ export function ClientOverview({ connection }) {
         email={connection.clientEmail}
       />
       <ConnectionLinks connection={connection} />
+      <ClientSummary connection={connection} />
       <EndTreatmentButton connection={connection} />
     </ScrollingSection>
   );

@@ -2,19 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import { compact } from "es-toolkit";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { ClientCard } from "#blocks/connections/ClientCard";
 import { Sparkline } from "#components/charts/Sparkline";
-import { Card } from "#components/containers/Card";
 import { Row } from "#components/containers/Row";
-import { Avatar } from "#components/labels/Avatar";
 import { CountBadge } from "#components/labels/CountBadge";
 import { AppText } from "#components/texts/AppText";
 import { ROUTES } from "#constants/routes";
 import { useClientActivity } from "#hooks/connections/useClientActivity";
 import { useNextSessionLabel } from "#hooks/connections/useNextSessionLabel";
 import { useFormatters } from "#hooks/locale/useFormatters";
-import { spacing } from "#styles/tokens";
+
+const SPARKLINE_HEIGHT = 32;
 
 /** A client in the caseload. It reads registrations only while `isVisible`. */
 export const ClientRow = memo(function ClientRow({ connection, isVisible }) {
@@ -27,57 +27,50 @@ export const ClientRow = memo(function ClientRow({ connection, isVisible }) {
   });
   const nextSessionLabel = useNextSessionLabel(connectionId);
   const unreadCount = connection.unreadCounts[therapistId];
+  const latestMood = compact(dailyMoods).at(-1);
   const activityLabel = lastDate
     ? t("clients.lastRegistration", { date: formatShortDay(lastDate) })
     : t(`clients.noRegistration.${status}`);
 
   return (
-    <Card
+    <ClientCard
+      clientName={clientName}
       accessibilityLabel={clientName}
       aria-valuetext={compact([
         unreadCount && t("layout:unread", { count: unreadCount }),
         activityLabel,
+        latestMood && t("common:moodOutOfTen", { mood: latestMood }),
         nextSessionLabel,
       ]).join(". ")}
       onPress={() =>
         navigation.navigate(ROUTES.CLIENT_DETAIL, { connectionId })
       }
-      style={styles.card}
     >
-      <Avatar name={clientName} size={44} />
-      <View style={styles.fill}>
-        <Row>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.fill}>
-            {clientName}
-          </AppText>
-          <CountBadge count={unreadCount} />
-        </Row>
-        <Row style={styles.details}>
-          <View style={styles.fill}>
-            <AppText variant="caption" color="secondaryText">
-              {activityLabel}
-            </AppText>
-            {nextSessionLabel && (
-              <AppText variant="caption" color="primary">
-                {nextSessionLabel}
-              </AppText>
-            )}
-          </View>
-          {lastDate && <Sparkline values={dailyMoods} width={64} />}
-        </Row>
-      </View>
-    </Card>
+      <Row>
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+          {clientName}
+        </AppText>
+        <CountBadge count={unreadCount} />
+      </Row>
+      <Row style={styles.activity}>
+        <AppText variant="caption" color="secondaryText" style={styles.fill}>
+          {activityLabel}
+        </AppText>
+        {latestMood && (
+          <Sparkline values={dailyMoods} height={SPARKLINE_HEIGHT} />
+        )}
+      </Row>
+      {nextSessionLabel && (
+        <AppText variant="caption" color="primary">
+          {nextSessionLabel}
+        </AppText>
+      )}
+    </ClientCard>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: "center",
-    flexDirection: "row",
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
   fill: { flex: 1 },
   // The row keeps its height when the sparkline arrives.
-  details: { minHeight: 36 },
+  activity: { minHeight: SPARKLINE_HEIGHT },
 });

@@ -23,7 +23,7 @@ function CreatedInviteNotice({ inviteCode, mailStatus, email }) {
   );
 }
 
-/** The result shows for as long as its code is among `openInvites`. */
+/** The result shows while its code is in `openInvites`, or those are null (unknown). */
 export function CreateInviteForm({ openInvites }) {
   const { t } = useTranslation("connections");
   const creation = useCreateInvite();
@@ -32,9 +32,10 @@ export function CreateInviteForm({ openInvites }) {
     defaultValues: { email: "" },
     onSubmit: (values) => creation.mutate(values, { onSuccess: handleCreated }),
   });
-  const isCreatedInviteOpen = openInvites.some(
-    ({ inviteCode }) => inviteCode === creation.data?.inviteCode,
-  );
+  const isCreatedInviteOpen =
+    openInvites?.some(
+      ({ inviteCode }) => inviteCode === creation.data?.inviteCode,
+    ) ?? creation.isSuccess;
 
   function handleCreated() {
     Keyboard.dismiss();

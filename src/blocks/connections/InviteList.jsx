@@ -8,6 +8,7 @@ import { InviteCard } from "#blocks/connections/InviteCard";
 import { RevokeInviteSheet } from "#blocks/connections/RevokeInviteSheet";
 import { Stack } from "#components/containers/Stack";
 import { EmptyState } from "#components/states/EmptyState";
+import { AppText } from "#components/texts/AppText";
 import { SectionHeader } from "#components/texts/SectionHeader";
 import { useOpenInvites } from "#hooks/connections/useInvites";
 import { spacing } from "#styles/tokens";
@@ -29,8 +30,11 @@ export function InviteList() {
           />
         )}
         ListHeaderComponent={
-          <Stack gap="xl">
-            <CreateInviteForm openInvites={invites} />
+          <Stack gap="lg">
+            <AppText color="secondaryText">{t("invite.intro")}</AppText>
+            <CreateInviteForm
+              openInvites={status === "ready" ? invites : null}
+            />
             <SectionHeader title={t("invite.openTitle")} />
           </Stack>
         }
@@ -53,5 +57,5 @@ export function InviteList() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
 });

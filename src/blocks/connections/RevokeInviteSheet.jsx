@@ -19,7 +19,7 @@ export function RevokeInviteSheet({ invite, onClose }) {
         code: formatInviteCode(invite.inviteCode),
       })}
       message={t("invite.revokeMessage")}
-      confirmLabel={t("invite.revoke")}
+      confirmLabel={t("invite.revokeConfirm")}
       isBusy={revocation.isPending}
       error={isNoLongerOpen ? t("invite.noLongerOpen") : errorMessage}
       onConfirm={() => revocation.mutate(invite.id, { onSuccess: onClose })}

@@ -7,11 +7,7 @@ export function InviteScreen() {
   const { t } = useTranslation("connections");
 
   return (
-    <ScreenLayout
-      title={t("invite.title")}
-      subtitle={t("invite.intro")}
-      isScrollable={false}
-    >
+    <ScreenLayout title={t("invite.title")} isScrollable={false}>
       <InviteList />
     </ScreenLayout>
   );
