@@ -24,7 +24,7 @@ export function getPreviousPeriod({ endDate, dayCount }) {
 
 /** Returns the dates of `period`, oldest first. */
 export function listDates({ endDate, dayCount }) {
-  // A long period has hundreds of days, and Date costs a tenth of dayjs.
+  // A long period has hundreds of days, and Date is cheaper than dayjs.
   return range(1 - dayCount, 1).map((dayOffset) => {
     const date = new Date(endDate);
     date.setUTCDate(date.getUTCDate() + dayOffset);

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { groupBy, orderBy, partition } from "es-toolkit";
+import { groupBy, orderBy, partition, sortBy } from "es-toolkit";
 
 import { addDays, toDeviceDate } from "#domain/calendar";
 import { findTopFeelings } from "#domain/insights";
@@ -66,7 +66,7 @@ function summarizeTasks(tasks, { therapistId, startInstant }) {
   const series = Object.values(
     groupBy(assignedTasks, ({ seriesId }) => seriesId),
   ).map(summarizeSeries);
-  return orderBy(series, ["doneCount", "seriesId"], ["desc", "asc"]);
+  return sortBy(series, ["doneCount", "seriesId"]);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { fireEvent } from "@testing-library/react-native";
+
 import { getDateDaysAgo, launchInsights } from "../support/insights.js";
 import { buildMoods } from "../support/moods.js";
 
@@ -12,5 +14,7 @@ test("check 4: today's point shows 5.0 for moods of 4 and 6", async () => {
       /^Selected point.*average mood 5\.0, 2 registrations$/,
     ),
   ).toBeVisible();
-  expect(app.getByLabelText(/^Chart of/)).toHaveTextContent(/5\.0/);
+  const chart = app.getByLabelText(/^Chart of/);
+  fireEvent(chart, "layout", { nativeEvent: { layout: { width: 320 } } });
+  expect(chart).toHaveTextContent(/5\.0/);
 });

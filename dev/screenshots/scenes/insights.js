@@ -9,6 +9,11 @@ function createPeriodOpener(dayCount) {
   };
 }
 
+async function selectPoint(driver) {
+  await openInsights(driver);
+  await driver.press(/^(Chart|Grafiek) /, "img");
+}
+
 async function openPatterns(driver) {
   await createPeriodOpener(90)(driver);
   await driver.press("insights:calendar.previousMonth");
@@ -29,7 +34,7 @@ const login = LOGINS.client;
 
 export const scenes = [
   { name: "insights", login, open: createPeriodOpener(30) },
-  { name: "insights-7-days", login, open: openInsights },
+  { name: "insights-7-days", login, open: selectPoint },
   { name: "insights-90-days", login, open: createPeriodOpener(90) },
   { name: "insights-patterns", login, open: openPatterns },
   { name: "insights-day", login, open: openDay },

@@ -94,7 +94,7 @@ export function InsightsOverview({
   const isPeriodEmpty = insights.recordedDays.length === 0;
   const hasTooFew = totalCount < MIN_INSIGHTS_COUNT;
 
-  if (isLoading && (hasTooFew || isPeriodEmpty)) {
+  if (hasTooFew && isLoading) {
     return <Skeleton />;
   }
   if (hasTooFew) {
@@ -112,13 +112,15 @@ export function InsightsOverview({
     <Stack gap="lg">
       <PeriodControl dayCount={dayCount} onChange={period.setDayCount} />
       <Stack gap="lg" aria-busy={isLoading} style={isLoading && styles.loading}>
-        {isPeriodEmpty ? (
+        {isPeriodEmpty && isLoading && <Skeleton />}
+        {isPeriodEmpty && !isLoading && (
           <EmptyState
             illustration="insights"
             title={t("emptyPeriod.title")}
             message={t("emptyPeriod.message")}
           />
-        ) : (
+        )}
+        {!isPeriodEmpty && (
           <PeriodFigures insights={insights} onDayPress={setOpenDate} />
         )}
         <SectionHeader title={t("patterns.title")} style={styles.section} />

@@ -53,7 +53,7 @@ export function WeekMoodCard() {
     >
       <Stack>
         <Row gap="xs">
-          <AppText variant="bodyStrong" style={styles.title}>
+          <AppText variant="heading" style={styles.title}>
             {t("week.title")}
           </AppText>
           <AppText variant="labelStrong" color="primary">

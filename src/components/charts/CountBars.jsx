@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { AppText } from "#components/texts/AppText";
-import { getTintStyle } from "#styles/themes";
+import { tones } from "#styles/themes";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
@@ -12,7 +12,11 @@ import { useTheme } from "#styles/useTheme";
  * `{ key, label, count }`. The largest count fills the width.
  */
 export function CountBars({ items, tone }) {
-  const tintStyle = getTintStyle(useTheme(), tone);
+  const { colors } = useTheme();
+  const tintStyle = {
+    backgroundColor: colors[tones[tone].tint],
+    borderColor: colors[tones[tone].color],
+  };
   const maxCount = Math.max(...items.map(({ count }) => count));
 
   return (
@@ -44,7 +48,15 @@ export function CountBars({ items, tone }) {
 
 const styles = StyleSheet.create({
   track: { flex: 1 },
-  bar: { borderRadius: radii.sm, bottom: 0, position: "absolute", top: 0 },
+  // The tint alone has too little contrast; a full outline would cross the label.
+  bar: {
+    borderBottomWidth: 2,
+    borderTopLeftRadius: radii.sm,
+    borderTopRightRadius: radii.sm,
+    bottom: 0,
+    position: "absolute",
+    top: 0,
+  },
   label: { marginHorizontal: spacing.md, marginVertical: 6 },
   count: { minWidth: 28 },
 });

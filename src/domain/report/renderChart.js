@@ -65,6 +65,9 @@ export function renderChart(days, context) {
     PLOT,
   );
   const radius = clamp(PLOT.width / days.length / 3, 1.2, 3.5);
+  const dayPoints = days.map(
+    (day, index) => points[index] && renderDayPoint(day, points[index], radius),
+  );
 
   return html`<svg
     viewBox="${-AXIS_SIZE} 0 ${PLOT.width + AXIS_SIZE} ${PLOT.height + AXIS_SIZE}"
@@ -84,7 +87,7 @@ export function renderChart(days, context) {
         fill="none"
         stroke-width="${radius * 0.55}"
       />
-      ${days.map((day, index) => points[index] && renderDayPoint(day, points[index], radius))}
+      ${dayPoints}
     </g>
   </svg>`;
 }

@@ -15,10 +15,23 @@ function renderField(label, value) {
     : null;
 }
 
+function renderThoughtRecord(thoughtRecord, { t }) {
+  return [...THOUGHT_RECORD_TEXT_FIELDS, "moodAfter"].map((field) =>
+    renderField(
+      t(`journal:thoughtRecord.labels.${field}`),
+      thoughtRecord[field],
+    ),
+  );
+}
+
 function renderEntry(registration, context) {
   const { t, formatTime, getFeelingLabel, getMoodColor, getTypeLabel } =
     context;
   const { type, mood, feelings, text, situation, thoughtRecord } = registration;
+  const feelingsField = renderField(
+    t("report:document.feelings"),
+    feelings.map(getFeelingLabel).join(", "),
+  );
 
   return html`<article>
     <div class="mood" style="background: ${getMoodColor(mood)}">
@@ -30,21 +43,23 @@ function renderEntry(registration, context) {
         ${getTypeLabel(type)}
       </p>
       <p class="text">${text}</p>
-      ${renderField(t("report:document.feelings"), feelings.map(getFeelingLabel).join(", "))}
-      ${renderField(t("journal:situation"), situation)}
-      ${[...THOUGHT_RECORD_TEXT_FIELDS, "moodAfter"].map((field) => renderField(t(`journal:thoughtRecord.labels.${field}`), thoughtRecord?.[field]))}
+      ${feelingsField} ${renderField(t("journal:situation"), situation)}
+      ${thoughtRecord && renderThoughtRecord(thoughtRecord, context)}
     </div>
   </article>`;
+}
+
+function renderDay({ date, registrations }, context) {
+  const entries = sortBy(registrations, ["occurredAt"]).map((registration) =>
+    renderEntry(registration, context),
+  );
+  return [html`<h3>${context.formatLongDate(date)}</h3>`, ...entries];
 }
 
 /** Returns the registrations of `recordedDays` in full, oldest first. */
 export function renderEntries(recordedDays, context) {
   return html`<div class="entries">
     <h2>${context.t("report:document.registrations")}</h2>
-    ${recordedDays.map(
-      ({ date, registrations }) =>
-        html`<h3>${context.formatLongDate(date)}</h3>
-          ${sortBy(registrations, ["occurredAt"]).map((registration) => renderEntry(registration, context))}`,
-    )}
+    ${recordedDays.map((day) => renderDay(day, context))}
   </div>`;
 }

@@ -46,13 +46,24 @@ function renderSummary({ mood, days, recordedDays }, context) {
       formatDecimal(meanMood),
       formatPattern(date, "ddd D MMM YYYY"),
     );
+  const meanFigure = renderFigure(
+    t("insights:meanMood"),
+    formatDecimal(mood.current.meanMood),
+    t("report:document.scale"),
+  );
+  const countFigure = renderFigure(
+    t("report:document.registrations"),
+    mood.current.count,
+    t("report:document.recordedDays", {
+      count: recordedDays.length,
+      dayCount: days.length,
+    }),
+  );
 
   return html`<section>
     <div class="columns figures">
-      ${renderFigure(t("insights:meanMood"), formatDecimal(mood.current.meanMood), t("report:document.scale"))}
-      ${renderDayFigure(t("insights:lowestDay"), lowest)}
-      ${renderDayFigure(t("insights:highestDay"), highest)}
-      ${renderFigure(t("report:document.registrations"), mood.current.count, t("report:document.recordedDays", { count: recordedDays.length, dayCount: days.length }))}
+      ${meanFigure} ${renderDayFigure(t("insights:lowestDay"), lowest)}
+      ${renderDayFigure(t("insights:highestDay"), highest)} ${countFigure}
     </div>
     <p><strong>${headline}.</strong> ${basis}</p>
   </section>`;
@@ -70,6 +81,9 @@ export function renderReport(registrations, options, context) {
     selectReportable(registrations, options),
     createPeriod(options.startDate, options.endDate),
   );
+  const entries = options.includesEntries
+    ? renderEntries(insights.recordedDays, context)
+    : null;
 
   return String(
     html`<!doctype html>
@@ -93,7 +107,7 @@ export function renderReport(registrations, options, context) {
             ${t("insights:disclaimer")}
             ${t("report:document.method", { minimum: MIN_COMPARISON_COUNT })}
           </section>
-          ${options.includesEntries ? renderEntries(insights.recordedDays, context) : null}
+          ${entries}
         </body>
       </html>`,
   );

@@ -60,6 +60,12 @@ export function renderCounts({ topFeelings, typeCounts }, context) {
       color: colors.primary,
       values: [count],
     });
+  const feelingRows = topFeelings.map(({ feeling, count }) =>
+    renderCountRow(getFeelingLabel(feeling), count),
+  );
+  const typeRows = typeCounts.map(({ type, count }) =>
+    renderCountRow(getTypeLabel(type), count),
+  );
 
   return html`<section class="columns">
     <div>
@@ -68,13 +74,13 @@ export function renderCounts({ topFeelings, typeCounts }, context) {
         ${topFeelings.length === 0 ? t("insights:feelings.empty") : null}
       </p>
       <table class="bars">
-        ${topFeelings.map(({ feeling, count }) => renderCountRow(getFeelingLabel(feeling), count))}
+        ${feelingRows}
       </table>
     </div>
     <div>
       <h2>${t("insights:types.title")}</h2>
       <table class="bars">
-        ${typeCounts.map(({ type, count }) => renderCountRow(getTypeLabel(type), count))}
+        ${typeRows}
       </table>
     </div>
   </section>`;

@@ -1,7 +1,7 @@
 import { createPeriod, filterByPeriod } from "#domain/periods";
 
 /** Beyond a year, the days of the chart cannot be told apart on paper. */
-export const MAX_REPORT_DAY_COUNT = 366;
+const MAX_REPORT_DAY_COUNT = 366;
 
 /** Returns "reversed", "tooLong", or null if the dates make a valid report. */
 export function getRangeError({ startDate, endDate }) {
