@@ -1,3 +1,4 @@
+import { identity, uniq } from "es-toolkit";
 import MiniSearch from "minisearch";
 
 import { normalizeSearchText } from "#domain/text";
@@ -9,12 +10,9 @@ const STOP_WORDS = new Set(
   why will with you your`.split(/\s+/),
 );
 
-// Tried in order until one finds something: all words, typos, any word.
-const SEARCH_STRATEGIES = [
-  { combineWith: "AND" },
-  { combineWith: "AND", fuzzy: (term) => term.length > 3 && 0.3, maxFuzzy: 2 },
-  { combineWith: "OR" },
-];
+// A shorter prefix matches nearly every body.
+const MIN_PREFIX_LENGTH = 3;
+const MIN_TYPO_LENGTH = 4;
 
 function tokenize(text) {
   return (
@@ -34,7 +32,7 @@ function tokenizeField(text, fieldName) {
 
 // On its own, "the" may be the start of "therapy".
 function tokenizeQuery(text) {
-  const words = tokenize(text);
+  const words = uniq(tokenize(text));
   const keywords = removeStopWords(words);
   return keywords.length > 0 ? keywords : words;
 }
@@ -51,15 +49,33 @@ export function createArticleIndex() {
     processTerm: removePluralSuffix,
     searchOptions: {
       tokenize: tokenizeQuery,
-      prefix: true,
+      prefix: (term) => term.length >= MIN_PREFIX_LENGTH,
       boost: { title: 4, summary: 2, category: 2 },
     },
   });
 }
 
+/** Returns MiniSearch options, from the strictest to the most lenient. */
+function listSearchOptions(index, searchText) {
+  if (searchText.length < MIN_PREFIX_LENGTH) {
+    return [{ fields: ["title", "summary"], prefix: true }];
+  }
+  // A word that the library uses is no typo: "rest" must not find "test".
+  const isTypo = (term) =>
+    term.length >= MIN_TYPO_LENGTH &&
+    index.search(term, { prefix: false, processTerm: identity }).length === 0;
+
+  return [
+    { combineWith: "AND", fuzzy: (term) => isTypo(term) && 1 },
+    // Two swapped letters are two edits. 0.3 allows those from five letters on.
+    { combineWith: "AND", fuzzy: (term) => isTypo(term) && 0.3, maxFuzzy: 2 },
+    { combineWith: "OR" },
+  ];
+}
+
 /** Returns the ids of the articles that match `searchText`, best first. */
 export function searchArticleIndex(index, searchText) {
-  for (const options of SEARCH_STRATEGIES) {
+  for (const options of listSearchOptions(index, searchText)) {
     const results = index.search(searchText, options);
     if (results.length > 0) {
       return results.map(({ id }) => id);

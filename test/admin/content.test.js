@@ -1,6 +1,7 @@
 import { uniqBy } from "es-toolkit";
 
 import { ARTICLE_CATEGORIES } from "#domain/article";
+import { createArticleIndex, searchArticleIndex } from "#domain/articleIndex";
 import { BUILT_IN_FEELINGS } from "#domain/feelings";
 
 import { countWords } from "../../admin/articles/parseArticle.js";
@@ -43,4 +44,23 @@ test("articles about suicide or safety plans have no feelings", () => {
 
   expect(crisisArticles).not.toHaveLength(0);
   expect(crisisArticles.flatMap(({ feelings }) => feelings)).toEqual([]);
+});
+
+describe("search", () => {
+  const index = createArticleIndex();
+  index.addAll(articles);
+
+  test.each([
+    ["I want to die", "when-you-think-about-not-being-here"],
+    ["kill myself", "when-you-think-about-not-being-here"],
+    ["suicidal", "when-you-think-about-not-being-here"],
+    ["self harm", "make-a-safety-plan"],
+    ["panic attacks", "getting-through-a-panic-attack"],
+    ["depressed", "why-low-mood-shrinks-your-week"],
+    ["overthinking", "going-over-it-again"],
+    ["insomnia", "relearning-that-bed-means-sleep"],
+    ["GP", "talking-to-your-general-practitioner"],
+  ])("%j finds %s first", (searchText, expectedId) => {
+    expect(searchArticleIndex(index, searchText)[0]).toBe(expectedId);
+  });
 });

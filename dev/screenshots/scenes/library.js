@@ -70,6 +70,14 @@ export const scenes = [
     open: createArticleOpener("Awake at three in the morning"),
   },
   {
+    name: "article-steps",
+    login,
+    open: createArticleOpener(
+      "If you're having thoughts of suicide",
+      "In this hour",
+    ),
+  },
+  {
     name: "article-end",
     login,
     open: createArticleOpener(

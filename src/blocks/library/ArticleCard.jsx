@@ -3,7 +3,7 @@ import { compact } from "es-toolkit";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Card } from "#components/containers/Card";
 import { Row } from "#components/containers/Row";
@@ -17,11 +17,32 @@ import { useIsBookmarked } from "#hooks/library/useBookmarks";
 import { useReadArticleIds } from "#hooks/library/useReadArticles";
 import { radii, spacing } from "#styles/tokens";
 
-const VARIANTS = {
-  featured: { coverHeight: 150, titleVariant: "heading", hasBadge: true },
-  tile: { coverHeight: 104, titleVariant: "bodyStrong", hasBadge: false },
-  row: { titleVariant: "bodyStrong", hasBadge: true, isHorizontal: true },
-};
+const COVER_HEIGHTS = { featured: 150, tile: 104 };
+const THUMBNAIL_SIZE = 76;
+
+function Headline({ article, variant, categoryLabel }) {
+  return (
+    <Row gap="md">
+      <Stack gap="sm" style={styles.title}>
+        {variant !== "tile" && <Badge label={categoryLabel} />}
+        <AppText
+          role={undefined}
+          variant={variant === "featured" ? "heading" : "bodyStrong"}
+        >
+          {article.title}
+        </AppText>
+      </Stack>
+      {variant === "row" && (
+        <ArticleCover
+          category={article.category}
+          seed={article.id}
+          height={THUMBNAIL_SIZE}
+          style={styles.thumbnail}
+        />
+      )}
+    </Row>
+  );
+}
 
 /** A card that opens `article`. `variant` is "featured", "tile" or "row". */
 export const ArticleCard = memo(function ArticleCard({
@@ -32,8 +53,6 @@ export const ArticleCard = memo(function ArticleCard({
   const { t } = useTranslation("library");
   const navigation = useNavigation();
   const { id, title, summary, category, readingMinutes } = article;
-  const { coverHeight, titleVariant, hasBadge, isHorizontal } =
-    VARIANTS[variant];
   const isBookmarked = useIsBookmarked(id);
   const isRead = useReadArticleIds().includes(id);
   const categoryLabel = t(`categories.${category}.name`);
@@ -61,58 +80,53 @@ export const ArticleCard = memo(function ArticleCard({
       onPress={handlePress}
       style={[styles.card, style]}
     >
-      <View style={[styles.content, isHorizontal && styles.horizontal]}>
+      {variant in COVER_HEIGHTS && (
         <ArticleCover
           category={category}
           seed={id}
-          height={coverHeight}
-          style={isHorizontal && styles.thumbnail}
+          height={COVER_HEIGHTS[variant]}
+          style={styles.cover}
         />
-        <Stack gap="sm" style={styles.texts}>
-          {hasBadge && <Badge label={categoryLabel} />}
-          <Stack gap="xs" style={styles.headline}>
-            <AppText role={undefined} variant={titleVariant}>
-              {title}
-            </AppText>
-            <AppText
-              variant="bodySmall"
-              color="secondaryText"
-              numberOfLines={3}
-            >
-              {summary}
-            </AppText>
-          </Stack>
-          <Row justify="space-between">
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              style={styles.details}
-            >
-              {details.join(" · ")}
-            </AppText>
-            {isBookmarked && (
-              <Icon icon={Bookmark} color="primary" size={16} isFilled />
-            )}
-          </Row>
-        </Stack>
-      </View>
+      )}
+      <Stack gap="sm" style={styles.texts}>
+        <Headline
+          article={article}
+          variant={variant}
+          categoryLabel={categoryLabel}
+        />
+        <AppText
+          variant="bodySmall"
+          color="secondaryText"
+          style={styles.summary}
+        >
+          {summary}
+        </AppText>
+        <Row justify="space-between">
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            style={styles.details}
+          >
+            {details.join(" · ")}
+          </AppText>
+          {isBookmarked && (
+            <Icon icon={Bookmark} color="primary" size={16} isFilled />
+          )}
+        </Row>
+      </Stack>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  // Clipping the card itself would also clip its shadow on iOS.
-  content: { borderRadius: radii.lg - 1, flexGrow: 1, overflow: "hidden" },
-  horizontal: { flexDirection: "row-reverse" },
-  thumbnail: {
-    borderRadius: radii.md,
-    height: 88,
-    marginRight: spacing.lg,
-    marginTop: spacing.lg,
-    width: 88,
+  cover: {
+    borderTopLeftRadius: radii.lg - 1,
+    borderTopRightRadius: radii.lg - 1,
   },
-  texts: { flexGrow: 1, flexShrink: 1, padding: spacing.lg },
-  headline: { flexGrow: 1 },
+  thumbnail: { borderRadius: radii.md, width: THUMBNAIL_SIZE },
+  texts: { flexGrow: 1, padding: spacing.lg },
+  title: { flex: 1 },
+  summary: { flexGrow: 1 },
   details: { flexShrink: 1 },
 });

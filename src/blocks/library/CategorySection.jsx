@@ -22,12 +22,14 @@ export const CategorySection = memo(function CategorySection({
   onCategoryPress,
 }) {
   const { t } = useTranslation("library");
+  const name = t(`categories.${category}.name`);
 
   return (
     <Stack gap="xs" style={styles.section}>
       <SectionHeader
-        title={t(`categories.${category}.name`)}
+        title={name}
         actionLabel={t("seeAll")}
+        actionAccessibilityLabel={t("seeAllIn", { name })}
         onActionPress={() => onCategoryPress(category)}
       />
       <AppText variant="bodySmall" color="secondaryText">
@@ -49,7 +51,7 @@ export const CategorySection = memo(function CategorySection({
 });
 
 const styles = StyleSheet.create({
-  section: { paddingTop: spacing.xl },
+  section: { paddingTop: spacing.lg },
   list: { marginHorizontal: -spacing.lg },
   listContent: {
     paddingLeft: spacing.lg,

@@ -1,6 +1,7 @@
 import { groupBy } from "es-toolkit";
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ArticleCard } from "#blocks/library/ArticleCard";
 import { CategorySection } from "#blocks/library/CategorySection";
@@ -11,6 +12,7 @@ import { SectionHeader } from "#components/texts/SectionHeader";
 import { ARTICLE_CATEGORIES, sortArticles } from "#domain/article";
 import { selectFeaturedArticle } from "#domain/articleSuggestion";
 import { useToday } from "#hooks/app/useClock";
+import { spacing } from "#styles/tokens";
 
 /** The unfiltered Library: today's article, then a section per category. */
 export const LibraryOverview = memo(function LibraryOverview({
@@ -29,7 +31,7 @@ export const LibraryOverview = memo(function LibraryOverview({
   );
 
   const header = (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.header}>
       {featuredArticle && <SectionHeader title={t("featured")} />}
       <LanguageNote />
       {featuredArticle && (
@@ -54,4 +56,8 @@ export const LibraryOverview = memo(function LibraryOverview({
       ListHeaderComponent={header}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
 });

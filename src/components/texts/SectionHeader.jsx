@@ -5,7 +5,13 @@ import { Row } from "#components/containers/Row";
 import { AppText } from "#components/texts/AppText";
 
 /** A section's heading, with an optional action at its end. */
-export function SectionHeader({ title, actionLabel, onActionPress, style }) {
+export function SectionHeader({
+  title,
+  actionLabel,
+  actionAccessibilityLabel,
+  onActionPress,
+  style,
+}) {
   return (
     <Row gap="md" style={style}>
       <AppText variant="heading" style={styles.title}>
@@ -14,6 +20,7 @@ export function SectionHeader({ title, actionLabel, onActionPress, style }) {
       {actionLabel ? (
         <LinkButton
           label={actionLabel}
+          accessibilityLabel={actionAccessibilityLabel}
           onPress={onActionPress}
           style={styles.action}
         />
