@@ -509,8 +509,8 @@ service cloud.firestore {
       allow read: if hasActiveAccount();
     }
 
-    match /syncCounters/articles {
-      allow get: if hasActiveAccount();
+    match /syncCounters/{collectionName} {
+      allow read: if hasActiveAccount();
     }
 
     match /helpTickets/{ticketId} {

@@ -2,6 +2,7 @@ import { compact } from "es-toolkit";
 import {
   collection,
   doc,
+  documentId,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -13,7 +14,7 @@ import {
 
 const REJECTION_CODES = ["permission-denied", "invalid-argument"];
 
-const getRevision = (counterSnapshot) => counterSnapshot.data()?.revision ?? 0;
+const getRevision = (counterSnapshot) => counterSnapshot?.data()?.revision ?? 0;
 
 /**
  * The Firestore side of one collection. `parentPath` is the path of the
@@ -95,9 +96,10 @@ export function createRemoteCollection({ firestore, parentPath, name }) {
   }
 
   function subscribeToRevision(onRevision, onError) {
+    // A query, because a listener on an absent document can miss its creation.
     return onSnapshot(
-      counterRef,
-      (snapshot) => onRevision(getRevision(snapshot)),
+      query(counterRef.parent, where(documentId(), "==", name)),
+      (snapshot) => onRevision(getRevision(snapshot.docs[0])),
       onError,
     );
   }

@@ -36,7 +36,10 @@ export const ACCOUNT_ROWS = [
     allowed: { get: ["client"], list: ["client"], create: ["client"] },
   },
   { path: "articles/sleep", allowed: { get: SIGNED_IN, list: SIGNED_IN } },
-  { path: "syncCounters/articles", allowed: { get: SIGNED_IN } },
+  {
+    path: "syncCounters/articles",
+    allowed: { get: SIGNED_IN, list: SIGNED_IN },
+  },
   { path: "institutions/clinic", allowed: {} },
   { path: "signInCodes/stored", allowed: {} },
   { path: "rateLimits/stored", allowed: {} },
