@@ -14,6 +14,7 @@ import {
   DEV_PASSWORD,
   LOGINS,
 } from "./logins.js";
+import { seedSafetyPlans } from "./safetyPlan.js";
 import { seedSessions } from "./sessions.js";
 import { seedHelpTickets } from "./settings.js";
 import { seedTasks } from "./tasks.js";
@@ -25,6 +26,7 @@ await seedAccounts(admin);
 await seedJournals(admin);
 await seedLibrary(admin);
 await seedTasks(admin);
+await seedSafetyPlans(admin);
 await seedChats(admin);
 await seedSessions(admin);
 await seedConnections(admin);

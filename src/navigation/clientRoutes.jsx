@@ -16,6 +16,7 @@ import { RegistrationEditorScreen } from "#screens/journal/RegistrationEditorScr
 import { ArticleScreen } from "#screens/library/ArticleScreen";
 import { LibraryScreen } from "#screens/library/LibraryScreen";
 import { ReportScreen } from "#screens/report/ReportScreen";
+import { SafetyPlanScreen } from "#screens/safetyPlan/SafetyPlanScreen";
 import { TaskEditorScreen } from "#screens/tasks/TaskEditorScreen";
 import { TaskScreen } from "#screens/tasks/TaskScreen";
 import { TasksScreen } from "#screens/tasks/TasksScreen";
@@ -46,5 +47,6 @@ export const CLIENT_SCREENS = {
   [ROUTES.TASK]: TaskScreen,
   [ROUTES.TASK_EDITOR]: TaskEditorScreen,
   [ROUTES.CONNECT]: ConnectScreen,
+  [ROUTES.SAFETY_PLAN]: SafetyPlanScreen,
   ...SHARED_SCREENS,
 };

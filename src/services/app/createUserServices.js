@@ -32,6 +32,7 @@ function createUserSettings({ storage, role }) {
       isAppLockEnabled: role === "therapist",
       hasAnsweredAppLockOffer: false,
       lastSharedRevisions: {},
+      sharedPlanRevisions: {},
       endingsDismissedUntil: null,
       readArticleIds: [],
     },

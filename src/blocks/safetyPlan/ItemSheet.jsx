@@ -1,0 +1,102 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorNotice } from "#blocks/forms/ErrorNotice";
+import { FormTextField } from "#blocks/forms/FormTextField";
+import { SubmitButton } from "#blocks/forms/SubmitButton";
+import { Button } from "#components/buttons/Button";
+import { Stack } from "#components/containers/Stack";
+import { useToast } from "#components/feedback/Toast";
+import { BottomSheet } from "#components/sheets/BottomSheet";
+import { CONTACTS_SECTION, MAX_ITEM_LENGTH } from "#domain/safetyPlan";
+import { useItemForm, useSaveItem } from "#hooks/safetyPlan/useItemEditor";
+
+function ItemFields({ form, section }) {
+  const { t } = useTranslation("safetyPlan");
+  const isContact = section === CONTACTS_SECTION;
+
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="text"
+        label={t(`sections.${section}.label`)}
+        hint={t(`sections.${section}.example`)}
+        multiline={!isContact}
+        characterLimit={isContact ? undefined : MAX_ITEM_LENGTH}
+        autoFocus
+      />
+      {isContact && (
+        <FormTextField
+          form={form}
+          name="phone"
+          label={t("item.phone")}
+          keyboardType="phone-pad"
+        />
+      )}
+    </>
+  );
+}
+
+/** Edits the item of `draft`, and asks before it discards a change. */
+export function ItemSheet({ draft, onClose }) {
+  const { t } = useTranslation("safetyPlan");
+  const { item } = draft;
+  const showToast = useToast();
+  const saveItem = useSaveItem();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { form, save, remove, hasChanges } = useItemForm(draft, {
+    onSaved: onClose,
+    onRemoved: handleRemoved,
+  });
+
+  function handleRemoved() {
+    onClose();
+    showToast({
+      message: t("item.removed"),
+      actionLabel: t("common:undo"),
+      onActionPress: () =>
+        saveItem(item).catch(() =>
+          showToast({ message: t("errors.notRestored") }),
+        ),
+    });
+  }
+
+  // The question replaces the sheet's content: iOS shows one modal at a time.
+  if (isConfirming) {
+    const resumeEditing = () => setIsConfirming(false);
+    return (
+      <BottomSheet isVisible title={t("discard.title")} onClose={resumeEditing}>
+        <Stack gap="sm">
+          <Button label={t("discard.cancel")} onPress={resumeEditing} />
+          <Button
+            label={t("discard.confirm")}
+            variant="dangerText"
+            onPress={onClose}
+          />
+        </Stack>
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      isVisible
+      title={t(`sections.${item.section}.title`)}
+      onClose={() => (hasChanges() ? setIsConfirming(true) : onClose())}
+    >
+      <ItemFields form={form} section={item.section} />
+      <Stack gap="sm">
+        <ErrorNotice error={remove.error} />
+        <SubmitButton form={form} mutation={save} label={t("common:save")} />
+        {item.createdAt && (
+          <Button
+            label={t("common:remove")}
+            variant="dangerText"
+            isBusy={remove.isPending}
+            onPress={() => remove.mutate()}
+          />
+        )}
+      </Stack>
+    </BottomSheet>
+  );
+}

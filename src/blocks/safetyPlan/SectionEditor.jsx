@@ -1,0 +1,47 @@
+import Plus from "lucide-react-native/icons/plus";
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { SectionTitle } from "#blocks/safetyPlan/SectionTitle";
+import { Button } from "#components/buttons/Button";
+import { Card } from "#components/containers/Card";
+import { Divider } from "#components/containers/Divider";
+import { Stack } from "#components/containers/Stack";
+import { ListRow } from "#components/lists/ListRow";
+import { AppText } from "#components/texts/AppText";
+
+export function SectionEditor({ section, items, onItemPress, onAddPress }) {
+  const { t } = useTranslation("safetyPlan");
+
+  return (
+    <Card>
+      <Stack>
+        <SectionTitle section={section} />
+        <AppText variant="bodySmall" color="secondaryText">
+          {t(`sections.${section}.prompt`)}
+        </AppText>
+        {items.length > 0 && (
+          <View>
+            {items.map((item) => (
+              <Fragment key={item.id}>
+                <Divider />
+                <ListRow
+                  label={item.text}
+                  description={item.phone}
+                  onPress={() => onItemPress(item)}
+                />
+              </Fragment>
+            ))}
+          </View>
+        )}
+        <Button
+          label={t(`sections.${section}.add`)}
+          icon={Plus}
+          variant="secondary"
+          onPress={() => onAddPress(section)}
+        />
+      </Stack>
+    </Card>
+  );
+}

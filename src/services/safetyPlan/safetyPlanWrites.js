@@ -1,0 +1,95 @@
+// An unshare or a deletion is pending until the server has it. The local record
+// no longer shows that it was shared, so `settings` keeps its shared revision.
+import { pickBy } from "es-toolkit";
+
+import { AppError } from "#domain/errors";
+import { getNewItemTherapistId } from "#domain/safetyPlan";
+
+function getPendingUnshares({ collections, settings }) {
+  return pickBy(settings.getValues().sharedPlanRevisions, (revision, id) => {
+    const record = collections.safetyPlanItems.getStoredRecord(id);
+    return record?.revision <= revision && !record.sharedWithTherapistId;
+  });
+}
+
+async function trackUnshares(services, items) {
+  const revisions = items
+    .filter((item) => item.sharedWithTherapistId)
+    .map((item) => [item.id, item.revision]);
+  if (revisions.length > 0) {
+    await services.settings.update({
+      sharedPlanRevisions: {
+        ...getPendingUnshares(services),
+        ...Object.fromEntries(revisions),
+      },
+    });
+  }
+}
+
+async function shareItems(services, items, therapistId) {
+  const changedItems = items.filter(
+    (item) => item.sharedWithTherapistId !== therapistId,
+  );
+  await trackUnshares(services, changedItems);
+  await services.collections.safetyPlanItems.saveMany(
+    changedItems.map((item) => ({
+      ...item,
+      sharedWithTherapistId: therapistId,
+    })),
+  );
+}
+
+export function hasPendingUnshares(services) {
+  return Object.keys(getPendingUnshares(services)).length > 0;
+}
+
+/** Shares every item with `therapistId`, or with nobody if it is null. */
+export function setPlanTherapist(services, therapistId) {
+  const items = services.collections.safetyPlanItems.getRecords();
+  return shareItems(services, items, therapistId);
+}
+
+/**
+ * Unshares the items that reached the server after their connection had ended.
+ * A new connection to the same therapist would otherwise share them again.
+ */
+export async function clearEndedSharing(services, activeTherapistId) {
+  const collection = services.collections.safetyPlanItems;
+  await collection.load();
+  const staleItems = collection
+    .getRecords()
+    .filter((item) => item.sharedWithTherapistId !== activeTherapistId);
+  await shareItems(services, staleItems, null);
+  if (hasPendingUnshares(services)) {
+    await services.sync.syncNow();
+  }
+  if (hasPendingUnshares(services)) {
+    throw new AppError("unreachable");
+  }
+}
+
+/**
+ * Saves `item`, whose `revision` is the one that its editor opened. Its sharing
+ * follows the plan as stored now, so a stale editor cannot share it again.
+ */
+export async function saveItem({ collections, userId }, item, therapistId) {
+  const collection = collections.safetyPlanItems;
+  const storedItem = collection.getRecord(item.id);
+  const now = new Date().toISOString();
+  await collection.save({
+    createdAt: now,
+    ...item,
+    ownerId: userId,
+    sharedWithTherapistId: storedItem
+      ? storedItem.sharedWithTherapistId
+      : getNewItemTherapistId(collection.getRecords(), therapistId),
+    updatedAt: now,
+  });
+}
+
+export async function removeItem(services, item) {
+  await trackUnshares(services, [item]);
+  await services.collections.safetyPlanItems.remove(item.id, {
+    revision: item.revision,
+  });
+}
