@@ -1,0 +1,52 @@
+import { randomUUID } from "node:crypto";
+
+import { fireEvent } from "@testing-library/react-native";
+import dayjs from "dayjs";
+
+import { buildInviteDocument } from "../../dev/seed/documents.js";
+import { generateCode } from "../../functions/src/codes/generateCode.js";
+import { readDocument, writeDocument } from "./adminFirestore.js";
+import { createSignedInClient } from "./firebaseClient.js";
+
+export function getInstantDaysAgo(dayCount) {
+  return dayjs().subtract(dayCount, "day").toISOString();
+}
+
+/** Writes an open invite of `therapist`, and returns its document. */
+export async function writeInvite(therapist, overrides) {
+  const invite = buildInviteDocument({
+    id: randomUUID(),
+    inviteCode: generateCode(8),
+    therapist,
+    institutionName: therapist.institution.name,
+    ...overrides,
+  });
+  await writeDocument(`connections/${invite.id}`, invite);
+  return invite;
+}
+
+export async function readConnectionStatus(connectionId) {
+  return (await readDocument(`connections/${connectionId}`))?.status;
+}
+
+/** Ends a connection from another device of `account`. */
+export async function endConnection(account, connectionId) {
+  const { callFunction } = await createSignedInClient(account);
+  await callFunction("endConnection", { connectionId });
+}
+
+export async function submitInviteCode(app, code) {
+  await app.fill("Invite code", code);
+  await app.press("Check code");
+}
+
+export async function openClientDetail(app, section = "Overview") {
+  fireEvent.press(await app.findByLabelText("Robin"));
+  await app.press(section, "radio");
+}
+
+export async function disconnectInSettings(app) {
+  await app.press("Settings");
+  await app.press("Disconnect from therapist");
+  await app.press("Disconnect");
+}
