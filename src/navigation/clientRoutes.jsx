@@ -20,6 +20,7 @@ import { SafetyPlanScreen } from "#screens/safetyPlan/SafetyPlanScreen";
 import { TaskEditorScreen } from "#screens/tasks/TaskEditorScreen";
 import { TaskScreen } from "#screens/tasks/TaskScreen";
 import { TasksScreen } from "#screens/tasks/TasksScreen";
+import { ImportScreen } from "#screens/transfer/ImportScreen";
 
 export const CLIENT_TABS = [
   { name: ROUTES.HOME, component: HomeScreen, icon: House },
@@ -43,6 +44,7 @@ export const CLIENT_SCREENS = {
   [ROUTES.REGISTRATION_EDITOR]: RegistrationEditorScreen,
   [ROUTES.INSIGHTS]: InsightsScreen,
   [ROUTES.REPORT]: ReportScreen,
+  [ROUTES.IMPORT]: ImportScreen,
   [ROUTES.ARTICLE]: ArticleScreen,
   [ROUTES.TASK]: TaskScreen,
   [ROUTES.TASK_EDITOR]: TaskEditorScreen,

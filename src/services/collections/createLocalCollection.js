@@ -5,6 +5,8 @@ import { createShardedStore } from "#services/collections/createShardedStore";
 import { getContent } from "#services/collections/recordContent";
 
 const isLive = (record) => record !== undefined && !record.isDeleted;
+const indexById = (records) =>
+  new Map(records.map((record) => [record.id, record]));
 
 function createLocalRecord(record, storedRecord) {
   return {
@@ -41,7 +43,7 @@ export function createLocalCollection({
 
   /** If it rejects, the records of some shards may have been saved. */
   function saveMany(records) {
-    const recordsById = new Map(records.map((record) => [record.id, record]));
+    const recordsById = indexById(records);
     return updateRecords([...recordsById.keys()], (storedRecord, id) =>
       createLocalRecord(recordsById.get(id), storedRecord),
     );
@@ -57,14 +59,19 @@ export function createLocalCollection({
   }
 
   /**
-   * Saves a record that any device can derive. Until `save` edits it, it yields
+   * Saves records that any device can derive. Until `save` edits one, it yields
    * to a record or tombstone with the same id, here and on the server.
    */
-  function saveGenerated(record) {
+  function saveManyGenerated(records, onProgress) {
+    const recordsById = indexById(records);
     return updateRecords(
-      [record.id],
-      (storedRecord) =>
-        storedRecord ?? { ...createLocalRecord(record), isGenerated: true },
+      [...recordsById.keys()],
+      (storedRecord, id) =>
+        storedRecord ?? {
+          ...createLocalRecord(recordsById.get(id)),
+          isGenerated: true,
+        },
+      onProgress,
     );
   }
 
@@ -125,7 +132,8 @@ export function createLocalCollection({
     getRecord,
     save,
     saveMany,
-    saveGenerated,
+    saveGenerated: (record) => saveManyGenerated([record]),
+    saveManyGenerated,
     updateGenerated,
     remove,
     purge,

@@ -118,9 +118,10 @@ export function createShardedStore({ storage, name, shardCount }) {
     return true;
   }
 
-  async function updateShards(ids, getNextRecord) {
+  async function updateShards(ids, getNextRecord, onProgress) {
     const idsByShard = groupBy(ids, (id) => getShardIndex(id, shardCount));
     let hasChanged = false;
+    let completedCount = 0;
     try {
       // One lock per shard, so that a save does not wait for a whole import.
       for (const [index, shardIds] of Object.entries(idsByShard)) {
@@ -128,6 +129,8 @@ export function createShardedStore({ storage, name, shardCount }) {
           updateShard(Number(index), shardIds, getNextRecord),
         );
         hasChanged ||= hasShardChanged;
+        completedCount += shardIds.length;
+        onProgress?.(completedCount / ids.length);
       }
     } finally {
       if (hasChanged) {
@@ -139,9 +142,10 @@ export function createShardedStore({ storage, name, shardCount }) {
   /**
    * Replaces each record with `getNextRecord(storedRecord, id)`; undefined
    * stands for an absent record in both. Atomic per shard, not across shards.
+   * `onProgress` receives the completed fraction after each shard.
    */
-  function updateRecords(ids, getNextRecord) {
-    const update = updateShards(ids, getNextRecord);
+  function updateRecords(ids, getNextRecord, onProgress) {
+    const update = updateShards(ids, getNextRecord, onProgress);
     pendingUpdates.add(update);
     return update.finally(() => pendingUpdates.delete(update));
   }

@@ -53,7 +53,8 @@ export function setPlanTherapist(services, therapistId) {
  * Unshares the items that reached the server after their connection had ended.
  * A new connection to the same therapist would otherwise share them again.
  */
-export async function clearEndedSharing(services, activeTherapistId) {
+export async function clearEndedSharing(services) {
+  const { activeTherapistId } = services.profile.getProfile();
   const collection = services.collections.safetyPlanItems;
   await collection.load();
   const staleItems = collection

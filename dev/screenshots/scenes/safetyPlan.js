@@ -1,0 +1,35 @@
+import { LOGINS } from "../../seed/logins.js";
+
+async function openEditor({ press }) {
+  await press("layout:settings");
+  await press("settings:data.safetyPlan");
+}
+
+export const scenes = [
+  { name: "safety-plan", login: LOGINS.client, open: openEditor },
+  { name: "safety-plan-empty", login: LOGINS.newClient, open: openEditor },
+  {
+    name: "safety-plan-item",
+    login: LOGINS.client,
+    async open(driver) {
+      await openEditor(driver);
+      await driver.press("Noor, my sister");
+    },
+  },
+  {
+    name: "safety-plan-crisis",
+    login: LOGINS.client,
+    async open({ press, scrollToText }) {
+      await press("layout:crisisLink");
+      await scrollToText("safetyPlan:crisis.title");
+    },
+  },
+  {
+    name: "safety-plan-shared",
+    login: LOGINS.therapist,
+    async open({ press, scrollToText }) {
+      await press(LOGINS.client.displayName);
+      await scrollToText("safetyPlan:shared.description");
+    },
+  },
+];

@@ -1,0 +1,59 @@
+import Table from "lucide-react-native/icons/table";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ErrorNotice } from "#blocks/forms/ErrorNotice";
+import { JournalLoadGate } from "#blocks/insights/JournalLoadGate";
+import { SheetRow } from "#blocks/settings/SheetRow";
+import { Button } from "#components/buttons/Button";
+import { Notice } from "#components/feedback/Notice";
+import { SwitchRow } from "#components/inputs/SwitchRow";
+import { BottomSheet } from "#components/sheets/BottomSheet";
+import { AppText } from "#components/texts/AppText";
+import { useRegistrations } from "#hooks/journal/useRegistrations";
+import { useCsvExport } from "#hooks/transfer/useCsvExport";
+
+function CsvExportSheet({ onClose }) {
+  const { t } = useTranslation("transfer");
+  const journal = useRegistrations();
+  const { shareCsv, isPending, error } = useCsvExport();
+  const [includesPrivate, setIncludesPrivate] = useState(false);
+  const registrations = journal.registrations.filter(
+    ({ isPrivate }) => includesPrivate || !isPrivate,
+  );
+
+  return (
+    <BottomSheet isVisible title={t("csv.title")} onClose={onClose}>
+      <AppText color="secondaryText">{t("csv.contents")}</AppText>
+      <JournalLoadGate journal={journal}>
+        <SwitchRow
+          label={t("csv.includePrivate")}
+          value={includesPrivate}
+          isDisabled={isPending}
+          onChange={setIncludesPrivate}
+        />
+        <Notice message={t("settings:export.warning")} />
+        <ErrorNotice error={error} />
+        <Button
+          label={t("csv.submit", { count: registrations.length })}
+          isBusy={isPending}
+          isDisabled={!journal.isComplete || registrations.length === 0}
+          onPress={() => shareCsv(registrations)}
+        />
+      </JournalLoadGate>
+    </BottomSheet>
+  );
+}
+
+export function CsvExportRow() {
+  const { t } = useTranslation("transfer");
+
+  return (
+    <SheetRow
+      icon={Table}
+      label={t("csv.title")}
+      description={t("csv.description")}
+      renderSheet={(onClose) => <CsvExportSheet onClose={onClose} />}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { difference, minBy, snakeCase } from "es-toolkit";
+import Papa from "papaparse";
+
+import { ImportFileError } from "#domain/importErrors";
+
+const REQUIRED_COLUMNS = ["full_date", "time", "mood", "activities", "note"];
+const COLUMNS = [...REQUIRED_COLUMNS, "note_title"];
+const MAX_HEADER_LINE_NUMBER = 20;
+
+// A title row misleads delimiter detection, so each line is parsed on its own.
+function parseHeaderCandidate(line, lineIndex) {
+  const { data, meta } = Papa.parse(line);
+  const columnNames = (data[0] ?? []).map((name) => snakeCase(name));
+  return {
+    lineIndex,
+    columnNames,
+    delimiter: meta.delimiter,
+    missingColumns: difference(REQUIRED_COLUMNS, columnNames),
+  };
+}
+
+function findHeader(lines) {
+  const header = minBy(
+    lines.slice(0, MAX_HEADER_LINE_NUMBER).map(parseHeaderCandidate),
+    ({ missingColumns }) => missingColumns.length,
+  );
+  if (header.missingColumns.length > 0) {
+    const [column] = header.missingColumns;
+    throw new ImportFileError("missing-column", { column });
+  }
+  return header;
+}
+
+const hasText = (cell) => cell.trim() !== "";
+
+/**
+ * Returns each non-empty row below the header as `{ rowNumber, cells,
+ * syntaxError }`. `rowNumber` counts as a spreadsheet does, `cells` is keyed by
+ * column name, and `syntaxError` is "quotes", "columns" or null.
+ */
+export function readTable(csvText) {
+  const lines = csvText.split(/\r\n?|\n/);
+  const { lineIndex, columnNames, delimiter } = findHeader(lines);
+  const body = lines.slice(lineIndex + 1).join("\n");
+  const { data, errors } = Papa.parse(body, { delimiter, newline: "\n" });
+  const misquotedIndexes = new Set(errors.map((error) => error.row));
+
+  function getSyntaxError(values, index) {
+    if (misquotedIndexes.has(index)) {
+      return "quotes";
+    }
+    return values.slice(columnNames.length).some(hasText) ? "columns" : null;
+  }
+
+  function createRow(values, index) {
+    const getCell = (name) => (values[columnNames.indexOf(name)] ?? "").trim();
+    return {
+      rowNumber: lineIndex + index + 2,
+      cells: Object.fromEntries(COLUMNS.map((name) => [name, getCell(name)])),
+      syntaxError: getSyntaxError(values, index),
+    };
+  }
+
+  return data.flatMap((values, index) =>
+    values.some(hasText) ? createRow(values, index) : [],
+  );
+}

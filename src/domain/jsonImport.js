@@ -1,0 +1,59 @@
+import { attempt } from "es-toolkit";
+
+import { EXPORT_FORMAT, EXPORT_VERSION } from "#domain/exportFormat";
+import { ImportFileError } from "#domain/importErrors";
+import { registrationSchema } from "#domain/registration";
+
+// An id becomes a segment of a Firestore path.
+const ID_PATTERN = /^[a-z\d][\w-]{0,127}$/i;
+
+const importedRegistrationSchema = registrationSchema
+  .refine(({ id }) => ID_PATTERN.test(id), { path: ["id"] })
+  .refine(
+    ({ conflictOfId }) =>
+      conflictOfId === null || ID_PATTERN.test(conflictOfId),
+    { path: ["conflictOfId"] },
+  );
+
+// Some JSON tools omit a key whose value is null.
+const OPTIONAL_FIELDS = {
+  situation: null,
+  conflictOfId: null,
+  thoughtRecord: null,
+};
+
+function parseRow({ rowNumber, record }) {
+  const { data, error } = importedRegistrationSchema.safeParse({
+    ...OPTIONAL_FIELDS,
+    ...record,
+  });
+  if (error) {
+    const value = error.issues[0].path.join(".");
+    return { rowError: { rowNumber, reason: "field", value } };
+  }
+  return { entry: data };
+}
+
+/**
+ * Returns `{ rows, parseRow }` for the registrations of a Tidenote export.
+ * `parseRow` gives `{ entry }` or `{ rowError }`. Throws an ImportFileError for
+ * any other text.
+ */
+export function openJsonExport(jsonText) {
+  const [syntaxError, document] = attempt(() => JSON.parse(jsonText));
+  if (syntaxError) {
+    throw new ImportFileError("invalid-json");
+  }
+  const { format, version, registrations } = document ?? {};
+  if (format !== EXPORT_FORMAT || !Array.isArray(registrations)) {
+    throw new ImportFileError("unknown-json");
+  }
+  if (version > EXPORT_VERSION) {
+    throw new ImportFileError("newer-version");
+  }
+  const rows = registrations.map((record, index) => ({
+    rowNumber: index + 1,
+    record,
+  }));
+  return { rows, parseRow };
+}

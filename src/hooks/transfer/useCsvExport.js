@@ -1,0 +1,33 @@
+import { getLocales } from "expo-localization";
+import { useTranslation } from "react-i18next";
+
+import { getCsvDelimiter, serializeRegistrations } from "#domain/csvExport";
+import { useToday } from "#hooks/app/useClock";
+import { useShareTextFile } from "#hooks/files/useShareTextFile";
+import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
+import { iterateCooperatively } from "#services/transfer/iterateCooperatively";
+
+/** Returns `shareCsv(registrations)`, and the state of its mutation. */
+export function useCsvExport() {
+  const { t } = useTranslation("transfer");
+  const today = useToday();
+  const { mutate, isPending, error } = useShareTextFile();
+  const labels = {
+    ...useRegistrationLabels(),
+    getColumnLabel: (name) => t(`csv.columns.${name}`),
+    getBooleanLabel: (value) => (value ? t("csv.yes") : t("csv.no")),
+  };
+
+  function shareCsv(registrations) {
+    const delimiter = getCsvDelimiter(getLocales()[0].decimalSeparator);
+    mutate({
+      fileName: `tidenote-journal-${today}.csv`,
+      mimeType: "text/csv",
+      textParts: iterateCooperatively(
+        serializeRegistrations(registrations, { labels, delimiter }),
+      ),
+    });
+  }
+
+  return { shareCsv, isPending, error };
+}
