@@ -14,7 +14,15 @@ import { throwIfAborted } from "#services/sync/abort";
  */
 export function createMemoryMediaServer() {
   const filesById = new Map();
-  const server = { filesById, beforeChunk: null, createMediaStore };
+  const server = { filesById, beforeChunk: null, holdChunk, createMediaStore };
+
+  /** Stalls a transfer at `heldIndex`, and resolves with its release function. */
+  function holdChunk(heldIndex) {
+    return new Promise((resolve) => {
+      server.beforeChunk = (index) =>
+        index === heldIndex ? new Promise((release) => resolve(release)) : null;
+    });
+  }
 
   function createMediaStore({ fileSystem }) {
     async function put(

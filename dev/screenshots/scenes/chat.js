@@ -11,7 +11,7 @@ async function blockCommits(page) {
 async function openClientChat(driver) {
   await blockCommits(driver.page);
   await driver.openTab("Therapy");
-  await driver.press("chat:title");
+  await driver.press(/^Chat .*Sanne/);
   await driver.findByRole("chat:attachments.openPicture").waitFor();
 }
 

@@ -10,16 +10,9 @@ import { Stack } from "#components/containers/Stack";
 import { SearchField } from "#components/inputs/SearchField";
 import { EmptyState } from "#components/states/EmptyState";
 import { ROUTES } from "#constants/routes";
-import { normalizeSearchText } from "#domain/text";
+import { filterClients } from "#domain/caseload";
 import { useConversations } from "#hooks/chat/useConversations";
 import { spacing } from "#styles/tokens";
-
-function filterByClientName(connections, searchText) {
-  const searchTerm = normalizeSearchText(searchText.trim());
-  return connections.filter(({ clientName }) =>
-    normalizeSearchText(clientName ?? "").includes(searchTerm),
-  );
-}
 
 function NoConversations({ isFiltered }) {
   const { t } = useTranslation("chat");
@@ -53,7 +46,7 @@ export function ConversationList() {
   }
   return (
     <FlatList
-      data={filterByClientName(conversations, searchText)}
+      data={filterClients(conversations, searchText)}
       renderItem={({ item }) => <ConversationRow connection={item} />}
       ListHeaderComponent={
         <Stack gap="lg" style={styles.header}>

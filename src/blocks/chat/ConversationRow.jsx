@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Card } from "#components/containers/Card";
+import { ClientCard } from "#blocks/connections/ClientCard";
 import { Row } from "#components/containers/Row";
-import { Avatar } from "#components/labels/Avatar";
 import { CountBadge } from "#components/labels/CountBadge";
 import { AppText } from "#components/texts/AppText";
 import { ROUTES } from "#constants/routes";
@@ -14,7 +13,6 @@ import { useUserServices } from "#hooks/app/useUserServices";
 import { useLastMessage } from "#hooks/chat/useConversations";
 import { useFailedCount } from "#hooks/chat/useOutbox";
 import { useFormatters } from "#hooks/locale/useFormatters";
-import { spacing } from "#styles/tokens";
 
 function usePreview(connection, userId) {
   const { t } = useTranslation("chat");
@@ -57,7 +55,8 @@ export function ConversationRow({ connection }) {
   const isUnread = unreadCount > 0;
 
   return (
-    <Card
+    <ClientCard
+      clientName={connection.clientName}
       accessibilityLabel={t("conversations.chatWith", { name })}
       accessibilityHint={preview.text}
       aria-valuetext={
@@ -66,43 +65,33 @@ export function ConversationRow({ connection }) {
       onPress={() =>
         navigation.navigate(ROUTES.CHAT, { connectionId: connection.id })
       }
-      style={styles.card}
     >
-      <Avatar name={connection.clientName} size={44} />
-      <View style={styles.fill}>
-        <Row>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
-            {name}
-          </AppText>
-          {connection.lastMessageAt && (
-            <LastMessageTime
-              instant={connection.lastMessageAt}
-              color={isUnread ? "primary" : "secondaryText"}
-            />
-          )}
-        </Row>
-        <Row>
-          <AppText
-            variant={isUnread ? "label" : "bodySmall"}
-            color={preview.color ?? (isUnread ? "text" : "secondaryText")}
-            numberOfLines={2}
-            style={styles.fill}
-          >
-            {preview.text}
-          </AppText>
-          <CountBadge count={unreadCount} />
-        </Row>
-      </View>
-    </Card>
+      <Row>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+          {name}
+        </AppText>
+        {connection.lastMessageAt && (
+          <LastMessageTime
+            instant={connection.lastMessageAt}
+            color={isUnread ? "primary" : "secondaryText"}
+          />
+        )}
+      </Row>
+      <Row>
+        <AppText
+          variant={isUnread ? "label" : "bodySmall"}
+          color={preview.color ?? (isUnread ? "text" : "secondaryText")}
+          numberOfLines={2}
+          style={styles.fill}
+        >
+          {preview.text}
+        </AppText>
+        <CountBadge count={unreadCount} />
+      </Row>
+    </ClientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignItems: "center",
-    flexDirection: "row",
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
   fill: { flex: 1 },
 });

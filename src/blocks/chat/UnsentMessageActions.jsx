@@ -22,7 +22,7 @@ export function UnsentMessageActions({ message, canSend, onRemovePress }) {
           {t("retryHint")}
         </AppText>
       )}
-      <Row gap="lg" justify="flex-end" wrap>
+      <Row gap="lg" justify="flex-end" wrap style={styles.links}>
         <LinkButton
           label={t("common:remove")}
           color="danger"
@@ -43,4 +43,5 @@ export function UnsentMessageActions({ message, canSend, onRemovePress }) {
 
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: spacing.xs },
+  links: { rowGap: 0 },
 });

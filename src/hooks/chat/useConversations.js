@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { difference, orderBy, union } from "es-toolkit";
 
+import { listActiveConnections } from "#domain/connection";
 import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useDraftConnectionIds } from "#hooks/chat/useChatDraft";
@@ -24,7 +25,7 @@ export function useConversations() {
   const { connections, status, retry } = useConnections();
   const { records } = useRecords(useUserServices().outbox.collection);
   const activeConnections = orderBy(
-    connections.filter((connection) => connection.status === "active"),
+    listActiveConnections(connections),
     [({ lastMessageAt, connectedAt }) => lastMessageAt ?? connectedAt],
     ["desc"],
   );

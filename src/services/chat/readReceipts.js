@@ -1,9 +1,16 @@
-import { doc, runTransaction } from "firebase/firestore";
+import {
+  collection,
+  doc,
+  documentId,
+  query,
+  runTransaction,
+  where,
+} from "firebase/firestore";
 
-import { subscribeToDocument } from "#services/firebase/snapshots";
+import { subscribeToQuery } from "#services/firebase/snapshots";
 
-function getReceiptRef(firestore, connectionId, readerId) {
-  return doc(firestore, "connections", connectionId, "readReceipts", readerId);
+function getReceiptsRef(firestore, connectionId) {
+  return collection(firestore, "connections", connectionId, "readReceipts");
 }
 
 /** Returns the live query of the instant up to which `readerId` has read. */
@@ -11,9 +18,12 @@ export function createReadAtQuery({ firestore }, connectionId, readerId) {
   return {
     queryKey: ["readAt", connectionId, readerId],
     subscribe: (onValue, onError) =>
-      subscribeToDocument(
-        getReceiptRef(firestore, connectionId, readerId),
-        (receipt) => onValue(receipt?.readAt ?? null),
+      subscribeToQuery(
+        query(
+          getReceiptsRef(firestore, connectionId),
+          where(documentId(), "==", readerId),
+        ),
+        ([receipt]) => onValue(receipt?.readAt ?? null),
         onError,
       ),
   };
@@ -21,7 +31,7 @@ export function createReadAtQuery({ firestore }, connectionId, readerId) {
 
 /** Moves the user's receipt to `sentAt`, unless it is there or later already. */
 export async function markAsRead({ firestore, userId }, connectionId, sentAt) {
-  const receiptRef = getReceiptRef(firestore, connectionId, userId);
+  const receiptRef = doc(getReceiptsRef(firestore, connectionId), userId);
   const readAt = new Date(sentAt);
   await runTransaction(firestore, async (transaction) => {
     const receipt = await transaction.get(receiptRef);
