@@ -4,6 +4,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
+import { omit } from "es-toolkit";
 import { useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -44,6 +45,15 @@ export function RootNavigator() {
       });
     }
   }, [navigationRef, userServices, nextRoute]);
+
+  // MAIN would otherwise hand the state of its tabs to the next user.
+  useEffect(() => {
+    if (status === "signedOut" && navigationRef.isReady()) {
+      const state = navigationRef.getRootState();
+      const routes = state.routes.map((route) => omit(route, ["state"]));
+      navigationRef.reset({ ...state, routes });
+    }
+  }, [navigationRef, status]);
 
   function renderUserScreen({ children }) {
     return <UserScope userServices={userServices}>{children}</UserScope>;
