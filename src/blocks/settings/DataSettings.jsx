@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { JsonExportRow } from "#blocks/settings/JsonExportRow";
 import { RouteRow } from "#blocks/settings/RouteRow";
 import { SyncStatusRow } from "#blocks/settings/SyncStatusRow";
+import { CsvExportRow } from "#blocks/transfer/CsvExportRow";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ROUTES } from "#constants/routes";
 
@@ -27,6 +28,7 @@ export function ClientDataSettings() {
         routeName={ROUTES.REPORT}
       />
       <JsonExportRow />
+      <CsvExportRow />
       <RouteRow
         icon={Upload}
         label={t("data.import")}
