@@ -1,0 +1,60 @@
+import { once } from "es-toolkit";
+
+import { createAppServices } from "#services/app/createAppServices";
+import { createAuthPersistence } from "#services/firebase/createAuthPersistence";
+
+import { createTestFirebaseClient } from "./firebaseClient.js";
+import { addTeardown } from "./teardowns.js";
+import { createTestDevice } from "./testDevice.js";
+import { waitUntil } from "./waitUntil.js";
+
+/**
+ * Starts the app's services on `device`, without its screens. With `account`,
+ * it signs in and also returns `userServices`.
+ */
+export async function startServices({ account, device = createTestDevice() }) {
+  const { adapters } = device;
+  const firebase = createTestFirebaseClient({
+    appName: device.id,
+    persistence: createAuthPersistence(adapters),
+  });
+  const services = createAppServices({ firebase, adapters });
+  const { store, start, stop, runTransition } = services.account;
+  const close = once(() => stop().then(firebase.close));
+  addTeardown(close);
+
+  await start();
+  if (account) {
+    await runTransition(() => services.credentials.signInWithPassword(account));
+  }
+  return {
+    ...services,
+    device,
+    firebase,
+    close,
+    userServices: store.getState().userServices,
+    waitForStatus: (status) =>
+      waitUntil(() => expect(store.getState().status).toBe(status)),
+  };
+}
+
+/** Returns the names of the stored values and encryption keys of `account`. */
+export function listStoredKeys({ keyValueStorage, keyStore }, account) {
+  return [...keyValueStorage.values.keys(), ...keyStore.values.keys()].filter(
+    (key) => key.includes(account.id),
+  );
+}
+
+/** Sends each request for the callable `name` through `intercept(sendRequest)`. */
+export function interceptCallable(name, intercept) {
+  const realFetch = globalThis.fetch;
+  globalThis.fetch = (url, options) => {
+    const sendRequest = () => realFetch(url, options);
+    return String(url).endsWith(`/${name}`)
+      ? intercept(sendRequest)
+      : sendRequest();
+  };
+  addTeardown(() => {
+    globalThis.fetch = realFetch;
+  });
+}
