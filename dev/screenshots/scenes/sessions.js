@@ -24,7 +24,7 @@ async function openLiveRoom(driver) {
 
 async function openClientSessions(driver) {
   await driver.openTab("Therapy");
-  await driver.press("sessions:title");
+  await driver.press(/^Sessi(ons|es) .* Sanne/);
   await driver.waitForText("sessions:statuses.ended");
 }
 

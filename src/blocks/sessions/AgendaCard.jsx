@@ -18,7 +18,7 @@ export function AgendaCard({ session, connection, canEditTopics }) {
   return (
     <Card>
       <Stack>
-        <Stack gap="xs">
+        <Stack gap="sm">
           <AppText variant="heading">{t("agenda.title")}</AppText>
           <AppText selectable color={session.agenda ? "text" : "secondaryText"}>
             {session.agenda || t("agenda.empty")}
@@ -26,7 +26,7 @@ export function AgendaCard({ session, connection, canEditTopics }) {
         </Stack>
         {(topics.length > 0 || canEditTopics) && <Divider />}
         {topics.length > 0 && (
-          <Stack gap="xs">
+          <Stack gap="sm">
             <AppText variant="labelStrong" color="primary">
               {topicsTitle}
             </AppText>

@@ -8,9 +8,9 @@ import { Notice } from "#components/feedback/Notice";
 import { hasText } from "#domain/sessionNotes";
 import { useNotes } from "#hooks/sessions/useNotes";
 
-export function EndedNotes({ sessionId, connection }) {
+export function EndedNotes({ sessionId, connection, loadState }) {
   const { t } = useTranslation("sessions");
-  const { notes, ...loadState } = useNotes(sessionId);
+  const { notes } = useNotes(sessionId);
   const writtenNotes = notes.filter(hasText);
   const isReady = loadState.status === "ready";
 

@@ -12,11 +12,7 @@ import { Notice } from "#components/feedback/Notice";
 import { createId } from "#domain/ids";
 import { hasText } from "#domain/sessionNotes";
 import { useUserServices } from "#hooks/app/useUserServices";
-import {
-  useCanSendNotes,
-  useNote,
-  useNoteHeaders,
-} from "#hooks/sessions/useNotes";
+import { useCanSendNotes, useNote } from "#hooks/sessions/useNotes";
 
 function OtherMemberNote({ sessionId, noteId, connection }) {
   const note = useNote({ sessionId, noteId });
@@ -48,11 +44,10 @@ function useBlankNote(headers, authorId) {
 }
 
 /** The page that both members type in. Each row observes its own text. */
-export function LiveNotes({ sessionId, connection }) {
+export function LiveNotes({ sessionId, connection, headers, loadState }) {
   const { t } = useTranslation("sessions");
   const { userId } = useUserServices();
   const canSend = useCanSendNotes();
-  const { headers, ...loadState } = useNoteHeaders(sessionId);
   const { rows, addNote } = useBlankNote(headers, userId);
   const ownRows = rows.filter(({ authorId }) => authorId === userId);
 

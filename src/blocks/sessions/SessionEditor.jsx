@@ -11,15 +11,18 @@ import { FieldError } from "#components/inputs/FieldError";
 import { useActiveConnections } from "#hooks/sessions/useActiveConnections";
 import { useSessionForm } from "#hooks/sessions/useSessionForm";
 
-/** The screen that edits `session`, or creates one, for `connectionId` if given. */
-export function SessionEditor({ session, connectionId = null }) {
+/**
+ * The screen that edits `session`, or creates one. Without `connection`, it asks
+ * for a client.
+ */
+export function SessionEditor({ session, connection }) {
   const { t } = useTranslation("sessions");
   const navigation = useNavigation();
   const showToast = useToast();
   const { connections } = useActiveConnections();
   const { form, mutation, isDraftRestored, discardDraft } = useSessionForm({
     session,
-    connectionId,
+    connectionId: connection?.id ?? null,
     connections,
     onSaved: () => {
       showToast({ message: t("editor.saved") });
@@ -39,6 +42,7 @@ export function SessionEditor({ session, connectionId = null }) {
   return (
     <ScreenLayout
       title={session ? t("editor.editTitle") : t("editor.createTitle")}
+      subtitle={connection && t("withName", { name: connection.clientName })}
       footer={footer}
     >
       {isDraftRestored && (
@@ -51,7 +55,7 @@ export function SessionEditor({ session, connectionId = null }) {
       <SessionFields
         form={form}
         connections={connections}
-        isClientFixed={Boolean(session ?? connectionId)}
+        isClientFixed={Boolean(connection)}
       />
       {session && <CancelSessionButton sessionId={session.id} />}
     </ScreenLayout>

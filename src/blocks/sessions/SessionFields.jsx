@@ -23,16 +23,14 @@ export function SessionFields({ form, connections, isClientFixed }) {
 
   return (
     <>
-      <form.Field name="connectionId" listeners={{ onChange: replaceId }}>
-        {(field) => (
-          <ClientField
-            connections={connections}
-            isDisabled={isClientFixed}
-            {...getPickerProps(field)}
-          />
-        )}
-      </form.Field>
-      <Row align="flex-start" wrap>
+      {!isClientFixed && (
+        <form.Field name="connectionId" listeners={{ onChange: replaceId }}>
+          {(field) => (
+            <ClientField connections={connections} {...getPickerProps(field)} />
+          )}
+        </form.Field>
+      )}
+      <Row align="flex-start" gap="lg" wrap>
         <form.Field name="date">
           {(field) => (
             <DateTimeField

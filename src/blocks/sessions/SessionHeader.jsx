@@ -12,7 +12,7 @@ export function SessionHeader({ session, connection, action }) {
   const { name, time, status } = useSessionLabels({ session, connection });
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Row justify="space-between" wrap>
         <SessionStatusBadge status={status} />
         {action}

@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { NotificationPermissionNotice } from "#blocks/reminders/NotificationPermissionNotice";
 import { AgendaCard } from "#blocks/sessions/AgendaCard";
-import { EndedNotes } from "#blocks/sessions/EndedNotes";
-import { LiveNotes } from "#blocks/sessions/LiveNotes";
 import { SessionHeader } from "#blocks/sessions/SessionHeader";
+import { SessionNotes } from "#blocks/sessions/SessionNotes";
 import { ShareNotesButton } from "#blocks/sessions/ShareNotesButton";
 import { VideoCallRow } from "#blocks/sessions/VideoCallRow";
 
@@ -48,15 +47,12 @@ export function SessionRoom({
         connection={connection}
         canEditTopics={isOpen && canEditTopics}
       />
-      {status === "scheduled" && <NotificationPermissionNotice />}
-      {status === "live" && (
-        <LiveNotes sessionId={id} connection={connection} />
-      )}
-      {isOpen ? (
-        children
+      {status === "scheduled" ? (
+        <NotificationPermissionNotice />
       ) : (
-        <EndedNotes sessionId={id} connection={connection} />
+        <SessionNotes sessionId={id} connection={connection} isLive={isOpen} />
       )}
+      {isOpen && children}
     </ScreenLayout>
   );
 }

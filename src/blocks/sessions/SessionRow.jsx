@@ -49,7 +49,7 @@ export function SessionRow({ session, connection, isNameShown }) {
               color="secondaryText"
               numberOfLines={1}
             >
-              {session.agenda}
+              {session.agenda.replace(/\s*\n\s*/g, " · ")}
             </AppText>
           ) : null}
         </View>

@@ -1,4 +1,4 @@
-import { pick, uniq, uniqBy } from "es-toolkit";
+import { pick, uniq } from "es-toolkit";
 import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -40,8 +40,8 @@ export function useNote({ sessionId, noteId }) {
   return data ?? null;
 }
 
-/** Returns the ids of the notes that were edited on this device. */
-function useLocalNoteIds(sessionId) {
+/** Returns the ids of this device's notes that are not among `serverNoteIds`. */
+function useLocalNoteIds(sessionId, serverNoteIds) {
   const { drafts, noteSync } = useUserServices();
   // A commit is recorded before its draft changes, so one subscription suffices.
   const selectNoteIds = (draftsByKey) =>
@@ -51,7 +51,8 @@ function useLocalNoteIds(sessionId) {
         ...selectNoteDrafts(draftsByKey),
       ]
         .filter((edit) => edit.sessionId === sessionId)
-        .map(({ noteId }) => noteId),
+        .map(({ noteId }) => noteId)
+        .filter((noteId) => !serverNoteIds.includes(noteId)),
     );
   return useStore(drafts.store, useShallow(selectNoteIds));
 }
@@ -69,12 +70,12 @@ export function useNoteHeaders(sessionId) {
   } = useSelectedNotes(sessionId, (notes) =>
     notes.map((note) => pick(note, ["id", "authorId"])),
   );
-  const localHeaders = useLocalNoteIds(sessionId).map((id) => ({
+  const serverNoteIds = data.map(({ id }) => id);
+  const localHeaders = useLocalNoteIds(sessionId, serverNoteIds).map((id) => ({
     id,
     authorId: userId,
   }));
-  const headers = uniqBy([...data, ...localHeaders], ({ id }) => id);
-  return { headers, status, retry };
+  return { headers: [...data, ...localHeaders], status, retry };
 }
 
 /** Returns whether typed notes can reach the server. */

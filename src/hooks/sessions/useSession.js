@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { canReadMessages } from "#domain/message";
 import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
@@ -9,8 +11,10 @@ import { createSessionQuery } from "#services/sessions/sessionQueries";
 
 function useSessionDocument(sessionId) {
   const isOnline = useIsOnline();
-  const upcomingSession = useUpcomingSessions().sessions.find(
-    ({ id }) => id === sessionId,
+  const upcoming = useUpcomingSessions();
+  const upcomingSession = upcoming.sessions.find(({ id }) => id === sessionId);
+  const [wasClosedAtMount] = useState(
+    upcoming.status === "ready" && !upcomingSession,
   );
   const { data, status, errorCode, retry } = useLiveQuery(
     createSessionQuery(useUserServices(), sessionId),
@@ -22,9 +26,9 @@ function useSessionDocument(sessionId) {
   if (errorCode === "permission-denied") {
     return { session: null, status: "ready", retry };
   }
-  // The session has closed since the device stored this version.
-  if (!isOnline && data && data.status !== "ended") {
-    return { session: null, status: "offline", retry };
+  // The device stored this version before the session closed.
+  if (wasClosedAtMount && data && data.status !== "ended") {
+    return { session: null, status: isOnline ? "loading" : "offline", retry };
   }
   return { session: data ?? null, status, retry };
 }

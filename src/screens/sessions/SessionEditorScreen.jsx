@@ -1,24 +1,34 @@
 import { SessionEditor } from "#blocks/sessions/SessionEditor";
 import { UnavailableSession } from "#blocks/sessions/UnavailableSession";
+import { useConnection } from "#hooks/connections/useConnections";
 import { useSession } from "#hooks/sessions/useSession";
 
 function ExistingSessionEditor({ sessionId }) {
-  const { session, status, retry } = useSession(sessionId);
+  const { session, connection, ...loadState } = useSession(sessionId);
 
   if (!session) {
-    return (
-      <UnavailableSession sessionId={sessionId} status={status} retry={retry} />
-    );
+    return <UnavailableSession sessionId={sessionId} {...loadState} />;
   }
-  return <SessionEditor session={session} />;
+  return <SessionEditor session={session} connection={connection} />;
+}
+
+function ConnectionSessionEditor({ connectionId }) {
+  const { connection, ...loadState } = useConnection(connectionId);
+
+  if (connection?.status !== "active") {
+    return <UnavailableSession {...loadState} />;
+  }
+  return <SessionEditor connection={connection} />;
 }
 
 export function SessionEditorScreen({ route }) {
   const { sessionId, connectionId } = route.params ?? {};
 
-  return sessionId ? (
-    <ExistingSessionEditor sessionId={sessionId} />
-  ) : (
-    <SessionEditor connectionId={connectionId} />
-  );
+  if (sessionId) {
+    return <ExistingSessionEditor sessionId={sessionId} />;
+  }
+  if (connectionId) {
+    return <ConnectionSessionEditor connectionId={connectionId} />;
+  }
+  return <SessionEditor />;
 }

@@ -47,7 +47,7 @@ export async function writeNote({ firestore, userId }, draft, beforeCommit) {
     await runTransaction(firestore, updateFunction, { maxAttempts: 1 });
   } catch (error) {
     // After a lost reply the text is there, even if End now denies the write.
-    if (serverNote?.text !== text) {
+    if (error.code !== "permission-denied" || serverNote?.text !== text) {
       throw error;
     }
   }
