@@ -54,6 +54,10 @@ export function getNextInstanceId(task) {
   return `${task.seriesId}_${getInstanceIndex(task) + 1}`;
 }
 
+export function hasNextInstance({ status, repeat }) {
+  return status === "done" && repeat !== "none";
+}
+
 /** Returns the instance that follows the completed, repeating `task`. */
 export function createNextInstance(task) {
   const { ownerId, seriesId, assignedBy, completedAt: now } = task;

@@ -73,7 +73,6 @@ export function TaskList({ header, empty }) {
       windowSize={7}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         isReady ? empty : <TaskLoadState status={status} onRetry={retry} />
       }
@@ -85,7 +84,6 @@ export function TaskList({ header, empty }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
-  header: { paddingBottom: spacing.sm, paddingTop: spacing.xs },
   groupHeader: { paddingVertical: 10 },
   card: { marginBottom: spacing.md },
   footer: { paddingBottom: spacing.xl, paddingTop: spacing.md },

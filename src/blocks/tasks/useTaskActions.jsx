@@ -2,7 +2,7 @@ import { useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useToast } from "#components/feedback/Toast";
-import { getNextDueDate } from "#domain/recurrence";
+import { isOpenTask } from "#domain/task";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { useTaskService } from "#hooks/tasks/useTasks";
 
@@ -17,23 +17,22 @@ export function useTaskActions() {
   const service = useTaskService();
   const showToast = useToast();
   const { formatShortDay } = useFormatters();
-  const lastTapRef = useRef({ taskId: null, time: -Infinity });
+  const lastTapRef = useRef({ taskId: null, time: 0 });
 
   return useMemo(() => {
     const showError = () => showToast({ message: t("errors.notSaved") });
 
-    function getCompletionMessage(task) {
-      const nextDate = getNextDueDate(task, task.completedAt);
-      return nextDate
-        ? t("completedWithNext", { day: formatShortDay(nextDate) })
+    function getCompletionMessage(nextInstance) {
+      return nextInstance && isOpenTask(nextInstance)
+        ? t("completedWithNext", { day: formatShortDay(nextInstance.dueDate) })
         : t("completed");
     }
 
     async function applyTick(setDone, isDone) {
-      const { task, isCompletion } = await setDone(isDone);
+      const { nextInstance, isCompletion } = await setDone(isDone);
       if (isCompletion) {
         showToast({
-          message: getCompletionMessage(task),
+          message: getCompletionMessage(nextInstance),
           actionLabel: t("common:undo"),
           onActionPress: () => setDone(false).catch(showError),
         });
@@ -41,12 +40,12 @@ export function useTaskActions() {
     }
 
     function setTaskDone(taskId, isDone) {
-      const time = performance.now();
+      const time = Date.now();
       const lastTap = lastTapRef.current;
       // The first tap of a double tap moves another task under the second.
       if (
         taskId !== lastTap.taskId &&
-        time - lastTap.time < DOUBLE_TAP_INTERVAL_MS
+        Math.abs(time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS
       ) {
         return;
       }

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { useUserServices } from "#hooks/app/useUserServices";
-import { useConnections } from "#hooks/connections/useConnections";
+import { useIsConnectedTo } from "#hooks/connections/useConnections";
 import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import { createAssignedTasksQuery } from "#services/tasks/assignedTasksQuery";
 
@@ -13,10 +13,7 @@ const NO_TASKS = [];
  */
 export function useAssignedTasks(clientId) {
   const services = useUserServices();
-  const isConnected = useConnections().connections.some(
-    (connection) =>
-      connection.clientId === clientId && connection.status === "active",
-  );
+  const isConnected = useIsConnectedTo(clientId);
   const { data, status, retry } = useLiveQuery(
     isConnected ? createAssignedTasksQuery(services, clientId) : null,
   );

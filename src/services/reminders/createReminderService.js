@@ -1,9 +1,12 @@
 import { Mutex } from "async-mutex";
-import { debounce, isEqual, keyBy, noop } from "es-toolkit";
+import { debounce, differenceBy, noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { REMINDER_KINDS } from "#services/reminders/deriveReminders";
-import { planReminders } from "#services/reminders/planReminders";
+import {
+  getReminderKey,
+  planReminders,
+} from "#services/reminders/planReminders";
 
 // Keeps the derivation off the path of a save, and merges a burst of changes.
 const RECONCILE_DELAY_MS = 200;
@@ -28,12 +31,10 @@ export function createReminderService({ notifier, sources }) {
   }
 
   function selectMissingReminders(expectedReminders, pendingReminders) {
-    const pendingById = keyBy(pendingReminders, (reminder) => reminder.id);
-    return expectedReminders.filter(
-      (reminder) =>
-        !scheduledIds.has(reminder.id) ||
-        !isEqual(reminder, pendingById[reminder.id]),
+    const activeReminders = pendingReminders.filter(({ id }) =>
+      scheduledIds.has(id),
     );
+    return differenceBy(expectedReminders, activeReminders, getReminderKey);
   }
 
   async function updateNotifier() {

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { differenceBy, intersectionWith, isEqual } from "es-toolkit";
+import { differenceBy, intersectionBy } from "es-toolkit";
 
 import {
   deriveReminders,
@@ -9,6 +9,11 @@ import {
 
 // Android delivers an alarm up to an hour late without the exact alarm permission.
 const MAX_DELIVERY_DELAY_MINUTES = 60;
+
+/** Returns a key that differs once a reminder has been moved or renamed. */
+export function getReminderKey({ id, fireAt, title }) {
+  return `${id} ${fireAt} ${title}`;
+}
 
 /** Returns the pending reminders that are past their time and still valid. */
 function selectDelayedReminders(pendingReminders, sources) {
@@ -22,7 +27,7 @@ function selectDelayedReminders(pendingReminders, sources) {
     .subtract(MAX_DELIVERY_DELAY_MINUTES, "minute")
     .toISOString();
   const validReminders = deriveReminders({ ...sources, now: earliestFireAt });
-  return intersectionWith(pastReminders, validReminders, isEqual);
+  return intersectionBy(pastReminders, validReminders, getReminderKey);
 }
 
 /**
@@ -45,7 +50,7 @@ export function planReminders(pendingReminders, sources) {
     obsoleteReminders: differenceBy(
       pendingReminders,
       [...retainedReminders, ...expectedReminders],
-      (reminder) => reminder.id,
+      getReminderKey,
     ),
   };
 }

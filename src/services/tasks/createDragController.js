@@ -54,9 +54,10 @@ export function createDragController() {
   }
 
   function scrollTowardsPointer() {
-    const { heights, scrollDirection } = gesture;
+    const { heights, translation, scrollDirection } = gesture;
+    const isMovingTowardsEdge = translation * scrollDirection > 0;
     const nextIndex = store.getState().drag.toIndex + scrollDirection;
-    if (scrollDirection !== 0 && nextIndex in heights) {
+    if (isMovingTowardsEdge && nextIndex in heights) {
       const y = scrollOffset + scrollDirection * AUTO_SCROLL_STEP;
       scrollView.scrollTo({ y, animated: false });
     }

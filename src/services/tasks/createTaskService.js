@@ -5,6 +5,7 @@ import { AppError } from "#domain/errors";
 import {
   createNextInstance,
   getNextInstanceId,
+  hasNextInstance,
   isUnchangedNextInstance,
 } from "#domain/recurrence";
 import { createTask } from "#domain/task";
@@ -17,6 +18,8 @@ import { markStep, markTask } from "#domain/taskProgress";
  */
 export function createTaskService({ collection, userId }) {
   const mutex = new Mutex();
+  const getNextInstance = (task) =>
+    collection.getRecord(getNextInstanceId(task));
 
   async function showNextInstance(completedTask) {
     const instance = createNextInstance(completedTask);
@@ -29,7 +32,7 @@ export function createTaskService({ collection, userId }) {
 
   /** An instance that the user has ticked or edited stays visible. */
   async function hideNextInstance(completedTask) {
-    const instance = collection.getRecord(getNextInstanceId(completedTask));
+    const instance = getNextInstance(completedTask);
     if (instance && isUnchangedNextInstance(instance, completedTask)) {
       await collection.updateGenerated(instance.id, { isHidden: true });
     }
@@ -38,22 +41,25 @@ export function createTaskService({ collection, userId }) {
   // The order of the writes leaves a series with an open instance if one fails.
   async function saveChange(storedTask, changedTask) {
     const now = new Date().toISOString();
-    const task = { ...changedTask, updatedAt: now };
-    if (task.status === storedTask.status) {
-      await collection.save(task);
-    } else if (task.status === "open") {
-      await collection.save({ ...task, completedAt: null });
+    const isDone = changedTask.status === "done";
+    const task = {
+      ...changedTask,
+      completedAt: isDone ? (storedTask.completedAt ?? now) : null,
+      updatedAt: now,
+    };
+    if (hasNextInstance(task) && !hasNextInstance(storedTask)) {
+      await showNextInstance(task);
+    }
+    await collection.save(task);
+    if (hasNextInstance(storedTask) && !isDone) {
       await hideNextInstance(storedTask);
-    } else {
-      const completedTask = { ...task, completedAt: now };
-      if (task.repeat !== "none") {
-        await showNextInstance(completedTask);
-      }
-      await collection.save(completedTask);
     }
   }
 
-  /** Resolves with the stored `task`, and whether this change completed it. */
+  /**
+   * Resolves with the stored `task`, its `nextInstance` or null, and whether
+   * this change completed it.
+   */
   function updateTask(taskId, changeTask) {
     return mutex.runExclusive(async () => {
       const storedTask = collection.getRecord(taskId);
@@ -66,6 +72,7 @@ export function createTaskService({ collection, userId }) {
       }
       return {
         task: collection.getRecord(taskId),
+        nextInstance: getNextInstance(storedTask),
         isCompletion:
           storedTask.status === "open" && changedTask.status === "done",
       };
@@ -78,6 +85,18 @@ export function createTaskService({ collection, userId }) {
     return mutex.runExclusive(() => collection.save(task));
   }
 
+  /** Also removes a next instance that Undo has hidden, as it has the same text. */
+  function removeTask(taskId) {
+    return mutex.runExclusive(async () => {
+      const task = collection.getRecord(taskId);
+      const nextInstance = task && getNextInstance(task);
+      await collection.remove(taskId);
+      if (nextInstance?.isHidden) {
+        await collection.remove(nextInstance.id);
+      }
+    });
+  }
+
   return {
     addTask,
     /** `edits` is `{ base, edited }`: the editor's first and last values. */
@@ -87,7 +106,7 @@ export function createTaskService({ collection, userId }) {
       updateTask(taskId, (task) => markTask(task, isDone)),
     setStepDone: (taskId, stepId, isDone) =>
       updateTask(taskId, (task) => markStep(task, stepId, isDone)),
-    removeTask: (taskId) => mutex.runExclusive(() => collection.remove(taskId)),
+    removeTask,
     retrySync: collection.retry,
   };
 }

@@ -1,0 +1,62 @@
+import { toDeviceTime } from "#domain/calendar";
+
+import { createClient, createTherapist } from "../../support/accounts.js";
+import { waitForPendingReminders } from "../../support/reminders.js";
+import { launchSettings, pressLabels } from "../../support/settings.js";
+import { launchWithTasks } from "../../support/taskActions.js";
+import { buildTask } from "../../support/tasks.js";
+import { waitUntil } from "../../support/waitUntil.js";
+
+const TASK = buildTask({ dueDate: "2099-02-01" });
+
+/** Waits until each of the many journal reminders has the value `expected`. */
+function waitForJournalReminders(app, getValue, expected) {
+  return waitUntil(async () => {
+    const reminders = await app.adapters.notifier.listPending();
+    expect(new Set(reminders.map(getValue))).toEqual(new Set([expected]));
+  });
+}
+
+test("the task switch stops and restores the reminders", async () => {
+  const { app } = await launchWithTasks([TASK]);
+  const { notifier } = app.adapters;
+  await waitForPendingReminders(notifier, [{ id: TASK.id }]);
+
+  await pressLabels(app, "Settings", "Task reminders");
+  await waitForPendingReminders(notifier, []);
+  await pressLabels(app, "Task reminders");
+
+  await waitForPendingReminders(notifier, [{ id: TASK.id }]);
+});
+
+test("the journal reminder asks for permission, and comes at the chosen time", async () => {
+  const app = await launchSettings(await createClient());
+  app.adapters.notifier.setPermission("undetermined");
+
+  await pressLabels(app, "Daily journal reminder");
+  await app.pickDateTime("Journal reminder time", "07:45");
+
+  const getTime = (reminder) => toDeviceTime(reminder.fireAt);
+  await waitForJournalReminders(app, getTime, "07:45");
+});
+
+test("pending reminders follow a change of language", async () => {
+  const getTitle = (reminder) => reminder.title;
+  const app = await launchSettings(
+    await createClient(),
+    "Daily journal reminder",
+  );
+  await waitForJournalReminders(app, getTitle, "A moment for yourself?");
+
+  await pressLabels(app, "Language", "Nederlands");
+
+  await waitForJournalReminders(app, getTitle, "Even een moment voor jezelf?");
+});
+
+test("a therapist has only the session reminders", async () => {
+  const app = await launchSettings(await createTherapist());
+
+  expect(await app.findByLabelText(/reminders?$/)).toHaveAccessibleName(
+    "Session reminders",
+  );
+});
