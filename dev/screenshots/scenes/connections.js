@@ -20,6 +20,14 @@ export const scenes = [
   { name: "therapy", login: LOGINS.client, open: openTherapy },
   { name: "therapy-empty", login: LOGINS.soloClient, open: openTherapy },
   {
+    name: "connect",
+    login: LOGINS.soloClient,
+    async open(driver) {
+      await driver.press("layout:settings");
+      await driver.press("settings:therapist.connect");
+    },
+  },
+  {
     name: "connect-consent",
     login: LOGINS.soloClient,
     async open(driver) {
@@ -29,12 +37,29 @@ export const scenes = [
       await driver.waitForText(/\d+ (past registrations|eerdere registraties)/);
     },
   },
+  {
+    name: "disconnect",
+    login: LOGINS.client,
+    async open(driver) {
+      await driver.press("layout:settings");
+      await driver.press("settings:therapist.disconnect");
+    },
+  },
   { name: "invite", login: LOGINS.therapist, open: openInvite },
   { name: "invite-empty", login: LOGINS.newTherapist, open: openInvite },
   {
     name: "clients",
     login: LOGINS.therapist,
     open: (driver) => driver.waitForText(LAST_REGISTRATION),
+  },
+  {
+    name: "clients-scrolled",
+    login: LOGINS.therapist,
+    async open(driver) {
+      await driver.scrollToText(LOGINS.client.displayName);
+      const row = driver.findByRole(LOGINS.client.displayName);
+      await row.getByText(LAST_REGISTRATION).waitFor();
+    },
   },
   {
     name: "clients-by-activity",

@@ -4,6 +4,7 @@ import { ConnectionLinks } from "#blocks/connections/ConnectionLinks";
 import { EndTreatmentButton } from "#blocks/connections/EndTreatmentButton";
 import { MemberCard } from "#blocks/connections/MemberCard";
 import { ScrollingSection } from "#blocks/connections/ScrollingSection";
+import { SharedSafetyPlan } from "#blocks/safetyPlan/SharedSafetyPlan";
 import { ClientSummary } from "#blocks/sessions/ClientSummary";
 import { toDeviceDate } from "#domain/calendar";
 import { useFormatters } from "#hooks/locale/useFormatters";
@@ -23,6 +24,7 @@ export function ClientOverview({ connection }) {
       />
       <ConnectionLinks connection={connection} />
       <ClientSummary connection={connection} />
+      <SharedSafetyPlan clientId={connection.clientId} />
       <EndTreatmentButton connection={connection} />
     </ScrollingSection>
   );

@@ -5,6 +5,7 @@ import { useCurrentMinute } from "#hooks/app/useClock";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnections } from "#hooks/connections/useConnections";
 import { redeemInvite } from "#services/connections/redeemInvite";
+import { clearEndedSharing } from "#services/safetyPlan/safetyPlanWrites";
 
 export function useOpenInvites() {
   const { connections, ...state } = useConnections();
@@ -41,6 +42,9 @@ export function usePreviewInvite() {
 export function useRedeemInvite() {
   const services = useUserServices();
   return useMutation({
-    mutationFn: (inviteCode) => redeemInvite(services, inviteCode),
+    mutationFn: async (inviteCode) => {
+      await clearEndedSharing(services);
+      return redeemInvite(services, inviteCode);
+    },
   });
 }

@@ -20,17 +20,14 @@ const EMPTY_RESULT = { registrations: [], malformedCount: 0, hasMore: false };
 export function useSharedRegistrations(criteria, { isPaused = false } = {}) {
   const services = useUserServices();
   const isOnline = useIsOnline();
-  const isConnected = useIsConnectedTo(criteria.clientId);
+  const isReadable = useIsConnectedTo(criteria.clientId) && isOnline;
   const { data, status, isPlaceholderData, retry } = useLiveQuery(
-    isConnected && !isPaused
+    isReadable && !isPaused
       ? createSharedRegistrationsQuery(services, criteria)
       : null,
-    { placeholderData: isConnected ? keepPreviousData : undefined },
+    { placeholderData: isReadable ? keepPreviousData : undefined },
   );
 
-  if (!isOnline) {
-    return { ...EMPTY_RESULT, status: "offline", retry };
-  }
   return {
     ...(data ?? EMPTY_RESULT),
     status: isPlaceholderData ? "loading" : status,
