@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { delay, once } from "es-toolkit";
+import { once } from "es-toolkit";
 import { deleteApp } from "firebase/app";
 import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
 
@@ -9,11 +9,8 @@ import { createFunctionCaller } from "#services/firebase/createFunctionCaller";
 import { createEmulatorClient } from "../../dev/emulators/createEmulatorClient.js";
 import { TEST_ENVIRONMENT } from "../../dev/emulators/environments.js";
 import { createConnectivitySwitch } from "../fakes/connectivitySwitch.js";
+import { waitForIdleChannels } from "./channelRequests.js";
 import { addTeardown } from "./teardowns.js";
-
-// The emulator keeps a listener whose removal it has not received when the
-// channel closes, and slows down with each one.
-const LISTENER_REMOVAL_DELAY_MS = 100;
 
 /** Returns a signed-out Firebase client that closes after the test. */
 export function createTestFirebaseClient(options) {
@@ -25,7 +22,9 @@ export function createTestFirebaseClient(options) {
     ...options,
   });
   const close = once(async () => {
-    await delay(LISTENER_REMOVAL_DELAY_MS);
+    // The emulator keeps a listener whose removal it has not received when the
+    // channel closes, and slows down with each one.
+    await waitForIdleChannels();
     await deleteApp(client.app);
   });
   addTeardown(close);
