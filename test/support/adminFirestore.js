@@ -11,6 +11,7 @@ import {
 } from "firebase/firestore/lite";
 
 import { TEST_ENVIRONMENT } from "../../dev/emulators/environments.js";
+import { waitForIdleChannels } from "./channelRequests.js";
 
 const { projectId, ports } = TEST_ENVIRONMENT;
 
@@ -31,10 +32,12 @@ export async function readCollection(path) {
   return snapshot.docs.map((document) => document.data());
 }
 
-export function writeDocument(path, data) {
-  return setDoc(doc(adminFirestore, path), data);
+export async function writeDocument(path, data) {
+  await waitForIdleChannels();
+  await setDoc(doc(adminFirestore, path), data);
 }
 
-export function updateDocument(path, changes) {
-  return updateDoc(doc(adminFirestore, path), changes);
+export async function updateDocument(path, changes) {
+  await waitForIdleChannels();
+  await updateDoc(doc(adminFirestore, path), changes);
 }

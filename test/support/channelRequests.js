@@ -1,7 +1,10 @@
-import { delay } from "es-toolkit";
+// The emulator, unlike Firestore, can miss a write that commits while it adds a
+// listener. It also keeps a listener whose removal it has not received when the
+// channel closes, and slows down with each one. So tests wait for the SDK's
+// messages to be answered before they write, and before they close a client.
+import { setTimeout as delay } from "node:timers/promises";
 
-const IDLE_INTERVAL_MS = 50;
-const IDLE_INTERVAL_COUNT = 2;
+const POLL_INTERVAL_MS = 10;
 
 const pendingRequests = new Set();
 
@@ -11,11 +14,12 @@ export function trackChannelRequest(request) {
   request.addEventListener("loadend", () => pendingRequests.delete(request));
 }
 
-/** Resolves when the emulator has answered every message that the SDK sent. */
-export async function waitForIdleChannels() {
-  let idleCount = 0;
-  while (idleCount < IDLE_INTERVAL_COUNT) {
-    await delay(IDLE_INTERVAL_MS);
-    idleCount = pendingRequests.size === 0 ? idleCount + 1 : 0;
+/** Resolves when no message has been unanswered for `idleMs`. */
+export async function waitForIdleChannels({ idleMs = 20 } = {}) {
+  let elapsedIdleMs = 0;
+  while (elapsedIdleMs < idleMs) {
+    await delay(POLL_INTERVAL_MS);
+    elapsedIdleMs =
+      pendingRequests.size === 0 ? elapsedIdleMs + POLL_INTERVAL_MS : 0;
   }
 }

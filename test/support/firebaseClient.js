@@ -22,9 +22,7 @@ export function createTestFirebaseClient(options) {
     ...options,
   });
   const close = once(async () => {
-    // The emulator keeps a listener whose removal it has not received when the
-    // channel closes, and slows down with each one.
-    await waitForIdleChannels();
+    await waitForIdleChannels({ idleMs: 100 });
     await deleteApp(client.app);
   });
   addTeardown(close);

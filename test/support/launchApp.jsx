@@ -5,6 +5,7 @@ import { createAuthPersistence } from "#services/firebase/createAuthPersistence"
 
 import { App } from "../../src/App.jsx";
 import { mountElement, unmountElement } from "./appRoot.jsx";
+import { waitForIdleChannels } from "./channelRequests.js";
 import { createTestFirebaseClient } from "./firebaseClient.js";
 import { createTestDevice } from "./testDevice.js";
 
@@ -12,6 +13,7 @@ configure({ asyncUtilTimeout: 45_000 });
 
 function createActions(queries) {
   async function press(name, role = "button") {
+    await waitForIdleChannels();
     fireEvent.press(
       await queries.findByRole(role, { name, busy: false, disabled: false }),
     );
@@ -55,6 +57,7 @@ export async function launchApp({ account, device = createTestDevice() } = {}) {
   );
   if (account) {
     await queries.findByRole("button", { name: "Settings" });
+    await waitForIdleChannels();
   }
 
   async function close() {

@@ -2,6 +2,7 @@ import { doc, writeBatch } from "firebase/firestore/lite";
 
 import { buildSyncedDocuments } from "../../dev/seed/documents.js";
 import { adminFirestore, readDocument } from "./adminFirestore.js";
+import { waitForIdleChannels } from "./channelRequests.js";
 
 /** Adds `records` to the synced collection `name` of `account`, on the server. */
 export async function writeSyncedRecords(account, name, records) {
@@ -17,5 +18,6 @@ export async function writeSyncedRecords(account, name, records) {
   batch.set(doc(adminFirestore, counterPath), {
     revision: lastRevision + records.length,
   });
+  await waitForIdleChannels();
   await batch.commit();
 }
