@@ -6,6 +6,7 @@ import dayjs from "dayjs";
 import { buildInviteDocument } from "../../dev/seed/documents.js";
 import { generateCode } from "../../functions/src/codes/generateCode.js";
 import { readDocument, writeDocument } from "./adminFirestore.js";
+import { waitForIdleChannels } from "./channelRequests.js";
 import { createSignedInClient } from "./firebaseClient.js";
 
 export function getInstantDaysAgo(dayCount) {
@@ -32,6 +33,7 @@ export async function readConnectionStatus(connectionId) {
 /** Ends a connection from another device of `account`. */
 export async function endConnection(account, connectionId) {
   const { callFunction } = await createSignedInClient(account);
+  await waitForIdleChannels();
   await callFunction("endConnection", { connectionId });
 }
 

@@ -8,6 +8,7 @@ import {
   createTherapist,
 } from "../../support/accounts.js";
 import { adminFirestore } from "../../support/adminFirestore.js";
+import { waitForIdleChannels } from "../../support/channelRequests.js";
 import { writeMessages } from "../../support/chat.js";
 import {
   disconnectInSettings,
@@ -85,6 +86,7 @@ test("closes the screens above Client detail, except Crisis", async () => {
 
 test("closes Client detail when the connection's document is deleted", async () => {
   const { app, connectionId } = await launchClientDetail();
+  await waitForIdleChannels();
 
   await Promise.all([
     app.findByText("Robin disconnected"),
