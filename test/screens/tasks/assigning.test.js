@@ -1,4 +1,5 @@
 import { createConnectedUsers } from "../../support/accounts.js";
+import { waitForIdleChannels } from "../../support/channelRequests.js";
 import { createSignedInClient } from "../../support/firebaseClient.js";
 import { launchApp } from "../../support/launchApp.jsx";
 import { addSteps, writeTasks } from "../../support/taskActions.js";
@@ -82,6 +83,7 @@ test("after the connection ends, only the client has the task", async () => {
   const { client, connectionId, therapistApp, clientApp } =
     await launchWithAssignedTask();
   const { callFunction } = await createSignedInClient(client);
+  await waitForIdleChannels();
 
   await callFunction("endConnection", { connectionId });
 
