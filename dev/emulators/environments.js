@@ -6,6 +6,7 @@ function createEnvironment(projectId, portOffset) {
       auth: 9099 + portOffset,
       firestore: 8080 + portOffset,
       functions: 5001 + portOffset,
+      hub: 4400 + portOffset,
       smtp: 2525 + portOffset,
       mailApi: 2526 + portOffset,
       metro: 8081 + portOffset,
@@ -18,8 +19,16 @@ export const DEV_ENVIRONMENT = createEnvironment("demo-tidenote", 0);
 // Separate ports let the tests run beside `npm run dev`.
 export const TEST_ENVIRONMENT = createEnvironment("demo-tidenote-test", 10000);
 
+// Large collections slow an emulator down, so the benchmarks have their own.
+export const BENCH_ENVIRONMENT = createEnvironment(
+  "demo-tidenote-bench",
+  20000,
+);
+
+const ENVIRONMENTS = [DEV_ENVIRONMENT, TEST_ENVIRONMENT, BENCH_ENVIRONMENT];
+
 export function getEnvironment(projectId) {
-  const environment = [DEV_ENVIRONMENT, TEST_ENVIRONMENT].find(
+  const environment = ENVIRONMENTS.find(
     (candidate) => candidate.projectId === projectId,
   );
   if (!environment) {

@@ -27,7 +27,7 @@ function writeFirebaseConfig({ projectId, portOffset }, isLanEnabled) {
  */
 export async function runWithEmulators(
   command,
-  { environment, isLanEnabled = false },
+  { environment, isLanEnabled = false, logsToStderr = false },
 ) {
   const configPath = writeFirebaseConfig(environment, isLanEnabled);
   const env = {
@@ -36,12 +36,13 @@ export async function runWithEmulators(
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
   };
+  const redirection = logsToStderr ? "1>&2" : "";
   const { result } = concurrently(
     [
       { name: "mail", command: "node dev/emulators/mailInbox.js", env },
       {
         name: "emulators",
-        command: `firebase emulators:exec --config ${configPath} --project ${environment.projectId} --only auth,firestore,functions --log-verbosity QUIET {1}`,
+        command: `firebase emulators:exec --config ${configPath} --project ${environment.projectId} --only auth,firestore,functions --log-verbosity QUIET {1} ${redirection}`,
         env,
       },
     ],

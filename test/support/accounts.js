@@ -2,15 +2,15 @@ import { randomUUID } from "node:crypto";
 
 import { sampleSize } from "es-toolkit";
 
-import { TEST_ENVIRONMENT } from "../../dev/emulators/environments.js";
 import {
   buildConnectionDocument,
   buildTherapistProfileDocument,
   buildUserDocument,
 } from "../../dev/seed/documents.js";
 import { updateDocument, writeDocument } from "./adminFirestore.js";
+import { EMULATOR_ENVIRONMENT } from "./emulatorEnvironment.js";
 
-const { projectId, ports } = TEST_ENVIRONMENT;
+const { projectId, ports } = EMULATOR_ENVIRONMENT;
 const AUTH_ADMIN_URL = `http://127.0.0.1:${ports.auth}/identitytoolkit.googleapis.com/v1/projects/${projectId}`;
 
 export const TEST_PASSWORD = "correct horse battery";

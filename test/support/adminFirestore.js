@@ -10,10 +10,10 @@ import {
   updateDoc,
 } from "firebase/firestore/lite";
 
-import { TEST_ENVIRONMENT } from "../../dev/emulators/environments.js";
 import { waitForIdleChannels } from "./channelRequests.js";
+import { EMULATOR_ENVIRONMENT } from "./emulatorEnvironment.js";
 
-const { projectId, ports } = TEST_ENVIRONMENT;
+const { projectId, ports } = EMULATOR_ENVIRONMENT;
 
 /** A `firebase/firestore/lite` client that the emulator exempts from rules. */
 export const adminFirestore = getFirestore(

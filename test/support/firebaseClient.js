@@ -7,15 +7,15 @@ import { inMemoryPersistence, signInWithEmailAndPassword } from "firebase/auth";
 import { createFunctionCaller } from "#services/firebase/createFunctionCaller";
 
 import { createEmulatorClient } from "../../dev/emulators/createEmulatorClient.js";
-import { TEST_ENVIRONMENT } from "../../dev/emulators/environments.js";
 import { createConnectivitySwitch } from "../fakes/connectivitySwitch.js";
 import { waitForIdleChannels } from "./channelRequests.js";
+import { EMULATOR_ENVIRONMENT } from "./emulatorEnvironment.js";
 import { addTeardown } from "./teardowns.js";
 
 /** Returns a signed-out Firebase client that closes after the test. */
 export function createTestFirebaseClient(options) {
   const client = createEmulatorClient({
-    environment: TEST_ENVIRONMENT,
+    environment: EMULATOR_ENVIRONMENT,
     appName: randomUUID(),
     persistence: inMemoryPersistence,
     firestoreSettings: { experimentalForceLongPolling: true },
