@@ -2,6 +2,8 @@ import Mail from "lucide-react-native/icons/mail";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CodeField } from "#blocks/auth/CodeField";
+import { NewPasswordField } from "#blocks/auth/NewPasswordField";
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
@@ -35,13 +37,7 @@ function CodeFields({ form }) {
         isBusy={isPending}
         onPress={() => mutate({ email })}
       />
-      <FormTextField
-        form={form}
-        name="code"
-        label={t("auth:code.label")}
-        autoComplete="one-time-code"
-        keyboardType="number-pad"
-      />
+      <CodeField form={form} />
     </>
   );
 }
@@ -70,16 +66,7 @@ function MethodForm({ method, hasNewPassword, mutation, ...buttonProps }) {
           autoComplete="current-password"
         />
       )}
-      {hasNewPassword && (
-        <FormTextField
-          form={form}
-          name="newPassword"
-          Input={PasswordField}
-          label={t("auth:newPassword")}
-          hint={t("auth:passwordHint")}
-          autoComplete="new-password"
-        />
-      )}
+      {hasNewPassword && <NewPasswordField form={form} name="newPassword" />}
       <SubmitButton form={form} mutation={mutation} {...buttonProps} />
     </>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import { CodeField } from "#blocks/auth/CodeField";
+import { NewPasswordField } from "#blocks/auth/NewPasswordField";
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
-import { FormTextField } from "#blocks/forms/FormTextField";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
 import { Button } from "#components/buttons/Button";
 import { useToast } from "#components/feedback/Toast";
-import { PasswordField } from "#components/inputs/PasswordField";
 import { AppText } from "#components/texts/AppText";
 import { codeFormSchema, resetPasswordFormSchema } from "#domain/account";
 import { useCredentialMutation } from "#hooks/auth/useAccount";
@@ -45,24 +45,8 @@ export function CodeForm({ email, codeRequest, submitLabel, isPasswordReset }) {
         {t(MESSAGE_KEYS_BY_REQUEST_STATUS[codeRequest.status], { email })}
       </AppText>
       <ErrorNotice error={codeRequest.error} />
-      <FormTextField
-        form={form}
-        name="code"
-        label={t("code.label")}
-        autoComplete="one-time-code"
-        keyboardType="number-pad"
-        autoFocus
-      />
-      {isPasswordReset && (
-        <FormTextField
-          form={form}
-          name="password"
-          Input={PasswordField}
-          label={t("newPassword")}
-          hint={t("passwordHint")}
-          autoComplete="new-password"
-        />
-      )}
+      <CodeField form={form} autoFocus />
+      {isPasswordReset && <NewPasswordField form={form} name="password" />}
       <SubmitButton form={form} mutation={signIn} label={submitLabel} />
       <Button
         label={t("code.resend")}
