@@ -9,8 +9,9 @@ import { useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { UserScope } from "#blocks/layout/UserScope";
+import { useToast } from "#components/feedback/Toast";
 import { ROUTES } from "#constants/routes";
-import { useAccountState } from "#hooks/auth/useAccount";
+import { useAccountState, useSignOutListener } from "#hooks/auth/useAccount";
 import { CLIENT_SCREENS } from "#navigation/clientRoutes";
 import { SCREENS_BY_STATUS } from "#navigation/signedOutRoutes";
 import { THERAPIST_SCREENS } from "#navigation/therapistRoutes";
@@ -33,6 +34,7 @@ export function RootNavigator() {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef();
+  const showToast = useToast();
   const screens = userServices
     ? SCREENS_BY_ROLE[userServices.role]
     : SCREENS_BY_STATUS[status];
@@ -45,6 +47,9 @@ export function RootNavigator() {
       });
     }
   }, [navigationRef, userServices, nextRoute]);
+
+  // A toast can hold the user's text, or an action on their data.
+  useSignOutListener(() => showToast(null));
 
   // MAIN would otherwise hand the state of its tabs to the next user.
   useEffect(() => {

@@ -93,7 +93,10 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Returns the stable function `showToast({ message, actionLabel, onActionPress })`. */
+/**
+ * Returns the stable function `showToast({ message, actionLabel, onActionPress })`.
+ * `showToast(null)` hides the current toast.
+ */
 export function useToast() {
   return useContext(ToastContext);
 }

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -6,6 +7,20 @@ import { useAppServices } from "#hooks/app/useAppServices";
 
 export function useAccountState() {
   return useStore(useAppServices().account.store);
+}
+
+/** Calls `listener` as soon as a signed-in user starts to be signed out. */
+export function useSignOutListener(listener) {
+  const { store } = useAppServices().account;
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        if (previousState.userServices && !state.userServices) {
+          listener();
+        }
+      }),
+    [store, listener],
+  );
 }
 
 /**

@@ -69,9 +69,10 @@ test("the next user of a phone gets no entry, draft, picture or reminder", async
   await findHomeGreeting(app, "Noor");
   await app.openTab("Journal");
   expect(await app.findByText("No registrations yet")).toBeVisible();
-  expect(
-    app.queryAllByText(/Secret|draft/, { includeHiddenElements: true }).length,
-  ).toBe(0);
+  const matches = app.queryAllByText(/Secret|draft/, {
+    includeHiddenElements: true,
+  });
+  expect(matches.map(({ props }) => props.children)).toEqual([]);
   await expectNoFilesOrReminders(app);
 });
 
