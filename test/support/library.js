@@ -3,6 +3,7 @@ import { fireEvent } from "@testing-library/react-native";
 import { TEST_ENVIRONMENT } from "../../dev/emulators/environments.js";
 import { runAdminProcess } from "./adminProcess.js";
 import { buildArticleFile, writeArticleDirectory } from "./articleFiles.js";
+import { waitForIdleChannels } from "./channelRequests.js";
 
 // Every client in every test pulls these, so they are few and small.
 export const ARTICLES = {
@@ -20,7 +21,8 @@ export const ARTICLES = {
   },
 };
 
-export function runArticleCommand(...commandArguments) {
+export async function runArticleCommand(...commandArguments) {
+  await waitForIdleChannels();
   const target = ["--project", TEST_ENVIRONMENT.projectId];
   return runAdminProcess(...target, "articles", ...commandArguments);
 }
@@ -51,5 +53,6 @@ export async function openArticle(app, { title }) {
 /** Presses the first of the reader's two bookmark buttons. */
 export async function pressBookmark(app, label) {
   const [button] = await app.findAllByLabelText(label);
+  await waitForIdleChannels();
   fireEvent.press(button);
 }
