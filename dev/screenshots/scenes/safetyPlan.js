@@ -27,9 +27,10 @@ export const scenes = [
   {
     name: "safety-plan-shared",
     login: LOGINS.therapist,
-    async open({ press, scrollToText }) {
+    async open({ press, waitForText, scrollToText }) {
       await press(LOGINS.client.displayName);
-      await scrollToText("safetyPlan:shared.description");
+      await waitForText("safetyPlan:shared.description");
+      await scrollToText("safetyPlan:title");
     },
   },
 ];

@@ -1,7 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { SectionTitle } from "#blocks/safetyPlan/SectionTitle";
 import { Button } from "#components/buttons/Button";
@@ -22,7 +21,7 @@ export function SectionEditor({ section, items, onItemPress, onAddPress }) {
           {t(`sections.${section}.prompt`)}
         </AppText>
         {items.length > 0 && (
-          <View>
+          <Stack gap="xs">
             {items.map((item) => (
               <Fragment key={item.id}>
                 <Divider />
@@ -33,7 +32,7 @@ export function SectionEditor({ section, items, onItemPress, onAddPress }) {
                 />
               </Fragment>
             ))}
-          </View>
+          </Stack>
         )}
         <Button
           label={t(`sections.${section}.add`)}

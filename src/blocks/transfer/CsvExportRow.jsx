@@ -8,6 +8,7 @@ import { SheetRow } from "#blocks/settings/SheetRow";
 import { Button } from "#components/buttons/Button";
 import { Notice } from "#components/feedback/Notice";
 import { SwitchRow } from "#components/inputs/SwitchRow";
+import { ListGroup } from "#components/lists/ListGroup";
 import { BottomSheet } from "#components/sheets/BottomSheet";
 import { AppText } from "#components/texts/AppText";
 import { useRegistrations } from "#hooks/journal/useRegistrations";
@@ -26,12 +27,14 @@ function CsvExportSheet({ onClose }) {
     <BottomSheet isVisible title={t("csv.title")} onClose={onClose}>
       <AppText color="secondaryText">{t("csv.contents")}</AppText>
       <JournalLoadGate journal={journal}>
-        <SwitchRow
-          label={t("csv.includePrivate")}
-          value={includesPrivate}
-          isDisabled={isPending}
-          onChange={setIncludesPrivate}
-        />
+        <ListGroup>
+          <SwitchRow
+            label={t("csv.includePrivate")}
+            value={includesPrivate}
+            isDisabled={isPending}
+            onChange={setIncludesPrivate}
+          />
+        </ListGroup>
         <Notice message={t("settings:export.warning")} />
         <ErrorNotice error={error} />
         <Button

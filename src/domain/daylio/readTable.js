@@ -6,10 +6,11 @@ import { ImportFileError } from "#domain/importErrors";
 const REQUIRED_COLUMNS = ["full_date", "time", "mood", "activities", "note"];
 const COLUMNS = [...REQUIRED_COLUMNS, "note_title"];
 const MAX_HEADER_LINE_NUMBER = 20;
+const MAX_HEADER_LENGTH = 1000;
 
 // A title row misleads delimiter detection, so each line is parsed on its own.
 function parseHeaderCandidate(line, lineIndex) {
-  const { data, meta } = Papa.parse(line);
+  const { data, meta } = Papa.parse(line.slice(0, MAX_HEADER_LENGTH));
   const columnNames = (data[0] ?? []).map((name) => snakeCase(name));
   return {
     lineIndex,

@@ -1,0 +1,170 @@
+import { Buffer } from "node:buffer";
+
+import { noop, range } from "es-toolkit";
+
+import { writeJsonExport } from "#services/export/writeJsonExport";
+import {
+  importCandidates,
+  pickImportFile,
+} from "#services/transfer/importRegistrations";
+import { MAX_IMPORT_BYTES } from "#services/transfer/readImportText";
+
+import { createMemoryFileSystem } from "../../../dev/standIns/memoryFileSystem.js";
+import { createClient } from "../../support/accounts.js";
+import { startServices } from "../../support/appServices.js";
+import {
+  selectInDocumentPicker,
+  writePickedFile,
+} from "../../support/attachments.js";
+import { buildDaylioCsv } from "../../support/daylio.js";
+import { buildRegistration } from "../../support/registrations.js";
+import { writeSyncedRecords } from "../../support/syncedRecords.js";
+import {
+  createOneDevice,
+  createTwoDevices,
+  editRecord,
+  getValues,
+  readRegistrations,
+  syncInOrder,
+} from "../sync/support/devices.js";
+
+const ROWS = [{ note: "First\nday" }, { note: "Second" }];
+const DAYLIO_CSV = buildDaylioCsv(ROWS);
+
+async function importText({ client, device }, text, options) {
+  const fileSystem = createMemoryFileSystem();
+  selectInDocumentPicker(writePickedFile(fileSystem, Buffer.from(text)));
+  const userId = client.id;
+  const file = await pickImportFile(fileSystem, { userId, onProgress: noop });
+  await importCandidates(
+    { collections: device.sync.collections, userId },
+    { ...file, isShared: false, ...options },
+  );
+  return fileSystem;
+}
+
+async function createImporter() {
+  const { client, phone } = await createOneDevice();
+  return { client, device: phone, collection: phone.registrations };
+}
+
+/** Returns the JSON export of a new account with `registrations`. */
+async function createJsonExport(registrations) {
+  const account = await createClient();
+  await writeSyncedRecords(account, "registrations", registrations);
+  const { userServices, adapters } = await startServices({ account });
+  const uri = await writeJsonExport(userServices, {
+    fileSystem: adapters.fileSystem,
+    signal: new AbortController().signal,
+    onProgress: noop,
+  });
+  return new TextDecoder().decode(adapters.fileSystem.readFile(uri));
+}
+
+test("removes the picker's copy of the file", async () => {
+  const fileSystem = await importText(await createImporter(), DAYLIO_CSV);
+
+  expect(fileSystem.listUris()).toEqual([]);
+});
+
+test("adds only the new row of a later, re-saved export", async () => {
+  const importer = await createImporter();
+  await importText(importer, DAYLIO_CSV);
+  const laterRows = [{ note: "Third" }, ...ROWS].map((row) => ({
+    ...row,
+    full_date: "30-5-2024",
+    time: "8:05 PM",
+  }));
+
+  await importText(
+    importer,
+    buildDaylioCsv(laterRows, { delimiter: ";" }).replaceAll("\n", "\r\n"),
+  );
+
+  expect(getValues(importer.collection, "text")).toEqual([
+    "First\nday",
+    "Second",
+    "Third",
+  ]);
+});
+
+test("keeps identical rows of one minute separate", async () => {
+  const importer = await createImporter();
+
+  await importText(importer, buildDaylioCsv([{}, {}]));
+  await importText(importer, buildDaylioCsv([{}, {}, {}]));
+
+  expect(importer.collection.getRecords()).toHaveLength(3);
+});
+
+test("a device that has not pulled undoes no edit, deletion or privacy", async () => {
+  const { client, phone, tablet } = await createTwoDevices();
+  await importText({ client, device: phone }, DAYLIO_CSV);
+  const [edited, deleted] = phone.registrations.getRecords();
+  await editRecord(phone.registrations, edited.id, { text: "Edited" });
+  await phone.registrations.remove(deleted.id);
+  await syncInOrder(phone);
+  const expected = await readRegistrations(client);
+
+  await importText({ client, device: tablet }, DAYLIO_CSV, { isShared: true });
+  await syncInOrder(tablet);
+
+  expect(await readRegistrations(client)).toEqual(expected);
+  expect(tablet.registrations.getRecords()).toMatchObject([
+    { text: "Edited", isPrivate: true },
+  ]);
+});
+
+test("writes each shard once, with progress up to 1", async () => {
+  const importer = await createImporter();
+  const rows = range(1000).map((index) => ({ note: `Entry ${index}` }));
+  const writtenKeys = [];
+  const onProgress = jest.fn();
+  importer.device.keyValueStorage.beforeWrite = (key) => writtenKeys.push(key);
+
+  await importText(importer, buildDaylioCsv(rows), { onProgress });
+
+  expect(importer.collection.getRecords()).toHaveLength(1000);
+  expect(writtenKeys).toEqual([...new Set(writtenKeys)]);
+  expect(onProgress.mock.calls[0][0]).toBeLessThan(1);
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
+test("a JSON export gives another account the same registrations", async () => {
+  const thoughtRecord = {
+    evidenceFor: "For",
+    evidenceAgainst: "",
+    balancedThought: "Balanced",
+    moodAfter: 7,
+  };
+  const registrations = [
+    buildRegistration({ id: "a", utcOffsetMinutes: 540, thoughtRecord }),
+    buildRegistration({ id: "b", feelings: ["calm"], isPrivate: true }),
+  ];
+  const importer = await createImporter();
+
+  await importText(importer, await createJsonExport(registrations), {
+    isShared: true,
+  });
+  await syncInOrder(importer.device);
+
+  expect(await readRegistrations(importer.client)).toMatchObject(
+    registrations.map((record) => ({
+      ...record,
+      clientId: importer.client.id,
+    })),
+  );
+});
+
+test("imports a JSON export whose attachments take it over 20 MB", async () => {
+  const text = 'Not the end: ],\n"tasks":[';
+  const jsonText = await createJsonExport([buildRegistration({ text })]);
+  const chunk = JSON.stringify({ data: "A".repeat(MAX_IMPORT_BYTES) });
+  const largeText = jsonText.replace('"chunks":[', `"chunks":[\n${chunk}`);
+  const importer = await createImporter();
+
+  await importText(importer, largeText);
+
+  expect(largeText.length).toBeGreaterThan(MAX_IMPORT_BYTES);
+  expect(getValues(importer.collection, "text")).toEqual([text]);
+});
