@@ -8,10 +8,14 @@ async function blockCommits(page) {
   page.once("load", () => page.unroute(commitUrl));
 }
 
+function pressChatWith(driver, name) {
+  return driver.press(new RegExp(`^Chat .*${name}`));
+}
+
 async function openClientChat(driver) {
   await blockCommits(driver.page);
   await driver.openTab("Therapy");
-  await driver.press(/^Chat .*Sanne/);
+  await pressChatWith(driver, LOGINS.therapist.displayName);
   await driver.findByRole("chat:attachments.openPicture").waitFor();
 }
 
@@ -19,7 +23,7 @@ const openConversations = (driver) => driver.openTab("Conversations");
 
 async function openConversation(driver, clientName) {
   await openConversations(driver);
-  await driver.press(new RegExp(`^Chat .*${clientName}`));
+  await pressChatWith(driver, clientName);
 }
 
 export const scenes = [
@@ -30,6 +34,14 @@ export const scenes = [
     async open(driver) {
       await openClientChat(driver);
       await driver.press("chat:guidance.summary");
+    },
+  },
+  {
+    name: "chat-ended",
+    login: LOGINS.client,
+    async open(driver) {
+      await driver.openTab("Therapy");
+      await pressChatWith(driver, LOGINS.formerTherapist.displayName);
     },
   },
   { name: "conversations", login: LOGINS.therapist, open: openConversations },

@@ -12,6 +12,7 @@ import {
   writePickedFile,
 } from "../../support/attachments.js";
 import { createSignedInClient } from "../../support/firebaseClient.js";
+import { addTeardown } from "../../support/teardowns.js";
 
 const id = "attachment-1";
 
@@ -66,6 +67,8 @@ describe.each([
 
   test("delivers a file of exactly 20 MB to the other device", async () => {
     const bytes = buildPdf(20 * 1_048_576);
+    // The emulator keeps every document in memory for the rest of the run.
+    addTeardown(() => sender.store.remove(id));
 
     await sender.putBytes(bytes);
 
