@@ -1,6 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -9,7 +9,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { PrivacyProvider } from "#blocks/lock/PrivacyProvider";
 import { ToastProvider } from "#components/feedback/Toast";
-import { AppServicesContext } from "#hooks/app/useAppServices";
+import { AppServicesContext, useAppServices } from "#hooks/app/useAppServices";
 import { useDeviceSettings } from "#hooks/app/useSettings";
 import {
   FormattersContext,
@@ -40,6 +40,13 @@ function ThemeProvider({ children }) {
   const [{ themeName }] = useDeviceSettings();
   const systemTheme = useColorScheme() === "dark" ? themes.dark : themes.light;
   const theme = themeName === "system" ? systemTheme : themes[themeName];
+  const { setNativeColorScheme } = useAppServices().adapters;
+
+  // Pickers, share sheets and system bars follow the native colour scheme.
+  useEffect(() => {
+    const colorScheme = theme.isDark ? "dark" : "light";
+    setNativeColorScheme(themeName === "system" ? "unspecified" : colorScheme);
+  }, [setNativeColorScheme, themeName, theme.isDark]);
 
   return (
     <ThemeContext value={theme}>

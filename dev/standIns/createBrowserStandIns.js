@@ -1,3 +1,5 @@
+import { noop } from "es-toolkit";
+
 import { createBrowserFileSystem } from "./browserFileSystem.js";
 import { createBrowserMediaStore } from "./browserMediaStore.js";
 import { createScriptedDeviceAuthentication } from "./scriptedDeviceAuthentication.js";
@@ -38,6 +40,7 @@ export function createBrowserStandIns() {
     fileSystem: createBrowserFileSystem(),
     createMediaStore: createBrowserMediaStore,
     notifier: createBrowserNotifier(),
+    setNativeColorScheme: noop,
     DatePicker: TextDatePicker,
   };
 }

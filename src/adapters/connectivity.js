@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 
 import { createConnectivityState } from "#services/app/connectivity";
 
@@ -9,5 +10,11 @@ export function createConnectivity() {
   NetInfo.addEventListener(({ isConnected }) =>
     setOnline(isConnected !== false),
   );
+  // iOS reports no network change that happens while the app is suspended.
+  AppState.addEventListener("change", (appState) => {
+    if (appState === "active") {
+      NetInfo.refresh();
+    }
+  });
   return { isOnline, subscribe };
 }

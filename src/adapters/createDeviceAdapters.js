@@ -1,10 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import * as SecureStore from "expo-secure-store";
+import { Appearance } from "react-native";
 import DatePicker from "react-native-date-picker";
 
 import { createConnectivity } from "#adapters/connectivity";
 import { deviceAuthentication } from "#adapters/deviceAuthentication";
 import { fileSystem } from "#adapters/fileSystem";
+import { keyStore } from "#adapters/keyStore";
 import { createNotifier } from "#adapters/notifier";
 import { createFirestoreMediaStore } from "#services/media/createFirestoreMediaStore";
 
@@ -12,12 +13,13 @@ import { createFirestoreMediaStore } from "#services/media/createFirestoreMediaS
 export function createDeviceAdapters() {
   return {
     keyValueStorage: AsyncStorage,
-    keyStore: SecureStore,
+    keyStore,
     connectivity: createConnectivity(),
     deviceAuthentication,
     fileSystem,
     createMediaStore: createFirestoreMediaStore,
     notifier: createNotifier(),
+    setNativeColorScheme: Appearance.setColorScheme,
     DatePicker,
   };
 }

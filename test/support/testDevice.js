@@ -25,6 +25,7 @@ export function createTestDevice(adapterOverrides) {
       fileSystem: createMemoryFileSystem(),
       notifier,
       createMediaStore: createFirestoreMediaStore,
+      setNativeColorScheme: jest.fn(),
       DatePicker: TextDatePicker,
       ...adapterOverrides,
     },
