@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { ModalRetainer } from "#components/sheets/AppModal";
 import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 import { OptionSheet } from "#components/sheets/OptionSheet";
 import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
@@ -62,6 +63,26 @@ test("an open sheet is hidden only while overlays are hidden", () => {
   expect(
     screen.getByRole("heading", { name: "Delete this task?" }),
   ).toBeVisible();
+});
+
+test("a retained sheet is hidden, and unmounts only after its release", () => {
+  renderComponent(
+    <DeleteSheet>
+      <ModalRetainer />
+    </DeleteSheet>,
+  );
+
+  screen.rerender(
+    <DeleteSheet areOverlaysVisible={false}>
+      <ModalRetainer />
+    </DeleteSheet>,
+  );
+  expect(
+    screen.getByText("Delete this task?", { includeHiddenElements: true }),
+  ).not.toBeVisible();
+
+  screen.rerender(<DeleteSheet areOverlaysVisible={false} />);
+  expect(screen.toJSON()).toBeNull();
 });
 
 test("an option sheet reports the choice and closes", async () => {

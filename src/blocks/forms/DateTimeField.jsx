@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import { PickerField } from "#components/inputs/PickerField";
+import { ModalRetainer } from "#components/sheets/AppModal";
 import { toDeviceDate, toDeviceTime, toInstant } from "#domain/calendar";
 import { useAppServices } from "#hooks/app/useAppServices";
 import { useFormatters } from "#hooks/locale/useFormatters";
@@ -41,11 +42,13 @@ export function DateTimeField({
 }) {
   const { t, i18n } = useTranslation("common");
   const { DatePicker } = useAppServices().adapters;
-  const { formatShortDay, formatTime } = useFormatters();
+  const { formatShortDay, formatTime, is12HourClock } = useFormatters();
   const { isDark } = useTheme();
   const [pickerDate, setPickerDate] = useState(null);
   const isDate = mode === "date";
   const formatValue = isDate ? formatShortDay : formatTime;
+  // On iOS, only the locale selects the picker's 12-hour or 24-hour clock.
+  const timeLocale = is12HourClock ? "en-US" : "en-GB";
 
   function handlePress() {
     Keyboard.dismiss();
@@ -66,6 +69,7 @@ export function DateTimeField({
         onPress={handlePress}
         {...fieldProps}
       />
+      {pickerDate && <ModalRetainer />}
       {pickerDate && (
         <DatePicker
           modal
@@ -74,7 +78,7 @@ export function DateTimeField({
           date={pickerDate}
           minimumDate={createLimit(minimumDate, "00:00")}
           maximumDate={createLimit(maximumDate, "23:59")}
-          locale={i18n.language}
+          locale={isDate ? i18n.language : timeLocale}
           is24hourSource="device"
           theme={isDark ? "dark" : "light"}
           title={label}

@@ -1,9 +1,26 @@
-import { useContext } from "react";
-import { Modal } from "react-native";
+import { noop } from "es-toolkit";
+import { createContext, useContext, useEffect, useState } from "react";
+import { Modal, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { PrivacyCover } from "#components/containers/PrivacyCover";
 import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
+
+const RetentionContext = createContext(noop);
+
+/**
+ * Render this while a share sheet or picker is open above an AppModal, so that
+ * the app lock only hides that modal. On iOS, an unmount would dismiss the
+ * share sheet instead, and leave an empty modal that blocks every touch.
+ */
+export function ModalRetainer() {
+  const setIsRetained = useContext(RetentionContext);
+  useEffect(() => {
+    setIsRetained(true);
+    return () => setIsRetained(false);
+  }, [setIsRetained]);
+  return null;
+}
 
 /**
  * A transparent full-screen `Modal` that obeys OverlayVisibilityContext. Use it
@@ -12,9 +29,10 @@ import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityCo
 export function AppModal({ isVisible, onClose, children }) {
   const areOverlaysVisible = useContext(OverlayVisibilityContext);
   const isMotionReduced = useReducedMotion();
+  const [isRetained, setIsRetained] = useState(false);
 
   // Unmounting skips the closing animation, which would show above the lock.
-  if (!areOverlaysVisible) {
+  if (!areOverlaysVisible && !isRetained) {
     return null;
   }
   return (
@@ -26,8 +44,19 @@ export function AppModal({ isVisible, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
     >
-      {children}
+      <View
+        aria-hidden={!areOverlaysVisible}
+        collapsable={false}
+        style={areOverlaysVisible ? styles.visible : styles.hidden}
+      >
+        <RetentionContext value={setIsRetained}>{children}</RetentionContext>
+      </View>
       <PrivacyCover />
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  hidden: { display: "none" },
+});

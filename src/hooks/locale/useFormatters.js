@@ -66,6 +66,7 @@ function createFormatters({ t, language, today }) {
   }
 
   return {
+    is12HourClock,
     formatPattern,
     formatDate,
     formatLongDate,
