@@ -6,6 +6,7 @@ import { Row } from "#components/containers/Row";
 import { Chip } from "#components/inputs/Chip";
 import { ChipGroup } from "#components/inputs/ChipGroup";
 import { AppText } from "#components/texts/AppText";
+import { LiveText } from "#components/texts/LiveText";
 import { useFormatters } from "#hooks/locale/useFormatters";
 
 const SORT_ORDERS = ["name", "activity"];
@@ -17,8 +18,7 @@ function LastActivityStatus({ query }) {
 
   return (
     <Row gap="md">
-      <AppText
-        aria-live="polite"
+      <LiveText
         variant="caption"
         color={status === "error" ? "danger" : "secondaryText"}
         style={styles.fill}
@@ -26,7 +26,7 @@ function LastActivityStatus({ query }) {
         {t(`clients.order.${status}`, {
           time: formatInstant(query.dataUpdatedAt),
         })}
-      </AppText>
+      </LiveText>
       <LinkButton
         label={t("clients.refresh")}
         onPress={() => query.refetch({ cancelRefetch: false })}

@@ -11,7 +11,7 @@ import { LinkButton } from "#components/buttons/LinkButton";
 import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { Notice } from "#components/feedback/Notice";
-import { AppText } from "#components/texts/AppText";
+import { LiveText } from "#components/texts/LiveText";
 import {
   EMPTY_FILTERS,
   filterRegistrations,
@@ -58,9 +58,9 @@ export function Journal() {
       )}
       {hasRegistrations && hasActiveFilters(deferredFilters) && (
         <Row justify="space-between" wrap>
-          <AppText aria-live="polite" variant="label" color="secondaryText">
+          <LiveText variant="label" color="secondaryText">
             {t("filters.matchCount", { count: matches.length })}
-          </AppText>
+          </LiveText>
           <LinkButton
             label={t("filters.clear")}
             onPress={() => setFilters(EMPTY_FILTERS)}

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { ArticleCard } from "#blocks/library/ArticleCard";
 import { LibraryList } from "#blocks/library/LibraryList";
 import { Skeleton } from "#components/states/Skeleton";
-import { AppText } from "#components/texts/AppText";
+import { LiveText } from "#components/texts/LiveText";
 import { spacing } from "#styles/tokens";
 
 const VISIBLE_ROW_COUNT = 4;
@@ -17,16 +17,11 @@ function renderRow({ item }) {
 export function ArticleResults({ articles, isSearching, empty }) {
   const { t } = useTranslation("library");
   const header = (
-    <AppText
-      aria-live="polite"
-      variant="label"
-      color="secondaryText"
-      style={styles.header}
-    >
+    <LiveText variant="label" color="secondaryText" style={styles.header}>
       {isSearching
         ? t("search.inProgress")
         : t("articleCount", { count: articles.length })}
-    </AppText>
+    </LiveText>
   );
 
   return (
