@@ -1,4 +1,20 @@
+import { BLOCKED_PERMISSIONS } from "./plugins/blockedPermissions.js";
+
 const BRAND_COLOR = "#14677f";
+
+const USAGE_DESCRIPTIONS = {
+  en: {
+    NSFaceIDUsageDescription: "Tidenote uses Face ID to unlock your journal.",
+    NSPhotoLibraryUsageDescription:
+      "Tidenote opens your photos when you send one.",
+  },
+  nl: {
+    NSFaceIDUsageDescription:
+      "Tidenote gebruikt Face ID om je dagboek te ontgrendelen.",
+    NSPhotoLibraryUsageDescription:
+      "Tidenote opent je foto's als je er een verstuurt.",
+  },
+};
 
 /** `rootDirectory` is the repository root, relative to the Expo project. */
 export function createAppConfig({ rootDirectory, identifier }) {
@@ -11,7 +27,11 @@ export function createAppConfig({ rootDirectory, identifier }) {
     orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: getAssetPath("icon.png"),
-    ios: { bundleIdentifier: identifier },
+    locales: { nl: { ios: USAGE_DESCRIPTIONS.nl } },
+    ios: {
+      bundleIdentifier: identifier,
+      infoPlist: { ...USAGE_DESCRIPTIONS.en },
+    },
     android: {
       package: identifier,
       // A restored backup would hold ciphertext without its key.
@@ -21,8 +41,7 @@ export function createAppConfig({ rootDirectory, identifier }) {
         backgroundColor: BRAND_COLOR,
       },
       permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
-      // expo-screen-capture adds this for its unused screenshot listener.
-      blockedPermissions: ["android.permission.READ_MEDIA_IMAGES"],
+      blockedPermissions: BLOCKED_PERMISSIONS,
     },
     plugins: [
       [
@@ -44,17 +63,15 @@ export function createAppConfig({ rootDirectory, identifier }) {
       ],
       [
         "expo-image-picker",
-        {
-          photosPermission: "Tidenote opens your photos when you send one.",
-          cameraPermission: false,
-          microphonePermission: false,
-        },
+        { cameraPermission: false, microphonePermission: false },
       ],
+      // From Android 12, a device-to-device transfer ignores `allowBackup`.
+      // This plugin's rules exclude the database and the keys from it.
+      "expo-secure-store",
       [
-        "expo-local-authentication",
-        { faceIDPermission: "Tidenote uses Face ID to unlock your journal." },
+        "expo-localization",
+        { supportedLocales: ["en", "nl"], supportsRTL: false },
       ],
-      ["expo-localization", { supportedLocales: ["en", "nl"] }],
     ],
     extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   };
