@@ -27,7 +27,7 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
   ),
 }));
 
-const HERMES_MESSAGE = "Hermes does not implement this.";
+const HERMES_MESSAGE = "Hermes and React Native do not implement this.";
 
 export default defineConfig([
   globalIgnores(["dist", "**/.expo", "**/android", "**/ios", "screenshots"]),
@@ -64,13 +64,19 @@ export default defineConfig([
         "error",
         ...[
           { property: "toSorted" },
+          { property: "throwIfAborted" },
+          { property: "formatRange" },
+          { object: "Array", property: "fromAsync" },
           { object: "Object", property: "groupBy" },
           { object: "Map", property: "groupBy" },
-          { object: "crypto", property: "getRandomValues" },
+          { object: "crypto" },
           { object: "Intl", property: "RelativeTimeFormat" },
           { object: "Intl", property: "Segmenter" },
           { object: "Intl", property: "DisplayNames" },
           { object: "Intl", property: "ListFormat" },
+          { object: "Intl", property: "DurationFormat" },
+          { object: "Intl", property: "Locale" },
+          { object: "Intl", property: "supportedValuesOf" },
         ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
       ],
     },
