@@ -40,7 +40,7 @@ test("an entry leaves the screen when the client makes it private or deletes it"
     { id: "second", text: "Second entry", isPrivate: true },
   ]);
 
-  expect(await app.findByText("No shared entries yet")).toBeVisible();
+  expect(await app.findByText("No shared registrations yet")).toBeVisible();
 });
 
 test("a type filter finds an entry beyond the first page", async () => {
@@ -64,10 +64,10 @@ test("loads older entries page by page", async () => {
     app.UNSAFE_getByType(RegistrationList).props.registrations.length;
   await waitFor(() => expect(countLoaded()).toBe(FIRST_PAGE_SIZE));
 
-  await app.press("Show older entries");
+  await app.press("Show older registrations");
 
   await waitFor(() => expect(countLoaded()).toBe(FIRST_PAGE_SIZE + 5));
-  expect(app.queryByText("Show older entries")).toBeNull();
+  expect(app.queryByText("Show older registrations")).toBeNull();
 });
 
 test("leaves out a malformed entry, and says so", async () => {
@@ -76,7 +76,9 @@ test("leaves out a malformed entry, and says so", async () => {
     { text: "Malformed entry", feelings: [{ length: 1 }, null] },
   ]);
 
-  expect(await app.findByText(/^1 shared entry is damaged/)).toBeVisible();
+  expect(
+    await app.findByText(/^1 shared registration is damaged/),
+  ).toBeVisible();
   expect(getTexts(app, / entry$/)).toEqual(["Valid entry"]);
 });
 
@@ -103,7 +105,7 @@ test("insights count every shared entry of the period, and no private one", asyn
   await app.press("90 days", "radio");
 
   expect(await app.findByText(/^80 registrations/)).toBeVisible();
-  expect(app.getByText("Based on shared entries")).toBeVisible();
+  expect(app.getByText("Based on shared registrations")).toBeVisible();
 });
 
 test("insights tell an empty period from too few entries", async () => {

@@ -66,7 +66,7 @@ test("says who will see what, and shares nothing when the client declines", asyn
   expect(app.getByText("Sam Vos")).toBeVisible();
   expect(app.getByText(therapist.email)).toBeVisible();
   expect(app.getByText("Harbour Clinic")).toBeVisible();
-  expect(app.getByText("Nobody watches your entries live")).toBeVisible();
+  expect(app.getByText("Nobody watches your registrations live")).toBeVisible();
   await app.press("Not now");
   expect(await readConnectionStatus(id)).toBe("pending");
 });

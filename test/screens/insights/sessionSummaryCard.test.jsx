@@ -77,5 +77,7 @@ test("says so when there is no session and nothing to summarise", () => {
   renderCard({ since: null });
 
   expect(screen.getByText("Before the first session")).toBeVisible();
-  expect(screen.getByText("No shared entries in this time.")).toBeVisible();
+  expect(
+    screen.getByText("No shared registrations in this period."),
+  ).toBeVisible();
 });

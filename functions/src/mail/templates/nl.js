@@ -12,7 +12,7 @@ export const nl = {
     subject: "Je uitnodiging voor Tidenote",
     paragraphs: [
       `${therapistName} (${institutionName}) nodigt je uit in Tidenote.`,
-      "Open de app en vul deze code in om met je behandelaar te verbinden:",
+      "Open de app en vul deze code in om aan je behandelaar te koppelen:",
       inviteCode,
       `De code werkt één keer en is ${validDays} dagen geldig. Voordat je bevestigt, zie je wat er wordt gedeeld.`,
       "Verwachtte je deze uitnodiging niet? Dan kun je deze e-mail negeren.",
