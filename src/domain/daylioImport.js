@@ -8,35 +8,40 @@ import {
 } from "#domain/daylio/dateTime";
 import { readTable } from "#domain/daylio/readTable";
 
-function parseRow({ rowNumber, cells, syntaxError }, fieldOrder) {
+function parseRow({ rowNumber, getCell, syntaxError }, fieldOrder) {
   const rejectRow = (reason, value = "") => ({
     rowError: { rowNumber, reason, value },
   });
-  const dates = listPossibleDates(cells.full_date, fieldOrder);
-  const time = parseTime(cells.time);
+  const dates = listPossibleDates(getCell("full_date"), fieldOrder);
+  const time = parseTime(getCell("time"));
 
   if (syntaxError) {
     return rejectRow(syntaxError);
   }
   if (dates.length === 0) {
-    return rejectRow("date", cells.full_date);
+    return rejectRow("date", getCell("full_date"));
   }
   if (dates.length > 1) {
-    return rejectRow("ambiguous-date", cells.full_date);
+    return rejectRow("ambiguous-date", getCell("full_date"));
   }
   if (!time) {
-    return rejectRow("time", cells.time);
+    return rejectRow("time", getCell("time"));
   }
-  if (!cells.mood) {
+  if (!getCell("mood")) {
     return rejectRow("mood");
   }
-  const activities = cells.activities.split("|").map((name) => name.trim());
-  const paragraphs = [cells.note_title, convertNoteToText(cells.note)];
+  const activities = getCell("activities")
+    .split("|")
+    .map((name) => name.trim());
+  const paragraphs = [
+    getCell("note_title"),
+    convertNoteToText(getCell("note")),
+  ];
   return {
     entry: {
       date: dates[0],
       time,
-      moodLabel: cells.mood,
+      moodLabel: getCell("mood"),
       activities: compact(activities),
       note: compact(paragraphs).join("\n\n"),
     },
@@ -50,7 +55,9 @@ function parseRow({ rowNumber, cells, syntaxError }, fieldOrder) {
  */
 export function openDaylioCsv(csvText) {
   const rows = readTable(csvText);
-  const fieldOrder = detectFieldOrder(rows.map(({ cells }) => cells.full_date));
+  const fieldOrder = detectFieldOrder(
+    rows.map((row) => row.getCell("full_date")),
+  );
   return { rows, parseRow: (row) => parseRow(row, fieldOrder) };
 }
 

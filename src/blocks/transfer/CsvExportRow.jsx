@@ -9,6 +9,7 @@ import { Button } from "#components/buttons/Button";
 import { Notice } from "#components/feedback/Notice";
 import { SwitchRow } from "#components/inputs/SwitchRow";
 import { ListGroup } from "#components/lists/ListGroup";
+import { ModalRetainer } from "#components/sheets/AppModal";
 import { BottomSheet } from "#components/sheets/BottomSheet";
 import { AppText } from "#components/texts/AppText";
 import { useRegistrations } from "#hooks/journal/useRegistrations";
@@ -25,6 +26,7 @@ function CsvExportSheet({ onClose }) {
 
   return (
     <BottomSheet isVisible title={t("csv.title")} onClose={onClose}>
+      {isPending && <ModalRetainer />}
       <AppText color="secondaryText">{t("csv.contents")}</AppText>
       <JournalLoadGate journal={journal}>
         <ListGroup>

@@ -4,7 +4,6 @@ import Papa from "papaparse";
 import { ImportFileError } from "#domain/importErrors";
 
 const REQUIRED_COLUMNS = ["full_date", "time", "mood", "activities", "note"];
-const COLUMNS = [...REQUIRED_COLUMNS, "note_title"];
 const MAX_HEADER_LINE_NUMBER = 20;
 const MAX_HEADER_LENGTH = 1000;
 
@@ -35,8 +34,8 @@ function findHeader(lines) {
 const hasText = (cell) => cell.trim() !== "";
 
 /**
- * Returns each non-empty row below the header as `{ rowNumber, cells,
- * syntaxError }`. `rowNumber` counts as a spreadsheet does, `cells` is keyed by
+ * Returns each non-empty row below the header as `{ rowNumber, getCell,
+ * syntaxError }`. `rowNumber` counts as a spreadsheet does, `getCell` takes a
  * column name, and `syntaxError` is "quotes", "columns" or null.
  */
 export function readTable(csvText) {
@@ -54,10 +53,9 @@ export function readTable(csvText) {
   }
 
   function createRow(values, index) {
-    const getCell = (name) => (values[columnNames.indexOf(name)] ?? "").trim();
     return {
       rowNumber: lineIndex + index + 2,
-      cells: Object.fromEntries(COLUMNS.map((name) => [name, getCell(name)])),
+      getCell: (name) => (values[columnNames.indexOf(name)] ?? "").trim(),
       syntaxError: getSyntaxError(values, index),
     };
   }
