@@ -3,11 +3,13 @@ import { fireEvent } from "@testing-library/react-native";
 import { LOCK_TIMEOUT_MS } from "#domain/appLock";
 
 import { setAppState } from "./appState.js";
+import { waitForIdleChannels } from "./channelRequests.js";
 import { launchApp } from "./launchApp.jsx";
 
 /** Presses each of `labels` in turn, without the cost of a query by role. */
 export async function pressLabels(app, ...labels) {
   for (const label of labels) {
+    await waitForIdleChannels();
     fireEvent.press(await app.findByLabelText(label));
   }
 }

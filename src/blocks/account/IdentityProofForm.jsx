@@ -13,6 +13,7 @@ import { Stack } from "#components/containers/Stack";
 import { PasswordField } from "#components/inputs/PasswordField";
 import { SegmentedControl } from "#components/inputs/SegmentedControl";
 import { AppText } from "#components/texts/AppText";
+import { LiveText } from "#components/texts/LiveText";
 import { IDENTITY_PROOF_SCHEMAS, newPasswordSchema } from "#domain/account";
 import { useRequestCode } from "#hooks/auth/useAccount";
 import { useHasPassword } from "#hooks/auth/useSecurity";
@@ -26,9 +27,9 @@ function CodeFields({ form }) {
 
   return (
     <>
-      <AppText variant="bodySmall" color="secondaryText" aria-live="polite">
+      <LiveText variant="bodySmall" color="secondaryText">
         {t(isSuccess ? "auth:code.sent" : "identity.codeMessage", { email })}
-      </AppText>
+      </LiveText>
       <ErrorNotice error={error} />
       <Button
         icon={Mail}

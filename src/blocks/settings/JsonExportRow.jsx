@@ -7,6 +7,7 @@ import { Button } from "#components/buttons/Button";
 import { Stack } from "#components/containers/Stack";
 import { Notice } from "#components/feedback/Notice";
 import { ProgressBar } from "#components/feedback/ProgressBar";
+import { ModalRetainer } from "#components/sheets/AppModal";
 import { BottomSheet } from "#components/sheets/BottomSheet";
 import { AppText } from "#components/texts/AppText";
 import { useUserServices } from "#hooks/app/useUserServices";
@@ -32,6 +33,7 @@ function ExportControls({ write, share, progress, onCancel }) {
       <>
         <Notice tone="success" message={t("export.ready", { count })} />
         <ErrorNotice error={share.error} />
+        {share.isPending && <ModalRetainer />}
         <Button
           label={t("export.share")}
           isBusy={share.isPending}
