@@ -3,7 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CrisisPill } from "#components/buttons/CrisisPill";
+import { CrisisLink } from "#blocks/layout/CrisisLink";
 import { IconButton } from "#components/buttons/IconButton";
 import { Touchable } from "#components/buttons/Touchable";
 import { Row } from "#components/containers/Row";
@@ -53,12 +53,7 @@ export function ScreenHeader({ leadingControl, title, hasCrisisLink }) {
           </AppText>
         ) : null}
       </View>
-      {hasCrisisLink && (
-        <CrisisPill
-          label={t("crisisLink")}
-          onPress={() => navigation.navigate(ROUTES.CRISIS)}
-        />
-      )}
+      {hasCrisisLink && <CrisisLink />}
     </Row>
   );
 }

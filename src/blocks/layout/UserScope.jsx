@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 
+import { SheetScope } from "#blocks/layout/SheetScope";
 import { LockGate } from "#blocks/lock/LockGate";
 import { UserServicesContext } from "#hooks/app/useUserServices";
 
@@ -12,7 +13,9 @@ export function UserScope({ userServices, children }) {
   return (
     <UserServicesContext value={userServices}>
       <QueryClientProvider client={userServices.queryClient}>
-        <LockGate>{children}</LockGate>
+        <LockGate>
+          <SheetScope>{children}</SheetScope>
+        </LockGate>
       </QueryClientProvider>
     </UserServicesContext>
   );

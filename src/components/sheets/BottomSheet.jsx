@@ -1,4 +1,5 @@
 import X from "lucide-react-native/icons/x";
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "#components/buttons/IconButton";
 import { Row } from "#components/containers/Row";
 import { AppModal } from "#components/sheets/AppModal";
+import { SheetAccessoryContext } from "#components/sheets/SheetAccessoryContext";
 import { AppText } from "#components/texts/AppText";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
@@ -21,6 +23,7 @@ export function BottomSheet({ isVisible, title, onClose, children }) {
   const { t } = useTranslation("common");
   const { colors, borderWidth } = useTheme();
   const insets = useSafeAreaInsets();
+  const accessory = useContext(SheetAccessoryContext);
 
   return (
     <AppModal isVisible={isVisible} onClose={onClose}>
@@ -72,12 +75,22 @@ export function BottomSheet({ isVisible, title, onClose, children }) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <View
+        style={[styles.accessory, { top: insets.top, right: insets.right }]}
+      >
+        {accessory}
+      </View>
     </AppModal>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: "center", flex: 1, justifyContent: "flex-end" },
+  accessory: {
+    marginRight: spacing.lg,
+    marginTop: spacing.xs,
+    position: "absolute",
+  },
   sheet: {
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
