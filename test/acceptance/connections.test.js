@@ -47,9 +47,7 @@ test("check 5: a client enters a code, and the therapist reads their past regist
   await therapistApp.openTab("Clients");
   await openClientDetail(therapistApp, "Registrations");
   fireEvent.press(await therapistApp.findByText(PAST_REGISTRATION.text));
-  expect(
-    therapistApp.getByText("Shared registrations, read-only"),
-  ).toBeVisible();
+  expect(therapistApp.getByText("Shared entries, read-only")).toBeVisible();
   expect(therapistApp.queryByLabelText(TEXT_LABEL)).toBeNull();
 });
 

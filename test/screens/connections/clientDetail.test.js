@@ -40,7 +40,7 @@ test("an entry leaves the screen when the client makes it private or deletes it"
     { id: "second", text: "Second entry", isPrivate: true },
   ]);
 
-  expect(await app.findByText("No shared registrations yet")).toBeVisible();
+  expect(await app.findByText("No shared entries yet")).toBeVisible();
 });
 
 test("a type filter finds an entry beyond the first page", async () => {
@@ -76,9 +76,7 @@ test("leaves out a malformed entry, and says so", async () => {
     { text: "Malformed entry", feelings: [{ length: 1 }, null] },
   ]);
 
-  expect(
-    await app.findByText(/^1 shared registration is damaged/),
-  ).toBeVisible();
+  expect(await app.findByText(/^1 shared entry is damaged/)).toBeVisible();
   expect(getTexts(app, / entry$/)).toEqual(["Valid entry"]);
 });
 
@@ -105,7 +103,7 @@ test("insights count every shared entry of the period, and no private one", asyn
   await app.press("90 days", "radio");
 
   expect(await app.findByText(/^80 registrations/)).toBeVisible();
-  expect(app.getByText("Based on shared registrations")).toBeVisible();
+  expect(app.getByText("Based on shared entries")).toBeVisible();
 });
 
 test("insights tell an empty period from too few entries", async () => {

@@ -77,7 +77,5 @@ test("says so when there is no session and nothing to summarise", () => {
   renderCard({ since: null });
 
   expect(screen.getByText("Before the first session")).toBeVisible();
-  expect(
-    screen.getByText("No shared registrations in this period."),
-  ).toBeVisible();
+  expect(screen.getByText("No shared entries in this period.")).toBeVisible();
 });
