@@ -34,13 +34,15 @@ function usePreview(connection, userId) {
 }
 
 function LastMessageTime({ instant, color }) {
-  const { formatDate, formatTime } = useFormatters();
+  const { formatShortDay, formatTime } = useFormatters();
   const today = useToday();
   const date = toDeviceDate(instant);
 
   return (
     <AppText variant="caption" color={color}>
-      {date === today ? formatTime(toDeviceTime(instant)) : formatDate(date)}
+      {date === today
+        ? formatTime(toDeviceTime(instant))
+        : formatShortDay(date)}
     </AppText>
   );
 }

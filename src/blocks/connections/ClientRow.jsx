@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { compact } from "es-toolkit";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ClientCard } from "#blocks/connections/ClientCard";
 import { Sparkline } from "#components/charts/Sparkline";
@@ -13,8 +13,6 @@ import { ROUTES } from "#constants/routes";
 import { useClientActivity } from "#hooks/connections/useClientActivity";
 import { useNextSessionLabel } from "#hooks/connections/useNextSessionLabel";
 import { useFormatters } from "#hooks/locale/useFormatters";
-
-const SPARKLINE_HEIGHT = 32;
 
 /** A client in the caseload. It reads registrations only while `isVisible`. */
 export const ClientRow = memo(function ClientRow({ connection, isVisible }) {
@@ -46,25 +44,25 @@ export const ClientRow = memo(function ClientRow({ connection, isVisible }) {
         navigation.navigate(ROUTES.CLIENT_DETAIL, { connectionId })
       }
     >
-      <Row>
+      <Row style={styles.nameLine}>
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.fill}>
           {clientName}
         </AppText>
+        {latestMood && <Sparkline values={dailyMoods} />}
+      </Row>
+      <Row>
+        <View style={styles.fill}>
+          <AppText variant="caption" color="secondaryText">
+            {activityLabel}
+          </AppText>
+          {nextSessionLabel && (
+            <AppText variant="captionStrong" color="primary">
+              {nextSessionLabel}
+            </AppText>
+          )}
+        </View>
         <CountBadge count={unreadCount} />
       </Row>
-      <Row style={styles.activity}>
-        <AppText variant="caption" color="secondaryText" style={styles.fill}>
-          {activityLabel}
-        </AppText>
-        {latestMood && (
-          <Sparkline values={dailyMoods} height={SPARKLINE_HEIGHT} />
-        )}
-      </Row>
-      {nextSessionLabel && (
-        <AppText variant="caption" color="primary">
-          {nextSessionLabel}
-        </AppText>
-      )}
     </ClientCard>
   );
 });
@@ -72,5 +70,5 @@ export const ClientRow = memo(function ClientRow({ connection, isVisible }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // The row keeps its height when the sparkline arrives.
-  activity: { minHeight: SPARKLINE_HEIGHT },
+  nameLine: { minHeight: 32 },
 });

@@ -1,12 +1,11 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Row } from "#components/containers/Row";
-import { Stack } from "#components/containers/Stack";
 import { AppText } from "#components/texts/AppText";
 
 export function ScreenTitle({ title, subtitle, action, style }) {
   return (
-    <Stack gap="xs" style={style}>
+    <View style={style}>
       <Row>
         <AppText variant="title" style={styles.title}>
           {title}
@@ -14,10 +13,11 @@ export function ScreenTitle({ title, subtitle, action, style }) {
         {action}
       </Row>
       {subtitle ? <AppText color="secondaryText">{subtitle}</AppText> : null}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  // The padding keeps titles with and without a 44 pt action equally tall.
+  title: { flex: 1, paddingVertical: 5 },
 });

@@ -19,7 +19,9 @@ export function AgendaCard({ session, connection, canEditTopics }) {
     <Card>
       <Stack>
         <Stack gap="sm">
-          <AppText variant="heading">{t("agenda.title")}</AppText>
+          <AppText role="heading" variant="bodyStrong">
+            {t("agenda.title")}
+          </AppText>
           <AppText selectable color={session.agenda ? "text" : "secondaryText"}>
             {session.agenda || t("agenda.empty")}
           </AppText>

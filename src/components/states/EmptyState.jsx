@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Button } from "#components/buttons/Button";
 import { Stack } from "#components/containers/Stack";
@@ -6,9 +6,12 @@ import { SceneIllustration } from "#components/illustrations/SceneIllustration";
 import { AppText } from "#components/texts/AppText";
 import { spacing } from "#styles/tokens";
 
+const SHORT_WINDOW_HEIGHT = 700;
+
 /**
  * An illustrated message with one optional action. `illustration` is a name
- * that SceneIllustration takes.
+ * that SceneIllustration takes; in a short window it shrinks, so that the action
+ * stays in view.
  */
 export function EmptyState({
   illustration,
@@ -20,9 +23,13 @@ export function EmptyState({
   onActionPress,
   style,
 }) {
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+
   return (
     <Stack gap="lg" align="center" style={[styles.container, style]}>
-      {illustration ? <SceneIllustration name={illustration} /> : null}
+      {illustration ? (
+        <SceneIllustration name={illustration} size={isShort ? 96 : 160} />
+      ) : null}
       <Stack gap="sm" style={styles.texts}>
         {title ? (
           <AppText variant="heading" align="center">

@@ -48,10 +48,9 @@ function createFormatters({ t, language, today }) {
 
   /** "Today", or "Wed 10 Feb" */
   function formatShortDay(date) {
-    return (
-      relativeDayNames[date] ??
-      upperFirst(formatWithOtherYear(date, "ddd D MMM"))
-    );
+    // dayjs abbreviates a Dutch weekday with a full stop, and a month without.
+    const text = formatWithOtherYear(date, "ddd D MMM").replace(".", "");
+    return relativeDayNames[date] ?? upperFirst(text);
   }
 
   /** Formats "HH:mm" for the device's 12-hour or 24-hour clock. */

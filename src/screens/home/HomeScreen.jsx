@@ -31,11 +31,11 @@ export function HomeScreen() {
     >
       <LiveSessionCard />
       <MoodPromptCard />
-      <AppLockOfferCard />
       <TodayTasksCard />
       <NextSessionCard />
       <OrphanedDrafts />
       <UnreadMessagesCard />
+      <AppLockOfferCard />
       <WeekMoodCard />
       <SuggestedArticleCard />
     </ScreenLayout>
