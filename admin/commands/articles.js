@@ -68,7 +68,11 @@ export function addArticleCommands(program) {
       DEFAULT_ARTICLE_DIRECTORY,
     )
     .option("--dry-run", "show what would change, and write nothing")
-    .option("--republish <ids...>", "restore these unpublished articles")
+    .option(
+      "--republish <id>",
+      "restore this unpublished article; can be repeated",
+      (id, earlierIds = []) => [...earlierIds, id],
+    )
     .action(createAction(publishDirectory));
 
   articles

@@ -138,6 +138,14 @@ describe("after unpublish", () => {
       isDeleted: false,
     });
   });
+
+  test("publish --republish can precede the directory", async () => {
+    const options = ["--republish", "rest", writeArticleDirectory(FILES)];
+
+    const output = await runCommand("articles", "publish", ...options);
+
+    expect(output).toContain("added rest");
+  });
 });
 
 test.each(["nap", "content/articles/rest.md"])(
