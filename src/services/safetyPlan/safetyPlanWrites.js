@@ -69,21 +69,28 @@ export async function clearEndedSharing(services) {
   }
 }
 
-/**
- * Saves `item`, whose `revision` is the one that its editor opened. Its sharing
- * follows the plan as stored now, so a stale editor cannot share it again.
- */
+/** Follows the stored plan, so that neither a stale editor nor Undo shares an item. */
+function getItemTherapistId(collection, item, therapistId) {
+  const storedItem = collection.getRecord(item.id);
+  if (storedItem) {
+    return storedItem.sharedWithTherapistId;
+  }
+  const wasUnshared =
+    item.createdAt && item.sharedWithTherapistId !== therapistId;
+  return wasUnshared
+    ? null
+    : getNewItemTherapistId(collection.getRecords(), therapistId);
+}
+
+/** Saves `item`, whose `revision` is the one that its editor opened. */
 export async function saveItem({ collections, userId }, item, therapistId) {
   const collection = collections.safetyPlanItems;
-  const storedItem = collection.getRecord(item.id);
   const now = new Date().toISOString();
   await collection.save({
     createdAt: now,
     ...item,
     ownerId: userId,
-    sharedWithTherapistId: storedItem
-      ? storedItem.sharedWithTherapistId
-      : getNewItemTherapistId(collection.getRecords(), therapistId),
+    sharedWithTherapistId: getItemTherapistId(collection, item, therapistId),
     updatedAt: now,
   });
 }

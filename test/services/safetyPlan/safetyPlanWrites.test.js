@@ -46,6 +46,17 @@ test("an editor opened before an unshare does not share the item again", async (
   expect(plan.getRecords()).toMatchObject([{ ...UNSHARED, text: "Edited" }]);
 });
 
+test("restoring an unshared item to a shared plan does not share it", async () => {
+  const items = [SHARED, { id: "private", ...UNSHARED }];
+  const { services, plan } = await startWithPlan(items);
+  const item = plan.getRecord("private");
+  await removeItem(services, item);
+
+  await saveItem(services, item, THERAPIST_ID);
+
+  expect(plan.getRecord("private")).toMatchObject(UNSHARED);
+});
+
 test("the removal of a shared item is pending until it is pushed", async () => {
   const { services, plan } = await startWithPlan([SHARED]);
   await services.sync.stop();
