@@ -5,7 +5,7 @@ import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import { createAttachmentQuery } from "#services/chat/messageQueries";
-import { shareFile } from "#services/files/shareFile";
+import { canOpenShareSheet, shareFile } from "#services/files/shareFile";
 
 /**
  * Returns the name, type and size of a message's attachment. An unsent message
@@ -49,14 +49,20 @@ export function useImageUri(message) {
 
 /** Downloads a message's PDF on `open`, and hands it to the system. */
 export function useOpenFile(message, mime) {
+  const services = useUserServices();
   const { loadUri, progress } = useFileLoader(message);
   const share = useMutation({ mutationFn: (uri) => shareFile(uri, mime) });
   const download = useMutation({ mutationFn: loadUri });
 
+  function handleDownloaded(uri) {
+    if (canOpenShareSheet(services)) {
+      share.mutate(uri);
+    }
+  }
+
   return {
     // React Query skips this `onSuccess` if the user has left the chat.
-    open: () =>
-      download.mutate(undefined, { onSuccess: (uri) => share.mutate(uri) }),
+    open: () => download.mutate(undefined, { onSuccess: handleDownloaded }),
     isDownloading: download.isPending,
     progress,
     error: download.error ?? share.error,

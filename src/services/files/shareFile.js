@@ -1,4 +1,5 @@
 import { shareAsync } from "expo-sharing";
+import { AppState } from "react-native";
 
 const UTIS_BY_MIME_TYPE = {
   "application/json": "public.json",
@@ -6,6 +7,12 @@ const UTIS_BY_MIME_TYPE = {
   "text/csv": "public.comma-separated-values-text",
   "text/plain": "public.plain-text",
 };
+
+/** After a slow operation, a share sheet could open above the lock screen. */
+export function canOpenShareSheet({ appLock }) {
+  const { isLocked } = appLock.store.getState();
+  return !isLocked && AppState.currentState === "active";
+}
 
 /** Opens the system's share sheet for the file at `uri`. */
 export function shareFile(uri, mimeType) {

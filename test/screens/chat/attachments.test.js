@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { getMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 
@@ -12,6 +13,8 @@ import {
   launchChat,
   openChat,
 } from "../../support/chatScreen.js";
+import { launchApp } from "../../support/launchApp.jsx";
+import { lockApp } from "../../support/settings.js";
 import { createTestDevice } from "../../support/testDevice.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -38,6 +41,29 @@ test("shows a PDF by name, and downloads it when tapped", async () => {
   const [uri] = shareAsync.mock.lastCall;
   expect(uri).toMatch(/^file:\/\/\/cache\/attachments\/[\w-]+\/\w+\.pdf$/);
   expect(hashBytes(fileSystem.readFile(uri))).toBe(hashBytes(bytes));
+});
+
+test("opens no PDF whose download ends while the app is locked", async () => {
+  const therapistApp = await launchChat(therapist);
+  await attachFile(therapistApp, buildPdf(), "plan.pdf");
+  await therapistApp.press("Send");
+  const app = await launchApp({ account: client });
+  await app.press("Turn on app lock");
+  await app.findByText("App lock is on");
+  await openChat(app, client.role);
+  const writeMutex = new Mutex();
+  await writeMutex.acquire();
+  app.adapters.fileSystem.appendBytes = () => writeMutex.waitForUnlock();
+  shareAsync.mockClear();
+  await app.press("Open plan.pdf");
+  const button = app.getByLabelText("Open plan.pdf");
+  await waitUntil(() => expect(button).toBeBusy());
+
+  await lockApp(app);
+  writeMutex.release();
+
+  await waitUntil(() => expect(button).not.toBeBusy());
+  expect(shareAsync).not.toHaveBeenCalled();
 });
 
 test.each([
