@@ -13,7 +13,10 @@ import { selectProfile } from "#services/profile/createProfileService";
 export function useCrisisSettings() {
   const { deviceSettings } = useAppServices();
   const profileService = useAccountState().userServices?.profile;
-  const [{ regionCode }] = useLocales();
+  // Android lists a per-app language first, and that can lack a region.
+  const regionCode = useLocales().find(
+    (locale) => locale.regionCode,
+  )?.regionCode;
   const device = useStore(deviceSettings.store);
   const profileState = useStore(profileService?.store ?? deviceSettings.store);
   const profile = profileService ? selectProfile(profileState) : {};

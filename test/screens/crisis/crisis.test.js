@@ -46,6 +46,17 @@ test("shows both of Belgium's crisis lines", async () => {
   expect(app.getByText("0800 32 123")).toBeVisible();
 });
 
+test("takes the country from the first locale that has a region", async () => {
+  getLocales.mockReturnValue([
+    { languageCode: "en", regionCode: null },
+    { languageCode: "nl", regionCode: "BE" },
+  ]);
+
+  const app = await openCrisisSignedOut();
+
+  expect(await app.findByText("1813")).toBeVisible();
+});
+
 test("keeps a chosen country after a restart", async () => {
   const app = await openCrisisSignedOut();
   await app.press("Change country");
