@@ -1,11 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
-import { AppState } from "react-native";
 
 import { useAppServices } from "#hooks/app/useAppServices";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { writeJsonExport } from "#services/export/writeJsonExport";
-import { shareFile } from "#services/files/shareFile";
+import { canOpenShareSheet, shareFile } from "#services/files/shareFile";
 
 const INITIAL_PROGRESS = { recordCount: 0, fraction: 0 };
 
@@ -32,9 +31,7 @@ export function useJsonExport() {
       });
     },
     onSuccess(uri) {
-      // The share sheet would open above the lock screen.
-      const { isLocked } = userServices.appLock.store.getState();
-      if (!isLocked && AppState.currentState === "active") {
+      if (canOpenShareSheet(userServices)) {
         share.mutate(uri);
       }
     },
