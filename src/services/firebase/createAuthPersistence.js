@@ -2,9 +2,19 @@ import { noop, retry } from "es-toolkit";
 // eslint-disable-next-line import/named -- exported by the React Native build only
 import { getReactNativePersistence } from "firebase/auth";
 
-import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
+import {
+  createEncryptedStorage,
+  InvalidValueError,
+} from "#services/storage/createEncryptedStorage";
 
-const STORAGE_RETRY_OPTIONS = { retries: 5, delay: 1000 };
+const READ_RETRY_OPTIONS = { retries: Infinity, delay: 500 };
+
+function ignoreInvalidValue(error) {
+  if (error instanceof InvalidValueError) {
+    return null;
+  }
+  throw error;
+}
 
 /** Returns a Firebase Auth persistence that encrypts the stored tokens. */
 export function createAuthPersistence({ keyValueStorage, keyStore }) {
@@ -13,10 +23,13 @@ export function createAuthPersistence({ keyValueStorage, keyStore }) {
     keyStore,
     namespace: "auth",
   });
+  // Auth removes its stored user if a read or a write fails at launch.
   return getReactNativePersistence({
-    getItem: (key) => retry(() => storage.getItem(key), STORAGE_RETRY_OPTIONS),
-    // Auth tests a write at launch, and ignores the stored user if it fails.
-    // A full disk would then sign the user out.
+    getItem: (key) =>
+      retry(
+        () => storage.getItem(key).catch(ignoreInvalidValue),
+        READ_RETRY_OPTIONS,
+      ),
     setItem: (key, value) => storage.setItem(key, value).catch(noop),
     removeItem: (key) => storage.removeItems([key]),
   });

@@ -4,6 +4,9 @@ import { decryptText, encryptText } from "#services/storage/encryption";
 
 const SCHEMA_VERSION = 1;
 
+/** A value was read but cannot be used, so reading it again will not help. */
+export class InvalidValueError extends Error {}
+
 async function loadOrGenerateKey(keyStore, keyName) {
   const encodedKey = await keyStore.getItemAsync(keyName);
   if (encodedKey !== null) {
@@ -43,11 +46,15 @@ export function createEncryptedStorage({
     if (encryptedText === null) {
       return null;
     }
-    const { schemaVersion, value } = JSON.parse(
-      await decryptText(encryptedText, await getEncryptionKey()),
+    const encryptionKey = await getEncryptionKey();
+    const text = await decryptText(encryptedText, encryptionKey).catch(
+      ({ message }) => {
+        throw new InvalidValueError(`Cannot decrypt ${key}: ${message}`);
+      },
     );
+    const { schemaVersion, value } = JSON.parse(text);
     if (schemaVersion !== SCHEMA_VERSION) {
-      throw new Error(
+      throw new InvalidValueError(
         `schemaVersion ${schemaVersion} of ${key} is not ${SCHEMA_VERSION}`,
       );
     }
