@@ -1,3 +1,5 @@
+import { range } from "es-toolkit";
+
 import { resolveBookmarkConflict } from "#domain/conflicts/bookmarks";
 import { resolveRegistrationConflict } from "#domain/conflicts/registrations";
 import { resolveSafetyPlanItemConflict } from "#domain/conflicts/safetyPlanItems";
@@ -69,6 +71,30 @@ describe("resolveSafetyPlanItemConflict", () => {
       resolved: local,
       copy: unshared,
     });
+  });
+});
+
+describe("resolveTaskConflict", () => {
+  const buildSteps = (ids) => ids.map((id) => ({ id, text: id, done: false }));
+
+  test("appends the steps that only the displaced version has", () => {
+    const local = { ...record, title: "Run", steps: buildSteps(["b", "a"]) };
+    const remote = { ...record, title: "Walk", steps: buildSteps(["c", "a"]) };
+
+    expect(resolveTaskConflict({ local, remote }).resolved).toEqual({
+      ...local,
+      steps: buildSteps(["b", "a", "c"]),
+    });
+  });
+
+  test("keeps a task within the 50 steps that the rules accept", () => {
+    const local = { ...record, steps: buildSteps(range(49).map(String)) };
+    const remote = { ...record, steps: buildSteps(["a", "b"]) };
+
+    expect(resolveTaskConflict({ local, remote }).resolved.steps).toEqual([
+      ...local.steps,
+      remote.steps[0],
+    ]);
   });
 });
 

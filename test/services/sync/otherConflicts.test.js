@@ -90,6 +90,20 @@ describe("a next task instance that two devices generate", () => {
   });
 });
 
+test("keeps the steps that two devices each add to one task offline", async () => {
+  const { id } = await phone.tasks.save(buildTask(client));
+  await syncInOrder(phone, tablet);
+  const phoneStep = { id: "a", text: "Shoes", done: false };
+  const tabletStep = { id: "b", text: "Coat", done: false };
+  await editRecord(phone.tasks, id, { steps: [phoneStep] });
+  await editRecord(tablet.tasks, id, { steps: [tabletStep] });
+
+  await syncInOrder(phone, tablet, phone);
+
+  expect(phone.tasks.getRecord(id).steps).toEqual([tabletStep, phoneStep]);
+  expect(tablet.tasks.getRecord(id).steps).toEqual([tabletStep, phoneStep]);
+});
+
 test("keeps one bookmark when two devices add the same one", async () => {
   const savedAt = "2020-01-01T00:00:00.000Z";
   await phone.bookmarks.save(buildBookmark(client));
