@@ -137,8 +137,3 @@ export function getDeviceUtcOffset(instant) {
   // Negation would give -0 in UTC, which Firestore does not store as an integer.
   return 0 - new Date(instant).getTimezoneOffset();
 }
-
-/** Returns whether a stored registration is shared and has reached the server. */
-export function isSharedOnServer({ isPrivate, revision }) {
-  return !isPrivate && revision > 0;
-}

@@ -5,6 +5,7 @@ import { useUserServices } from "#hooks/app/useUserServices";
 import {
   countPendingUnshares,
   deleteRegistration,
+  isSharedOnServer,
   saveRegistration,
 } from "#services/journal/registrationWrites";
 
@@ -26,6 +27,14 @@ export function useDeleteRegistration() {
 export function useRetryRegistrationSync() {
   const { registrations } = useUserServices().collections;
   return useMutation({ mutationFn: (id) => registrations.retry(id) });
+}
+
+export function useIsSharedOnServer(registrationId) {
+  const services = useUserServices();
+  return useSyncExternalStore(
+    services.collections.registrations.subscribe,
+    () => isSharedOnServer(services, registrationId),
+  );
 }
 
 /** Counts what is private or deleted here, but still shared on the server. */

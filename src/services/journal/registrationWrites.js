@@ -4,7 +4,13 @@
 // revision.
 import { pickBy } from "es-toolkit";
 
-import { isSharedOnServer } from "#domain/registration";
+/** Returns whether the stored registration `id` is shared, and has left the device. */
+export function isSharedOnServer({ collections: { registrations } }, id) {
+  const record = registrations.getRecord(id);
+  return (
+    record !== null && !record.isPrivate && registrations.isOnServer(record)
+  );
+}
 
 function getPendingUnshares({ collections, settings }) {
   return pickBy(settings.getValues().lastSharedRevisions, (revision, id) => {
@@ -16,12 +22,12 @@ function getPendingUnshares({ collections, settings }) {
 }
 
 async function trackUnshare(services, id) {
-  const record = services.collections.registrations.getRecord(id);
-  if (record && isSharedOnServer(record)) {
+  if (isSharedOnServer(services, id)) {
+    const { revision } = services.collections.registrations.getRecord(id);
     await services.settings.update({
       lastSharedRevisions: {
         ...getPendingUnshares(services),
-        [id]: record.revision,
+        [id]: revision,
       },
     });
   }

@@ -156,6 +156,11 @@ export function createCollectionSync({
     return collection.getStorageKeys();
   }
 
+  /** Also true for a record whose push may have landed without a reply. */
+  function isOnServer({ id, revision }) {
+    return revision > 0 || cursor.getUnconfirmedIds().includes(id);
+  }
+
   collection.subscribe((state, previousState) => {
     const hasLocalRecords = state.unsyncedCount > state.failedCount;
     const hasLoaded =
@@ -166,7 +171,7 @@ export function createCollectionSync({
   });
 
   return {
-    collection: { ...collection, syncStore },
+    collection: { ...collection, syncStore, isOnServer },
     start,
     stop,
     syncNow,

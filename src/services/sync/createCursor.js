@@ -1,8 +1,15 @@
 import { isEqual } from "es-toolkit";
 
-const INITIAL_CURSOR = { revision: 0, hasCompletedFirstPull: false };
+const INITIAL_CURSOR = {
+  revision: 0,
+  hasCompletedFirstPull: false,
+  unconfirmedIds: [],
+};
 
-/** The stored revision up to which this device has a collection's documents. */
+/**
+ * A collection's stored sync position. This device has the documents up to
+ * `revision`, and has pushed the records of `unconfirmedIds` without a reply.
+ */
 export function createCursor({ storage, name, onChange }) {
   const key = `sync/cursors/${name}`;
   let cursor = null;
@@ -14,7 +21,7 @@ export function createCursor({ storage, name, onChange }) {
 
   async function load() {
     if (!cursor) {
-      setCursor((await storage.getItem(key)) ?? INITIAL_CURSOR);
+      setCursor({ ...INITIAL_CURSOR, ...(await storage.getItem(key)) });
     }
   }
 
@@ -31,5 +38,11 @@ export function createCursor({ storage, name, onChange }) {
     setCursor(INITIAL_CURSOR);
   }
 
-  return { load, save, remove, getRevision: () => cursor.revision };
+  return {
+    load,
+    save,
+    remove,
+    getRevision: () => cursor.revision,
+    getUnconfirmedIds: () => cursor?.unconfirmedIds ?? [],
+  };
 }

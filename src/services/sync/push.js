@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit";
+import { chunk, difference, noop, union } from "es-toolkit";
 
 import { runAbortable, throwIfAborted } from "#services/sync/abort";
 import { planWrite } from "#services/sync/planWrite";
@@ -51,8 +51,15 @@ async function pushBatch(context, ids) {
 }
 
 async function pushInBatches(context, ids, batchSize) {
+  const { cursor } = context;
+  // A full disk must not keep records from reaching the server.
+  const saveUnconfirmedIds = (unconfirmedIds) =>
+    cursor.save({ unconfirmedIds }).catch(noop);
+
   for (const batchIds of chunk(ids, batchSize)) {
+    await saveUnconfirmedIds(union(cursor.getUnconfirmedIds(), batchIds));
     await pushBatch(context, batchIds);
+    await saveUnconfirmedIds(difference(cursor.getUnconfirmedIds(), batchIds));
   }
 }
 

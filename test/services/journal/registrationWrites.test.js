@@ -1,92 +1,83 @@
-import { createLocalCollection } from "#services/collections/createLocalCollection";
 import {
   countPendingUnshares,
   deleteRegistration,
   saveRegistration,
 } from "#services/journal/registrationWrites";
-import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
 import { createPersistedValues } from "#services/storage/createPersistedValues";
-import { storeDocuments } from "#services/sync/storeDocuments";
 
-import { createMemoryKeyStore } from "../../fakes/memoryKeyStore.js";
-import { createMemoryKeyValueStorage } from "../../fakes/memoryKeyValueStorage.js";
-import { buildRegistration } from "../../support/registrations.js";
+import { pushWithLostReply } from "../sync/support/commitInterceptor.js";
+import { createOneDevice, syncInOrder } from "../sync/support/devices.js";
+import { buildRegistration } from "../sync/support/records.js";
 
 const ID = "registration";
-let services;
-let collection;
+let phone;
+let settings;
+
+const getServices = () => ({ settings, collections: phone.sync.collections });
+const getRegistration = () => phone.registrations.getRecord(ID);
+const getPendingCount = () => countPendingUnshares(getServices());
+
+function saveChanges(changes) {
+  return saveRegistration(getServices(), { ...getRegistration(), ...changes });
+}
 
 beforeEach(async () => {
-  const storage = createEncryptedStorage({
-    keyValueStorage: createMemoryKeyValueStorage(),
-    keyStore: createMemoryKeyStore(),
-    namespace: "client",
-  });
-  const settings = createPersistedValues({
-    storage,
+  const devices = await createOneDevice();
+  phone = devices.phone;
+  settings = createPersistedValues({
+    storage: phone.storage,
     key: "settings",
     defaultValues: { lastSharedRevisions: {} },
   });
-  collection = createLocalCollection({
-    storage,
-    name: "registrations",
-    shardCount: 1,
-  });
-  services = { settings, collections: { registrations: collection } };
-  await Promise.all([settings.load(), collection.load()]);
+  await settings.load();
+  await phone.registrations.save(buildRegistration(devices.client, { id: ID }));
 });
 
-function save(changes) {
-  const registration =
-    collection.getRecord(ID) ?? buildRegistration({ id: ID });
-  return saveRegistration(services, { ...registration, ...changes });
-}
+describe.each([
+  ["a change to private", () => saveChanges({ isPrivate: true })],
+  ["a deletion", () => deleteRegistration(getServices(), getRegistration())],
+])("%s", (description, unshareRegistration) => {
+  test("is pending until the server has it", async () => {
+    await syncInOrder(phone);
 
-function acknowledgePush() {
-  const record = collection.getStoredRecord(ID);
-  const document = { ...record, revision: record.revision + 1 };
-  return storeDocuments({ collection }, [document], [record.saveId]);
-}
+    await unshareRegistration();
+    expect(getPendingCount()).toBe(1);
 
-test.each([
-  ["a change to private", () => save({ isPrivate: true })],
-  ["a deletion", () => deleteRegistration(services, collection.getRecord(ID))],
-])("%s is pending until the server has it", async (description, unshare) => {
-  await save({ isPrivate: false });
-  await acknowledgePush();
+    await syncInOrder(phone);
+    expect(getPendingCount()).toBe(0);
+  });
 
-  await unshare();
-  expect(countPendingUnshares(services)).toBe(1);
+  test("is pending if the reply to the first push was lost", async () => {
+    await pushWithLostReply(phone);
+    await phone.restart();
 
-  await acknowledgePush();
-  expect(countPendingUnshares(services)).toBe(0);
+    await unshareRegistration();
+
+    expect(getPendingCount()).toBe(1);
+  });
+
+  test("is not pending if the registration was never pushed", async () => {
+    await unshareRegistration();
+
+    expect(getPendingCount()).toBe(0);
+  });
 });
 
 test("an unshare stays pending through a second unsynced edit", async () => {
-  await save({ isPrivate: false });
-  await acknowledgePush();
-  await save({ isPrivate: true });
+  await syncInOrder(phone);
+  await saveChanges({ isPrivate: true });
 
-  await save({ text: "Edited" });
+  await saveChanges({ text: "Edited" });
 
-  expect(countPendingUnshares(services)).toBe(1);
+  expect(getPendingCount()).toBe(1);
 });
 
 test("an edit after a synced unshare is no pending unshare", async () => {
-  await save({ isPrivate: false });
-  await acknowledgePush();
-  await save({ isPrivate: true });
-  await acknowledgePush();
+  await syncInOrder(phone);
+  await saveChanges({ isPrivate: true });
+  await syncInOrder(phone);
 
-  await save({ text: "Edited" });
+  await saveChanges({ text: "Edited" });
 
-  expect(countPendingUnshares(services)).toBe(0);
-});
-
-test("hiding a registration that never synced is no pending unshare", async () => {
-  await save({ isPrivate: false });
-
-  await save({ isPrivate: true });
-
-  expect(countPendingUnshares(services)).toBe(0);
+  expect(getPendingCount()).toBe(0);
 });
