@@ -2,6 +2,8 @@ import { hashKey } from "@tanstack/react-query";
 
 import { subscribeWhileOnline } from "#services/app/connectivity";
 
+const DENIAL_CODE = "permission-denied";
+
 /**
  * Feeds `queryClient` from listeners, one for each query key however many
  * observers it has. A query's data is `{ value, errorCode }`. Without a
@@ -16,17 +18,21 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
   }
 
   function setError(queryKey, { code = "unknown" }) {
-    const value =
-      code === "permission-denied"
-        ? undefined
-        : queryClient.getQueryData(queryKey)?.value;
-    setResult(queryKey, { value, errorCode: code });
+    if (code === DENIAL_CODE) {
+      setResult(queryKey, { value: undefined, errorCode: code });
+    } else {
+      // Not persisted: the stored value may not have been restored yet.
+      const value = queryClient.getQueryData(queryKey)?.value;
+      queryClient.setQueryData(queryKey, { value, errorCode: code });
+    }
   }
 
   async function restoreValue(queryKey) {
     const stored = await persister.retrieve(queryKey);
-    if (stored && !queryClient.getQueryData(queryKey)) {
-      queryClient.setQueryData(queryKey, { ...stored, errorCode: null });
+    const { value, errorCode = null } =
+      queryClient.getQueryData(queryKey) ?? {};
+    if (stored && value === undefined && errorCode !== DENIAL_CODE) {
+      queryClient.setQueryData(queryKey, { value: stored.value, errorCode });
     }
   }
 
