@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Appearance } from "react-native";
 import DatePicker from "react-native-date-picker";
 
@@ -6,13 +5,14 @@ import { createConnectivity } from "#adapters/connectivity";
 import { deviceAuthentication } from "#adapters/deviceAuthentication";
 import { fileSystem } from "#adapters/fileSystem";
 import { keyStore } from "#adapters/keyStore";
+import { keyValueStorage } from "#adapters/keyValueStorage";
 import { createNotifier } from "#adapters/notifier";
 import { createFirestoreMediaStore } from "#services/media/createFirestoreMediaStore";
 
 /** Returns the phone's implementation of each API that <App> is handed. */
 export function createDeviceAdapters() {
   return {
-    keyValueStorage: AsyncStorage,
+    keyValueStorage,
     keyStore,
     connectivity: createConnectivity(),
     deviceAuthentication,
