@@ -3,6 +3,7 @@ jest.mock("expo-crypto", () => require("../../fakes/expoCrypto.js"));
 jest.mock("expo-linking", () => ({
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
+  sendIntent: jest.fn(async () => {}),
 }));
 
 jest.mock("expo-localization", () => {
