@@ -1,4 +1,4 @@
-import { truncate } from "es-toolkit/compat";
+import truncate from "es-toolkit/compat/truncate";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,5 +1,5 @@
 import { uniq } from "es-toolkit";
-import { throttle } from "es-toolkit/compat";
+import throttle from "es-toolkit/compat/throttle";
 import { createStore } from "zustand/vanilla";
 
 import { AppError } from "#domain/errors";
