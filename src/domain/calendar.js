@@ -1,6 +1,9 @@
 // A date is "YYYY-MM-DD", a time is "HH:mm", and an instant is an ISO string.
 import dayjs from "dayjs";
 
+// Date.parse reads a date as midnight in UTC, where every day has this length.
+const MS_PER_DAY = 86_400_000;
+
 /** Returns the date of `instant` in the device's time zone. */
 export function toDeviceDate(instant) {
   return dayjs(instant).format("YYYY-MM-DD");
@@ -18,7 +21,13 @@ export function toInstant(date, time) {
 
 /** Adds calendar days, whatever their length in hours. */
 export function addDays(date, dayCount) {
-  return dayjs(date).add(dayCount, "day").format("YYYY-MM-DD");
+  const midnight = new Date(Date.parse(date) + dayCount * MS_PER_DAY);
+  return midnight.toISOString().slice(0, 10);
+}
+
+/** Returns the number of calendar days that `endDate` is after `startDate`. */
+export function countDaysBetween(startDate, endDate) {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
 export const DAY_PARTS = ["night", "morning", "afternoon", "evening"];

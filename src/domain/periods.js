@@ -1,17 +1,12 @@
 // A period is `{ endDate, dayCount }`: the days up to and including `endDate`.
-import dayjs from "dayjs";
-import utc from "dayjs/plugin/utc.js";
 import { range } from "es-toolkit";
 
-import { addDays } from "#domain/calendar";
+import { addDays, countDaysBetween } from "#domain/calendar";
 import { getRegistrationDate } from "#domain/registration";
-
-dayjs.extend(utc);
 
 /** Returns the period from `startDate` up to and including `endDate`. */
 export function createPeriod(startDate, endDate) {
-  const dayCount = dayjs.utc(endDate).diff(dayjs.utc(startDate), "day") + 1;
-  return { endDate, dayCount };
+  return { endDate, dayCount: countDaysBetween(startDate, endDate) + 1 };
 }
 
 export function getDateRange({ endDate, dayCount }) {
@@ -24,12 +19,7 @@ export function getPreviousPeriod({ endDate, dayCount }) {
 
 /** Returns the dates of `period`, oldest first. */
 export function listDates({ endDate, dayCount }) {
-  // A long period has hundreds of days, and Date is cheaper than dayjs.
-  return range(1 - dayCount, 1).map((dayOffset) => {
-    const date = new Date(endDate);
-    date.setUTCDate(date.getUTCDate() + dayOffset);
-    return date.toISOString().slice(0, 10);
-  });
+  return range(1 - dayCount, 1).map((dayOffset) => addDays(endDate, dayOffset));
 }
 
 /** Returns the registrations whose own local date is in `period`. */

@@ -1,7 +1,11 @@
-import dayjs from "dayjs";
 import { isEqual } from "es-toolkit";
 
-import { addDays, toInstant } from "#domain/calendar";
+import {
+  addDays,
+  countDaysBetween,
+  toDeviceDate,
+  toInstant,
+} from "#domain/calendar";
 import {
   countDoneSteps,
   createTask,
@@ -35,7 +39,7 @@ export function getNextDueDate(task, now) {
   if (!intervalDays) {
     return null;
   }
-  const elapsedDays = dayjs(now).diff(task.dueDate, "day");
+  const elapsedDays = countDaysBetween(task.dueDate, toDeviceDate(now));
   const intervalCount = Math.max(1, Math.floor(elapsedDays / intervalDays));
   const dueDate = addDays(task.dueDate, intervalCount * intervalDays);
   const reminderTime = getReminderTime({ dueDate, dueTime: task.dueTime });
