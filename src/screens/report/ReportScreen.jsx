@@ -26,7 +26,7 @@ export function ReportScreen({ route }) {
       title={t("title")}
       subtitle={t("subtitle")}
       footer={
-        journal.status === "ready" && (
+        journal.isComplete && (
           <ShareReportButton
             registrations={journal.registrations}
             options={options}

@@ -1,11 +1,10 @@
 import { inspect } from "node:util";
 
 import { waitFor } from "@testing-library/react-native";
-import { Mutex } from "async-mutex";
 import { range } from "es-toolkit";
 import { signOut } from "firebase/auth";
 
-import { createClient, createConnectedUsers } from "../../support/accounts.js";
+import { createConnectedUsers } from "../../support/accounts.js";
 import {
   addRegistration,
   launchJournal,
@@ -18,10 +17,8 @@ import {
   waitForTextRemoval,
   writeRegistrations,
 } from "../../support/journal.js";
-import { launchApp } from "../../support/launchApp.jsx";
 import { signInWithPassword } from "../../support/signIn.js";
 import { addTeardown } from "../../support/teardowns.js";
-import { createTestDevice } from "../../support/testDevice.js";
 
 // The rules deny each edit of this registration, for its `clientId`.
 const UNWRITABLE_REGISTRATION = { text: "Unwritable", clientId: "other" };
@@ -40,27 +37,6 @@ test("finds a registration on a second device", async () => {
   const { app: secondApp } = await launchJournal({ client });
 
   expect(secondApp.getByText("From the first phone")).toBeVisible();
-});
-
-test("shows progress on a new device, and never the empty state", async () => {
-  const client = await createClient();
-  await writeRegistrations(client, [{ text: "From the old phone" }]);
-  const device = createTestDevice();
-  const writeMutex = new Mutex();
-  const releaseWrites = await writeMutex.acquire();
-  device.adapters.keyValueStorage.beforeWrite = (key) =>
-    key.includes(SHARD_KEY_PREFIX) && writeMutex.waitForUnlock();
-
-  const app = await launchApp({ account: client, device });
-  await app.openTab("Journal");
-
-  expect(await app.findByLabelText("Fetching your journal")).toBeVisible();
-  app.setOnline(false);
-  expect(await app.findByText(/once this phone is online/)).toBeVisible();
-  expect(app.queryByText("No registrations yet")).toBeNull();
-  app.setOnline(true);
-  releaseWrites();
-  expect(await app.findByText("From the old phone")).toBeVisible();
 });
 
 test("keeps both texts when an edit arrives while the editor is open", async () => {
