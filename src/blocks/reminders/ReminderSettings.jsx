@@ -6,6 +6,10 @@ import { StyleSheet } from "react-native";
 
 import { DateTimeField } from "#blocks/forms/DateTimeField";
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
+import {
+  ExactAlarmRow,
+  isExactAlarmDeniedByDefault,
+} from "#blocks/reminders/ExactAlarmRow";
 import { NotificationPermissionNotice } from "#blocks/reminders/NotificationPermissionNotice";
 import { Stack } from "#components/containers/Stack";
 import { SwitchRow } from "#components/inputs/SwitchRow";
@@ -69,6 +73,7 @@ export function ReminderSettings() {
             style={styles.timeField}
           />
         )}
+        {isExactAlarmDeniedByDefault() && <ExactAlarmRow />}
       </ListGroup>
     </Stack>
   );

@@ -1,10 +1,15 @@
+import { sendIntent } from "expo-linking";
+import { Platform } from "react-native";
+
 import { toDeviceTime } from "#domain/calendar";
 
 import { createClient, createTherapist } from "../../support/accounts.js";
+import { launchApp } from "../../support/launchApp.jsx";
 import { waitForPendingReminders } from "../../support/reminders.js";
 import { launchSettings, pressLabels } from "../../support/settings.js";
 import { launchWithTasks } from "../../support/taskActions.js";
 import { buildTask } from "../../support/tasks.js";
+import { addTeardown } from "../../support/teardowns.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 const TASK = buildTask({ dueDate: "2099-02-01" });
@@ -58,5 +63,19 @@ test("a therapist has only the session reminders", async () => {
 
   expect(await app.findByLabelText(/reminders?$/)).toHaveAccessibleName(
     "Session reminders",
+  );
+});
+
+test("opens the exact-alarm setting on Android 14", async () => {
+  const app = await launchApp({ account: await createClient() });
+  const platform = jest.replaceProperty(Platform, "OS", "android");
+  const version = jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
+  addTeardown(() => platform.restore());
+  addTeardown(() => version.mockRestore());
+
+  await pressLabels(app, "Settings", "Reminders on time");
+
+  expect(sendIntent).toHaveBeenCalledWith(
+    "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
   );
 });
