@@ -9,6 +9,7 @@ import {
   findHomeGreeting,
   signInWithPassword,
 } from "../../support/signIn.js";
+import { addTeardown } from "../../support/teardowns.js";
 
 async function launchAtRoleChoice() {
   const credentials = { email: createEmail(), password: TEST_PASSWORD };
@@ -56,6 +57,21 @@ test("resumes at the choice of role after a restart", async () => {
   expect(
     await restartedApp.findByRole("button", { name: "Client" }),
   ).toBeVisible();
+});
+
+test("offers Retry when an unfinished account cannot be fetched", async () => {
+  const { app } = await launchAtRoleChoice();
+  const fetchSpy = jest
+    .spyOn(globalThis, "fetch")
+    .mockRejectedValue(new Error("Network request failed"));
+  addTeardown(() => fetchSpy.mockRestore());
+  const restartedApp = await app.restart();
+  await restartedApp.findByText("Your account could not be opened");
+  fetchSpy.mockRestore();
+
+  await restartedApp.press("Retry");
+
+  expect(await restartedApp.findByLabelText("Client")).toBeVisible();
 });
 
 test("opens the therapist's tabs for a valid institution code", async () => {
