@@ -26,6 +26,7 @@ export function SessionListLayout({
   const schedulingProps = {
     message: t("list.emptyForTherapist"),
     actionLabel: t("list.createFirst"),
+    actionIcon: Plus,
     actionVariant: "secondary",
     onActionPress: openEditor,
   };

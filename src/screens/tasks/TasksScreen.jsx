@@ -33,6 +33,7 @@ export function TasksScreen({ navigation }) {
             title={t("empty.title")}
             message={t("empty.message")}
             actionLabel={t("empty.action")}
+            actionIcon={Plus}
             actionVariant="secondary"
             onActionPress={openEditor}
           />
