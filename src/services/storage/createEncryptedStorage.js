@@ -7,16 +7,6 @@ const SCHEMA_VERSION = 1;
 /** A value was read but cannot be used, so reading it again will not help. */
 export class InvalidValueError extends Error {}
 
-async function loadOrGenerateKey(keyStore, keyName) {
-  const encodedKey = await keyStore.getItemAsync(keyName);
-  if (encodedKey !== null) {
-    return AESEncryptionKey.import(encodedKey, "base64");
-  }
-  const key = await AESEncryptionKey.generate();
-  await keyStore.setItemAsync(keyName, await key.encoded("base64"));
-  return key;
-}
-
 /**
  * Returns a store of JSON values under `namespace`, encrypted with that
  * namespace's own key. A read gives null for an absent value, and throws for
@@ -32,21 +22,31 @@ export function createEncryptedStorage({
   const addPrefix = (key) => prefix + key;
   let encryptionKeyPromise = null;
 
+  async function loadOrGenerateKey() {
+    const encodedKey = await keyStore.getItemAsync(keyName);
+    if (encodedKey !== null) {
+      return AESEncryptionKey.import(encodedKey, "base64");
+    }
+    // A device transfer can copy values without their key. They can never be
+    // decrypted, and would fail every launch.
+    await removeItems(await listKeys());
+    const key = await AESEncryptionKey.generate();
+    await keyStore.setItemAsync(keyName, await key.encoded("base64"));
+    return key;
+  }
+
   function getEncryptionKey() {
-    encryptionKeyPromise ??= loadOrGenerateKey(keyStore, keyName).catch(
-      (error) => {
-        encryptionKeyPromise = null;
-        throw error;
-      },
-    );
+    encryptionKeyPromise ??= loadOrGenerateKey().catch((error) => {
+      encryptionKeyPromise = null;
+      throw error;
+    });
     return encryptionKeyPromise;
   }
 
-  async function decodeEntry([key, encryptedText]) {
+  async function decodeEntry([key, encryptedText], encryptionKey) {
     if (encryptedText === null) {
       return null;
     }
-    const encryptionKey = await getEncryptionKey();
     const text = await decryptText(encryptedText, encryptionKey).catch(
       ({ message }) => {
         throw new InvalidValueError(`Cannot decrypt ${key}: ${message}`);
@@ -62,8 +62,11 @@ export function createEncryptedStorage({
   }
 
   async function getItems(keys) {
+    const encryptionKey = await getEncryptionKey();
     const entries = await keyValueStorage.multiGet(keys.map(addPrefix));
-    return Promise.all(entries.map(decodeEntry));
+    return Promise.all(
+      entries.map((entry) => decodeEntry(entry, encryptionKey)),
+    );
   }
 
   async function getItem(key) {

@@ -49,6 +49,16 @@ test("keeps the key when the key store throws once", async () => {
   expect(await storage.getItem("note")).toBe("text");
 });
 
+test("removes only the values whose key is missing", async () => {
+  await openStorage("first").setItem("note", "text");
+  await openStorage("second").setItem("note", "text");
+
+  keyStore.values.delete("tidenote.first");
+
+  expect(await openStorage("first").getItem("note")).toBeNull();
+  expect([...keyValueStorage.values.keys()]).toEqual(["second:note"]);
+});
+
 test("destroys the values and the key of its own namespace only", async () => {
   await openStorage("first").setItem("note", "text");
   await openStorage("second").setItem("note", "text");
