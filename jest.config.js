@@ -32,6 +32,7 @@ export default {
       ],
       setupFiles: [
         "react-native-gesture-handler/jestSetup",
+        "<rootDir>/test/support/setup/fetch.js",
         "<rootDir>/test/support/setup/network.js",
         "<rootDir>/test/support/setup/nativeModules.js",
       ],
@@ -48,6 +49,7 @@ export default {
           { plugins: ["@babel/plugin-transform-modules-commonjs"] },
         ],
       },
+      setupFiles: ["<rootDir>/test/support/setup/fetch.js"],
       setupFilesAfterEnv: ["<rootDir>/test/support/setup/teardown.js"],
     },
   ],

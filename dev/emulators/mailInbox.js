@@ -32,7 +32,6 @@ function listMails(request, response) {
   );
   const matches = mails.filter((mail) => mail.recipients.includes(address));
   response.setHeader("Content-Type", "application/json");
-  response.setHeader("Connection", "close");
   response.end(JSON.stringify(matches));
 }
 

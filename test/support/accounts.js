@@ -21,8 +21,6 @@ export async function callAuthAdmin(method, body) {
     method: "POST",
     headers: {
       Authorization: "Bearer owner",
-      // The emulator closes a pooled socket while the next test file loads.
-      Connection: "close",
       "Content-Type": "application/json",
     },
     body: JSON.stringify(body),
