@@ -1,14 +1,12 @@
 // The Firestore SDK's React Native build talks WebChannel over XMLHttpRequest.
-// A closed channel leaves a long poll and two timers behind, which are unref'd
-// here so that they do not keep the Jest worker alive.
+// A closed channel leaves a long poll behind, which is unref'd here so that it
+// does not keep the Jest worker alive.
 import { Agent } from "node:http";
 
 import NodeXmlHttpRequest from "xhr2";
 
 import { trackChannelRequest } from "../channelRequests.js";
-
-const HEALTH_CHECK_DELAY_MS = 10_000;
-const CHANNEL_TIMEOUT_MS = 45_000;
+import { trackRequest, trackTimer } from "../closedChannels.js";
 
 class UnreferencedAgent extends Agent {
   createConnection(...parameters) {
@@ -22,6 +20,7 @@ NodeXmlHttpRequest.nodejsSet({
 
 globalThis.XMLHttpRequest = class extends NodeXmlHttpRequest {
   send(body) {
+    trackRequest(this);
     if (body) {
       trackChannelRequest(this);
     }
@@ -33,7 +32,6 @@ globalThis.XMLHttpRequest = class extends NodeXmlHttpRequest {
 const setNodeTimeout = globalThis.setTimeout;
 globalThis.setTimeout = (callback, delayMs, ...parameters) => {
   const timer = setNodeTimeout(callback, delayMs, ...parameters);
-  return [HEALTH_CHECK_DELAY_MS, CHANNEL_TIMEOUT_MS].includes(delayMs)
-    ? timer.unref()
-    : timer;
+  trackTimer(timer, delayMs);
+  return timer;
 };
