@@ -15,7 +15,8 @@ import { createUserLifecycle } from "#services/auth/createUserLifecycle";
  * - "accountError", if the role or the profile could not be fetched;
  * - "signedIn", with `userServices` and perhaps a `nextRoute` to open.
  */
-export function createAccountService({ deviceSettings, ...dependencies }) {
+export function createAccountService(dependencies) {
+  const { deviceSettings } = dependencies;
   const { auth } = dependencies.firebase;
   const { connectivity, fileSystem } = dependencies.adapters;
   const store = createStore(() => ({ status: "loading", userServices: null }));
@@ -76,11 +77,10 @@ export function createAccountService({ deviceSettings, ...dependencies }) {
 
   async function applyAuthState(options) {
     const user = auth.currentUser;
-    const { status, userServices, isDeletionUnconfirmed } = store.getState();
+    const { status, userServices } = store.getState();
     if (userServices && userServices.userId !== user?.uid) {
-      await closeUser(
-        isDeletionUnconfirmed ? { isAccountDeleted: true } : { isForced: true },
-      );
+      const isAccountDeleted = userServices.profile.isDeletionRequested();
+      await closeUser({ isAccountDeleted, isForced: !isAccountDeleted });
     } else if (!userServices && user) {
       await resolveAuthUser(user, options).catch((error) =>
         setStatus("accountError", { error }),
@@ -149,12 +149,14 @@ export function createAccountService({ deviceSettings, ...dependencies }) {
   /** Runs `requestDeletion`, then removes all of the user's data from the device. */
   function deleteAccount(requestDeletion) {
     return pauseServerAccess(async () => {
+      const { profile } = getUserServices();
+      await profile.setDeletionRequested(true);
       try {
         await requestDeletion();
       } catch (error) {
         // If only the reply was lost, the server denies the next read.
-        if (getErrorReason(error) === "unreachable") {
-          store.setState({ isDeletionUnconfirmed: true });
+        if (getErrorReason(error) !== "unreachable") {
+          await profile.setDeletionRequested(false);
         }
         throw error;
       }

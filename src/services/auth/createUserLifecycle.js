@@ -1,12 +1,18 @@
 import { noop } from "es-toolkit";
 import { signOut } from "firebase/auth";
 
+import { AppError } from "#domain/errors";
 import { createUserServices } from "#services/app/createUserServices";
+import { moveCrisisNumbers } from "#services/profile/moveCrisisNumbers";
 
 const CURRENT_USER_KEY = "currentUser";
 
 /** Adds a user to the device, reopens them at launch, and removes them. */
-export function createUserLifecycle({ deviceStorage, ...dependencies }) {
+export function createUserLifecycle({
+  deviceStorage,
+  deviceSettings,
+  ...dependencies
+}) {
   const { auth } = dependencies.firebase;
 
   // If this write fails, the next launch learns from Auth who is signed in.
@@ -37,6 +43,9 @@ export function createUserLifecycle({ deviceStorage, ...dependencies }) {
   async function addUser(currentUser) {
     const userServices = await loadUserServices(currentUser);
     await storeCurrentUser(currentUser);
+    // After a failed write, the Crisis screen still finds them on the device.
+    const { profile } = userServices;
+    await moveCrisisNumbers({ deviceSettings, profile }).catch(noop);
     return userServices;
   }
 
@@ -51,12 +60,19 @@ export function createUserLifecycle({ deviceStorage, ...dependencies }) {
       role,
       pendingRemoval: { isAccountDeleted },
     });
-    await userServices.dispose();
-    await signOut(auth);
-    await (isAccountDeleted
-      ? userServices.removeAllData()
-      : userServices.removeSyncedData());
-    await deviceStorage.removeItems([CURRENT_USER_KEY]);
+    try {
+      await userServices.dispose();
+      await signOut(auth);
+      await (isAccountDeleted
+        ? userServices.removeAllData()
+        : userServices.removeSyncedData());
+      await deviceStorage.removeItems([CURRENT_USER_KEY]);
+    } catch ({ message }) {
+      throw new AppError(
+        "removal-incomplete",
+        `Cannot remove user ${userId}: ${message}`,
+      );
+    }
   }
 
   /** Resolves with the last user's services or null, without waiting for Auth. */

@@ -44,7 +44,12 @@ export function createProfileService({
   const state = createPersistedValues({
     storage,
     key: "profile",
-    defaultValues: { serverProfile: null, pendingChanges: {} },
+    defaultValues: {
+      serverProfile: null,
+      pendingChanges: {},
+      // True from a deletion request until the account is seen to exist still.
+      isDeletionRequested: false,
+    },
   });
   // Overlapping pushes could mark a value as stored while an older one follows.
   const pushMutex = new Mutex();
@@ -54,10 +59,14 @@ export function createProfileService({
   const countPendingChanges = () => Object.keys(getPendingChanges()).length;
 
   async function storeUser(user) {
-    const serverProfile = convertToProfile(user);
-    if (!isEqual(serverProfile, state.getValues().serverProfile)) {
+    const values = {
+      ...state.getValues(),
+      serverProfile: convertToProfile(user),
+      isDeletionRequested: false,
+    };
+    if (!isEqual(values, state.getValues())) {
       // The server holds this data, so a failed write loses nothing.
-      await state.update({ serverProfile }).catch(noop);
+      await state.replace(values).catch(noop);
     }
   }
 
@@ -148,6 +157,9 @@ export function createProfileService({
     update,
     countPendingChanges,
     applyPendingChanges,
+    isDeletionRequested: () => state.getValues().isDeletionRequested,
+    setDeletionRequested: (isDeletionRequested) =>
+      state.update({ isDeletionRequested }).catch(noop),
     start,
     stop,
     removeSyncedData,
