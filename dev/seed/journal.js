@@ -18,9 +18,10 @@ import { CONNECTED_CLIENTS, LOGINS } from "./logins.js";
 import { seedSyncedRecords } from "./syncedRecords.js";
 
 const DAY_COUNT = 90;
-const GAP_PROBABILITY = 0.18;
-const SECOND_ENTRY_PROBABILITY = 0.4;
-const PRIVATE_PROBABILITY = 0.12;
+const GAP_PROBABILITY = 0.1;
+const SECOND_ENTRY_PROBABILITY = 0.3;
+const PRIVATE_PROBABILITY = 0.08;
+const ENTRY_OFFSET_PER_CLIENT = 8;
 const WEEKDAY_MOOD_OFFSETS = [0.5, -0.9, -0.4, 0, 0, 0.3, 0.9];
 
 // `moods` are evenly spaced means from the first day to today.
@@ -52,6 +53,17 @@ function getEntriesForMood(mood) {
   return mood <= 6 ? MIDDLE_MOOD_ENTRIES : HIGH_MOOD_ENTRIES;
 }
 
+/** Returns a function that uses up the entries of a band before it repeats one. */
+function createEntryPicker(startIndex) {
+  const nextIndexes = new Map();
+  return (mood) => {
+    const entries = getEntriesForMood(mood);
+    const index = nextIndexes.get(entries) ?? startIndex;
+    nextIndexes.set(entries, index + 1);
+    return entries[index % entries.length];
+  };
+}
+
 /** Returns a time from 07:00 to 23:00, or, today, from the past hours. */
 function getOccurrenceTime(daysAgo, fraction) {
   const now = dayjs();
@@ -63,7 +75,7 @@ function getOccurrenceTime(daysAgo, fraction) {
   return midnight.add(Math.floor(minuteCount), "minute");
 }
 
-function buildRegistration({ clientId, daysAgo, entryIndex }) {
+function buildRegistration({ clientId, daysAgo, entryIndex, pickEntry }) {
   const id = `${clientId}-${daysAgo}-${entryIndex}`;
   const time = getOccurrenceTime(daysAgo, hashToFraction(`${id}/time`));
   const exactMood =
@@ -71,11 +83,7 @@ function buildRegistration({ clientId, daysAgo, entryIndex }) {
     WEEKDAY_MOOD_OFFSETS[time.day()] +
     (hashToFraction(`${id}/mood`) - 0.5) * 3.5;
   const mood = clamp(Math.round(exactMood), MIN_MOOD, MAX_MOOD);
-  const entries = getEntriesForMood(mood);
-  // The stride keeps equal entries several days apart.
-  const { answers, ...entry } = entries.at(
-    -1 - ((daysAgo * 7 + entryIndex * 5) % entries.length),
-  );
+  const { answers, ...entry } = pickEntry(mood);
 
   return registrationSchema.parse({
     ...entry,
@@ -102,21 +110,25 @@ function getEntryCount(clientId, daysAgo) {
   return fraction > 1 - SECOND_ENTRY_PROBABILITY ? 2 : 1;
 }
 
-function buildJournal(clientId) {
+function buildJournal(clientId, pickEntry) {
   const { inactiveDayCount } = COURSES_BY_CLIENT_ID[clientId];
   return range(inactiveDayCount, DAY_COUNT).flatMap((daysAgo) =>
     range(getEntryCount(clientId, daysAgo)).map((entryIndex) =>
-      buildRegistration({ clientId, daysAgo, entryIndex }),
+      buildRegistration({ clientId, daysAgo, entryIndex, pickEntry }),
     ),
   );
 }
 
 export async function seedJournals({ firestore }) {
-  for (const { id } of [LOGINS.soloClient, ...CONNECTED_CLIENTS]) {
+  const clients = [...CONNECTED_CLIENTS, LOGINS.soloClient];
+  for (const [index, { id }] of clients.entries()) {
     await seedSyncedRecords(firestore, {
       userId: id,
       name: "registrations",
-      records: buildJournal(id),
+      records: buildJournal(
+        id,
+        createEntryPicker(index * ENTRY_OFFSET_PER_CLIENT),
+      ),
     });
   }
 }

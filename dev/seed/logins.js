@@ -18,7 +18,11 @@ export const LOGINS = {
   newClient: createLogin("new", "client", "Kim"),
   therapist: createLogin("therapist", "therapist", "Sanne de Vries"),
   newTherapist: createLogin("new-therapist", "therapist", "Tom Bakker"),
-  formerTherapist: createLogin("former-therapist", "therapist", "Joost Meijer"),
+  formerTherapist: createLogin(
+    "former-therapist",
+    "therapist",
+    "Joost-Willem Meijer van Oud-Loosdrecht",
+  ),
 };
 
 /** The therapist's caseload. */
@@ -33,6 +37,10 @@ export const CONNECTED_CLIENTS = [
     "Maximiliane van den Boogaard-Featherstonehaugh",
   ),
 ];
+
+export function getConnectedClient(clientId) {
+  return CONNECTED_CLIENTS.find(({ id }) => id === clientId);
+}
 
 export function getConnectionId(client) {
   return `connection-${client.id}`;
