@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { parseEnv } from "node:util";
 
-import { TEST_ENVIRONMENT } from "../../../dev/emulators/environments.js";
+import { EMULATOR_ENVIRONMENT } from "../../support/emulatorEnvironment.js";
 
 // Each test file has a project of its own, so its database starts empty and
 // the Functions emulator runs no trigger on it.
@@ -16,7 +16,7 @@ Object.assign(
     GCLOUD_PROJECT: projectId,
     METADATA_SERVER_DETECTION: "none",
     SMTP_PASSWORD: "any password",
-    SMTP_PORT: String(TEST_ENVIRONMENT.ports.smtp),
+    SMTP_PORT: String(EMULATOR_ENVIRONMENT.ports.smtp),
   },
 );
 
