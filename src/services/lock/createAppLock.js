@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit";
 import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
 
@@ -63,6 +64,18 @@ export function createAppLock({ settings, deviceAuthentication }) {
     return result;
   }
 
+  /** After a failed write, `settings` must not show a lock that a restart would lose. */
+  async function storeChoice(isAppLockEnabled) {
+    const changes = { isAppLockEnabled, hasAnsweredAppLockOffer: true };
+    const previousValues = pick(settings.getValues(), Object.keys(changes));
+    try {
+      await settings.update(changes);
+    } catch (error) {
+      settings.store.setState(previousValues);
+      throw error;
+    }
+  }
+
   /** Resolves with whether the user confirmed the change at the prompt. */
   async function setEnabled(isAppLockEnabled, promptTexts) {
     const result = await authenticate(promptTexts);
@@ -72,7 +85,7 @@ export function createAppLock({ settings, deviceAuthentication }) {
     if (result === "refused") {
       return false;
     }
-    await settings.update({ isAppLockEnabled, hasAnsweredAppLockOffer: true });
+    await storeChoice(isAppLockEnabled);
     return true;
   }
 

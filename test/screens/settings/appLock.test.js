@@ -46,6 +46,20 @@ test("a client who declines the offer is not asked again, and not locked", async
   expect(app.adapters.deviceAuthentication.promptCount).toBe(0);
 });
 
+test("keeps the offer, with an error, if the lock cannot be stored", async () => {
+  const app = await launchApp({ account: await createClient() });
+  app.adapters.keyValueStorage.beforeWrite = (key) => {
+    if (key.endsWith(":settings")) {
+      throw new Error("Storage is full");
+    }
+  };
+
+  await pressLabels(app, "Turn on app lock");
+
+  expect(await app.findByRole("alert")).toBeVisible();
+  expect(app.getByText("Lock your journal?")).toBeVisible();
+});
+
 test("locks at launch, prompts once, and offers only Unlock and crisis help", async () => {
   const firstApp = await launchWithLock();
   const answerPrompt = jest.fn(() => false);
