@@ -1,11 +1,13 @@
 // Captures the scenes in ./scenes from the running browser preview. A scene is
-// `{ name, login, open(driver) }`, and starts at the first screen of its login.
+// `{ name, login, prepare(driver), open(driver) }`: `prepare` runs before the app
+// loads, and `open` at the login's first screen. The scenes of one login share
+// their storage, but not their changes to the network.
 import { execFileSync } from "node:child_process";
 import { readdirSync } from "node:fs";
 import { basename } from "node:path";
 
 import { program } from "commander";
-import { groupBy } from "es-toolkit";
+import { groupBy, memoize } from "es-toolkit";
 import { chromium } from "playwright-core";
 
 import { DEV_ENVIRONMENT } from "../emulators/environments.js";
@@ -47,6 +49,16 @@ function findChromium() {
   );
 }
 
+/** Fetches each file once, so that Metro builds one bundle for the whole run. */
+const fetchPreviewFile = memoize(async (url) => {
+  const response = await fetch(url);
+  return {
+    status: response.status,
+    contentType: response.headers.get("content-type") ?? undefined,
+    body: Buffer.from(await response.arrayBuffer()),
+  };
+});
+
 async function openPage(browser) {
   const { width, height = width <= 320 ? 568 : 844 } = options;
   const page = await browser.newPage({
@@ -60,6 +72,11 @@ async function openPage(browser) {
   page.on("pageerror", (error) =>
     console.error(`Page error: ${error.message}`),
   );
+  await page
+    .context()
+    .route(/\.bundle\?|\/assets\//, async (route) =>
+      route.fulfill(await fetchPreviewFile(route.request().url())),
+    );
   // Fast Refresh would reload the page when a source file is saved.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   return page;
@@ -82,11 +99,20 @@ async function chooseHighContrast(driver) {
   await driver.press("settings:signOut.confirm");
 }
 
+/** Closes the app first, so that it sends nothing that a scene held back. */
+async function resetNetwork(page) {
+  await page.goto("about:blank");
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await page.context().setOffline(false);
+}
+
 async function captureScene(driver, scene, { isFirstOfLogin }) {
   const { page } = driver;
   const { theme, language, width } = options;
   const path = `screenshots/${theme}-${language}-${width}/${scene.name}.png`;
   try {
+    await resetNetwork(page);
+    await scene.prepare?.(driver);
     await page.goto(PREVIEW_URL);
     if (theme === "highContrast" && isFirstOfLogin) {
       await chooseHighContrast(driver);

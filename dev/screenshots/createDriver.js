@@ -32,8 +32,22 @@ export function createDriver(page, language) {
 
   const press = (name, role) => findByRole(name, role).click();
 
+  async function goOffline() {
+    await page.context().setOffline(true);
+    await findByText("layout:offline").waitFor();
+  }
+
+  /** Never answers the requests to `url` whose body contains `bodyText`. */
+  function holdRequests(url, bodyText) {
+    return page.route(url, (route) =>
+      route.request().postData()?.includes(bodyText) ? null : route.continue(),
+    );
+  }
+
   return {
     page,
+    goOffline,
+    holdRequests,
     press,
     findByRole,
     openTab: (routeName) => press(`layout:tabs.${routeName}`, "tab"),

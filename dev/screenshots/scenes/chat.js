@@ -1,19 +1,13 @@
 import { buildTextPdf } from "../../seed/chatFiles.js";
 import { LOGINS } from "../../seed/logins.js";
 
-/** Blocks read receipts until the next scene, so the messages stay unread. */
-async function blockCommits(page) {
-  const commitUrl = /documents:commit/;
-  await page.route(commitUrl, (route) => route.abort());
-  page.once("load", () => page.unroute(commitUrl));
-}
-
 function pressChatWith(driver, name) {
   return driver.press(new RegExp(`^Chat .*${name}`));
 }
 
 async function openClientChat(driver) {
-  await blockCommits(driver.page);
+  // Without a read receipt, the messages stay unread for other scenes.
+  await driver.page.route(/documents:commit/, (route) => route.abort());
   await driver.openTab("Therapy");
   await pressChatWith(driver, LOGINS.therapist.displayName);
   await driver.findByRole("chat:attachments.openPicture").waitFor();

@@ -22,7 +22,7 @@ async function openPatterns(driver) {
 
 async function openDay(driver) {
   await openInsights(driver);
-  await driver.press(/\d[.,]\d, \d+ registrati/);
+  await driver.press(/\d[.,]\d(,| uit) \d+ registrati/);
 }
 
 async function openReport(driver) {

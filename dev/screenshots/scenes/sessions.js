@@ -1,7 +1,7 @@
-import { CONNECTED_CLIENTS, LOGINS } from "../../seed/logins.js";
+import { getConnectedClient, LOGINS } from "../../seed/logins.js";
 
 const { client, therapist, newTherapist } = LOGINS;
-const clientInLiveSession = CONNECTED_CLIENTS.find(({ id }) => id === "amira");
+const clientInLiveSession = getConnectedClient("amira");
 
 const openSessions = (driver) => driver.openTab("Sessions");
 

@@ -26,13 +26,8 @@ export const scenes = [
   {
     name: "json-export",
     login: client,
-    async open({ page, press, waitForText }) {
-      // An unanswered request holds the export halfway.
-      await page.route(/exportUserData/, (route) =>
-        route.request().postData()?.includes("sessions")
-          ? null
-          : route.continue(),
-      );
+    async open({ holdRequests, press, waitForText }) {
+      await holdRequests(/exportUserData/, "sessions");
       await press("layout:settings");
       await press("settings:export.title");
       await press("settings:export.start");
@@ -45,7 +40,11 @@ export const scenes = [
     "settings:helpdesk.title",
     "settings:helpdesk.send",
   ),
-  { name: "app-lock-offer", login: newClient },
+  {
+    name: "app-lock-offer",
+    login: newClient,
+    open: ({ scrollToText }) => scrollToText("tasks:today.title"),
+  },
   {
     name: "sign-out",
     login: newClient,
