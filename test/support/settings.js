@@ -33,11 +33,11 @@ function enterBackground(durationMs) {
 }
 
 /** Locks an app whose lock is on, and cancels the prompt that follows. */
-export async function lockApp(app) {
+export async function lockApp(app, expectedText = "Tidenote is locked") {
   app.adapters.deviceAuthentication.answerPrompt = () => false;
   enterBackground(LOCK_TIMEOUT_MS);
   setAppState("active");
-  await app.findByText("Tidenote is locked");
+  await app.findByText(expectedText);
 }
 
 export async function unlockApp(app) {

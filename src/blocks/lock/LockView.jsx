@@ -8,7 +8,7 @@ import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { Button } from "#components/buttons/Button";
 import { useToast } from "#components/feedback/Toast";
 import { EmptyState } from "#components/states/EmptyState";
-import { useUnlock } from "#hooks/lock/useAppLock";
+import { useAutomaticPrompt, useUnlock } from "#hooks/lock/useAppLock";
 
 export function LockView() {
   const { t } = useTranslation("settings");
@@ -20,6 +20,7 @@ export function LockView() {
       }
     },
   });
+  useAutomaticPrompt(unlock);
 
   useEffect(() => {
     Keyboard.dismiss();

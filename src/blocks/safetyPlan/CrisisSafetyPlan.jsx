@@ -3,6 +3,7 @@ import Lock from "lucide-react-native/icons/lock";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 
+import { ErrorNotice } from "#blocks/forms/ErrorNotice";
 import { PlanLoadState } from "#blocks/safetyPlan/PlanLoadState";
 import { SafetyPlanCard } from "#blocks/safetyPlan/SafetyPlanCard";
 import { Button } from "#components/buttons/Button";
@@ -14,6 +15,7 @@ import { SectionHeader } from "#components/texts/SectionHeader";
 import { ROUTES } from "#constants/routes";
 import { UserServicesContext } from "#hooks/app/useUserServices";
 import { useAccountState } from "#hooks/auth/useAccount";
+import { useUnlock } from "#hooks/lock/useAppLock";
 import { useIsLocked } from "#hooks/lock/useIsLocked";
 import { useSafetyPlan } from "#hooks/safetyPlan/useSafetyPlan";
 
@@ -56,6 +58,25 @@ function OwnSafetyPlan() {
   );
 }
 
+// It opens no prompt by itself, which would cover the call buttons.
+function LockedPlanNotice() {
+  const { t } = useTranslation("safetyPlan");
+  const unlock = useUnlock();
+
+  return (
+    <Stack>
+      <Notice icon={Lock} message={t("crisis.locked")} />
+      <ErrorNotice error={unlock.error} />
+      <Button
+        label={t("crisis.unlock")}
+        variant="secondary"
+        isBusy={unlock.isPending}
+        onPress={() => unlock.mutate()}
+      />
+    </Stack>
+  );
+}
+
 function renderFailure({ resetErrorBoundary }) {
   return <PlanLoadState status="error" onRetry={resetErrorBoundary} />;
 }
@@ -65,20 +86,16 @@ function renderFailure({ resetErrorBoundary }) {
  * own error boundary keeps the call buttons on screen if the plan fails.
  */
 export function CrisisSafetyPlan() {
-  const { t } = useTranslation("safetyPlan");
   const { userServices } = useAccountState();
   const isLocked = useIsLocked();
 
   if (userServices?.role !== "client") {
     return null;
   }
-  if (isLocked) {
-    return <Notice icon={Lock} message={t("crisis.locked")} />;
-  }
   return (
     <ErrorBoundary fallbackRender={renderFailure}>
       <UserServicesContext value={userServices}>
-        <OwnSafetyPlan />
+        {isLocked ? <LockedPlanNotice /> : <OwnSafetyPlan />}
       </UserServicesContext>
     </ErrorBoundary>
   );

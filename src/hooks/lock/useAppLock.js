@@ -13,26 +13,27 @@ function usePromptTexts() {
   return { promptMessage: t("lock.prompt"), cancelLabel: t("common:cancel") };
 }
 
-/** Returns the mutation that unlocks. It runs once by itself on the focused screen. */
-export function useUnlock({ onSuccess }) {
+export function useUnlock({ onSuccess } = {}) {
   const { appLock } = useUserServices();
   const promptTexts = usePromptTexts();
-  const isPromptDue = useStore(appLock.store, (state) => state.isPromptDue);
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-  const unlock = useMutation({
+  return useMutation({
     mutationFn: () => appLock.unlock(promptTexts),
     onSuccess,
   });
-  const { mutate } = unlock;
+}
+
+/** Runs the mutation of `useUnlock` once after each lock, on the focused screen. */
+export function useAutomaticPrompt({ mutate }) {
+  const { appLock } = useUserServices();
+  const isPromptDue = useStore(appLock.store, (state) => state.isPromptDue);
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
 
   useEffect(() => {
     if (isPromptDue && isFocused && isAppActive) {
       mutate();
     }
   }, [isPromptDue, isFocused, isAppActive, mutate]);
-
-  return unlock;
 }
 
 /** Returns a mutation of `isEnabled`, whose result is whether the user confirmed. */

@@ -108,19 +108,30 @@ test("keeps the text if the save fails", async () => {
   expect(app.getByDisplayValue("I go quiet")).toBeVisible();
 });
 
-test("hides the plan on Crisis while the app is locked", async () => {
-  const app = await launchApp({ account: await createClientWithItem() });
-  await app.press("Turn on app lock");
-  await app.findByText("App lock is on");
-  await app.press("Need help now?");
-  await app.findByText("Noor");
-  await app.press("Back");
+describe("when the app locks on the Crisis screen", () => {
+  let app;
 
-  await lockApp(app);
-  await app.press("Need help now?");
+  beforeEach(async () => {
+    app = await launchApp({ account: await createClientWithItem() });
+    await app.press("Turn on app lock");
+    await app.findByText("App lock is on");
+    await app.press("Need help now?");
+    await app.findByText("Noor");
+    await lockApp(app, /once Tidenote is unlocked/);
+  });
 
-  expect(await app.findByText("113")).toBeVisible();
-  expect(app.queryByText("Noor", { includeHiddenElements: true })).toBeNull();
+  test("the plan is hidden, and the call buttons stay", () => {
+    expect(app.getByText("113")).toBeVisible();
+    expect(app.queryByText("Noor", { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("the plan can be unlocked there", async () => {
+    app.adapters.deviceAuthentication.answerPrompt = () => true;
+
+    await app.press("Show my safety plan");
+
+    expect(await app.findByText("Noor")).toBeVisible();
+  });
 });
 
 test("keeps the call buttons if the plan fails to render", async () => {
