@@ -22,16 +22,27 @@ const OPTIONAL_FIELDS = {
   thoughtRecord: null,
 };
 
-function parseRow({ rowNumber, record }) {
+function parseRow({ rowNumber, record, hasRepeatedId }) {
+  const rejectField = (value) => ({
+    rowError: { rowNumber, reason: "field", value },
+  });
   const { data, error } = importedRegistrationSchema.safeParse({
     ...OPTIONAL_FIELDS,
     ...record,
   });
   if (error) {
-    const value = error.issues[0].path.join(".");
-    return { rowError: { rowNumber, reason: "field", value } };
+    return rejectField(error.issues[0].path.join("."));
   }
-  return { entry: data };
+  return hasRepeatedId ? rejectField("id") : { entry: data };
+}
+
+function createRows(records) {
+  const earlierIds = new Set();
+  return records.map((record, index) => {
+    const hasRepeatedId = earlierIds.has(record?.id);
+    earlierIds.add(record?.id);
+    return { rowNumber: index + 1, record, hasRepeatedId };
+  });
 }
 
 /**
@@ -51,9 +62,5 @@ export function openJsonExport(jsonText) {
   if (version > EXPORT_VERSION) {
     throw new ImportFileError("newer-version");
   }
-  const rows = registrations.map((record, index) => ({
-    rowNumber: index + 1,
-    record,
-  }));
-  return { rows, parseRow };
+  return { rows: createRows(registrations), parseRow };
 }

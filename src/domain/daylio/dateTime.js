@@ -4,6 +4,7 @@ import { z } from "zod";
 const DATE_PATTERN = /^(\d+)[-/.](\d\d?)[-/.](\d+)(?:[ T]0?0:00(?::00)?)?$/;
 const TIME_PATTERN = /^(\d\d?):([0-5]\d)(?::[0-5]\d)?\s*(?:([ap])\.?\s?m\.?)?$/;
 const MIN_YEAR = 1900;
+const MONTHS_PER_YEAR = 12;
 
 const dateSchema = z.iso.date();
 const padNumber = (number) => String(number).padStart(2, "0");
@@ -31,8 +32,10 @@ export function detectFieldOrder(texts) {
   const orders = new Set();
   for (const text of texts) {
     const [, first, second, third] = DATE_PATTERN.exec(text) ?? [];
-    if (third >= MIN_YEAR && first > 12 !== second > 12) {
-      orders.add(first > 12 ? "dayFirst" : "monthFirst");
+    const isFirstFieldDay = Number(first) > MONTHS_PER_YEAR;
+    const isSecondFieldDay = Number(second) > MONTHS_PER_YEAR;
+    if (Number(third) >= MIN_YEAR && isFirstFieldDay !== isSecondFieldDay) {
+      orders.add(isFirstFieldDay ? "dayFirst" : "monthFirst");
     }
   }
   return orders.size === 1 ? [...orders][0] : null;

@@ -13,11 +13,9 @@ import {
 /** Returns the mutation that picks a file. `progress` is null unless it reads one. */
 export function useImportFile() {
   const { fileSystem } = useAppServices().adapters;
-  const { userId } = useUserServices();
   const [progress, setProgress] = useState(null);
   const mutation = useMutation({
-    mutationFn: () =>
-      pickImportFile(fileSystem, { userId, onProgress: setProgress }),
+    mutationFn: () => pickImportFile(fileSystem, { onProgress: setProgress }),
     onSettled: () => setProgress(null),
   });
   return { mutation, progress };

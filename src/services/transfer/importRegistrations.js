@@ -8,7 +8,7 @@ import { readImportText } from "#services/transfer/readImportText";
  * Opens the file picker. Resolves with the result of `parseImportText` and the
  * `fileName`, or with null if the user cancels.
  */
-export async function pickImportFile(fileSystem, { userId, onProgress }) {
+export async function pickImportFile(fileSystem, { onProgress }) {
   // No type filter: Android's file providers disagree on the type of a CSV.
   const { canceled, assets } = await getDocumentAsync();
   if (canceled) {
@@ -20,7 +20,7 @@ export async function pickImportFile(fileSystem, { userId, onProgress }) {
     const text = await readImportText(fileSystem, uri);
     return {
       fileName,
-      ...(await parseImportText(text, { userId, onProgress })),
+      ...(await parseImportText(text, { onProgress })),
     };
   } finally {
     await fileSystem.removeFile(uri);

@@ -13,7 +13,7 @@ const ID_DIGEST_LENGTH = 32;
 const JSON_START = /^\s*(?:\[\s*)?\{/;
 
 /** Identical rows of one file are numbered, so that each gets its own id. */
-function createDaylioConverter(userId) {
+function createDaylioConverter() {
   const countsByKey = new Map();
   return async function convertEntry(entry) {
     const key = getEntryKey(entry);
@@ -21,18 +21,18 @@ function createDaylioConverter(userId) {
     countsByKey.set(key, occurrenceIndex + 1);
     const digest = await digestStringAsync(
       CryptoDigestAlgorithm.SHA256,
-      `${userId} ${occurrenceIndex} ${key}`,
+      `${occurrenceIndex} ${key}`,
     );
     return createCandidates(entry, digest.slice(0, ID_DIGEST_LENGTH));
   };
 }
 
-function openSource(text, userId) {
+function openSource(text) {
   if (JSON_START.test(text)) {
     const convertEntry = (registration) => [registration];
     return { name: "tidenote", ...openJsonExport(text), convertEntry };
   }
-  const convertEntry = createDaylioConverter(userId);
+  const convertEntry = createDaylioConverter();
   return { name: "daylio", ...openDaylioCsv(text), convertEntry };
 }
 
@@ -40,8 +40,8 @@ function openSource(text, userId) {
  * Resolves with `{ sourceName, candidates, rowErrors }` for a Daylio or Tidenote
  * export, and writes nothing. `onProgress` receives a fraction.
  */
-export async function parseImportText(text, { userId, onProgress }) {
-  const source = openSource(text, userId);
+export async function parseImportText(text, { onProgress }) {
+  const source = openSource(text);
   if (source.rows.length === 0) {
     throw new ImportFileError("empty");
   }

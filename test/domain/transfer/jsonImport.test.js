@@ -32,6 +32,15 @@ test.each([
   });
 });
 
+test("reports a repeated id, which would replace the earlier text", () => {
+  const entry = buildRegistration();
+
+  expect(parseRecords(entry, { ...entry, text: "Another text" })).toEqual([
+    { entry },
+    { rowError: { rowNumber: 2, reason: "field", value: "id" } },
+  ]);
+});
+
 test.each([
   ["invalid-json", buildExport([]).slice(0, -1)],
   ["unknown-json", '{ "registrations": [] }'],

@@ -2,6 +2,7 @@ import { Buffer } from "node:buffer";
 
 import { noop, range } from "es-toolkit";
 
+import { getContent } from "#services/collections/recordContent";
 import { writeJsonExport } from "#services/export/writeJsonExport";
 import {
   importCandidates,
@@ -35,7 +36,7 @@ async function importText({ client, device }, text, options) {
   const fileSystem = createMemoryFileSystem();
   selectInDocumentPicker(writePickedFile(fileSystem, Buffer.from(text)));
   const userId = client.id;
-  const file = await pickImportFile(fileSystem, { userId, onProgress: noop });
+  const file = await pickImportFile(fileSystem, { onProgress: noop });
   await importCandidates(
     { collections: device.sync.collections, userId },
     { ...file, isShared: false, ...options },
@@ -154,6 +155,18 @@ test("a JSON export gives another account the same registrations", async () => {
       clientId: importer.client.id,
     })),
   );
+});
+
+test("a Daylio file adds nothing to a journal that moved to another account", async () => {
+  const first = await createImporter();
+  await importText(first, DAYLIO_CSV);
+  const second = await createImporter();
+  const registrations = first.collection.getRecords().map(getContent);
+  await importText(second, await createJsonExport(registrations));
+
+  await importText(second, DAYLIO_CSV);
+
+  expect(second.collection.getRecords()).toHaveLength(ROWS.length);
 });
 
 test("imports a JSON export whose attachments take it over 20 MB", async () => {
