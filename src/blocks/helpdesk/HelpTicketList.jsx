@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Card } from "#components/containers/Card";
 import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
-import { Notice } from "#components/feedback/Notice";
 import { Badge } from "#components/labels/Badge";
-import { Skeleton } from "#components/states/Skeleton";
+import { InlineLoadState } from "#components/states/InlineLoadState";
 import { AppText } from "#components/texts/AppText";
 import { useHelpTickets } from "#hooks/helpdesk/useHelpdesk";
 import { useFormatters } from "#hooks/locale/useFormatters";
@@ -47,21 +46,15 @@ export function HelpTicketList() {
   const { t } = useTranslation("settings");
   const { data: tickets, status, retry } = useHelpTickets();
 
-  if (status === "loading") {
-    return <Skeleton rowCount={1} />;
-  }
-  if (status === "error") {
+  if (status !== "ready") {
     return (
-      <Notice
-        tone="danger"
-        message={t("helpdesk.loadFailed")}
-        actionLabel={t("common:retry")}
-        onActionPress={retry}
+      <InlineLoadState
+        status={status}
+        offlineMessage={t("helpdesk.offline")}
+        errorMessage={t("helpdesk.loadFailed")}
+        onRetry={retry}
       />
     );
-  }
-  if (status === "offline") {
-    return <AppText color="secondaryText">{t("helpdesk.offline")}</AppText>;
   }
   if (tickets.length === 0) {
     return <AppText color="secondaryText">{t("helpdesk.empty")}</AppText>;
