@@ -19,12 +19,12 @@ export const newPasswordSchema = z
 
 const existingPasswordSchema = z.string().min(1, "errors:passwordRequired");
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .transform((text) => text.replace(/[\s-]/g, ""))
   .pipe(z.string().regex(/^\d{6}$/, "errors:signInCode"));
 
-export const displayNameSchema = createTextSchema(
+const displayNameSchema = createTextSchema(
   MAX_DISPLAY_NAME_LENGTH,
   "errors:nameTooLong",
 ).min(1, "errors:nameRequired");

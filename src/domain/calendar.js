@@ -30,7 +30,7 @@ export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
-export const DAY_PARTS = ["night", "morning", "afternoon", "evening"];
+const DAY_PARTS = ["night", "morning", "afternoon", "evening"];
 
 /** Returns the six-hour part of the day that `time` falls in. */
 export function getDayPart(time) {

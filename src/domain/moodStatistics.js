@@ -4,7 +4,7 @@ import { round, sumBy } from "es-toolkit";
 export const MIN_COMPARISON_COUNT = 5;
 
 /** Returns the mean mood to one decimal, a half rounded up, or null if empty. */
-export function calculateMeanMood(registrations) {
+function calculateMeanMood(registrations) {
   if (registrations.length === 0) {
     return null;
   }

@@ -23,7 +23,7 @@ export const MIN_MOOD = 1;
 export const MAX_MOOD = 10;
 export const MAX_TEXT_LENGTH = 5000;
 export const MAX_SITUATION_LENGTH = 1000;
-export const MAX_THOUGHT_RECORD_TEXT_LENGTH = 2000;
+const MAX_THOUGHT_RECORD_TEXT_LENGTH = 2000;
 export const MAX_UTC_OFFSET_MINUTES = 840;
 
 const MS_PER_MINUTE = 60_000;

@@ -7,7 +7,7 @@ import { isHttpsUrl } from "#domain/session";
 import { createTextSchema } from "#domain/text";
 
 export const MAX_AGENDA_LENGTH = 2000;
-export const MAX_VIDEO_URL_LENGTH = 500;
+const MAX_VIDEO_URL_LENGTH = 500;
 
 export function toSessionValues(session) {
   return {

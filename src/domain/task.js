@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { createTextSchema } from "#domain/text";
 
-export const MAX_TASK_TEXT_LENGTH = 200;
+const MAX_TASK_TEXT_LENGTH = 200;
 export const MAX_STEP_COUNT = 50;
 export const REPEAT_OPTIONS = ["none", "daily", "weekly"];
 

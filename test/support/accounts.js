@@ -16,7 +16,7 @@ const AUTH_ADMIN_URL = `http://127.0.0.1:${ports.auth}/identitytoolkit.googleapi
 export const TEST_PASSWORD = "correct horse battery";
 
 /** Calls the Auth emulator's admin API, such as "accounts:update". */
-export async function callAuthAdmin(method, body) {
+async function callAuthAdmin(method, body) {
   const response = await fetch(`${AUTH_ADMIN_URL}/${method}`, {
     method: "POST",
     headers: {

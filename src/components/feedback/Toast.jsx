@@ -11,7 +11,7 @@ import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
 export const TOAST_DURATION_MS = 4000;
-export const ACTION_TOAST_DURATION_MS = 8000;
+const ACTION_TOAST_DURATION_MS = 8000;
 // Clears the tab bar, and a footer with one button.
 const BOTTOM_OFFSET = 88;
 

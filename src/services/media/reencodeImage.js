@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 import { AttachmentError } from "#domain/attachment";
 
-export const MAX_IMAGE_EDGE_PIXELS = 2560;
+const MAX_IMAGE_EDGE_PIXELS = 2560;
 const JPEG_QUALITY = 0.85;
 
 async function renderWithinLimit(context) {
