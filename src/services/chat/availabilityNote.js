@@ -1,7 +1,7 @@
-import { doc, runTransaction } from "firebase/firestore";
+import { doc } from "firebase/firestore";
 
-import { assertOnline } from "#services/app/connectivity";
 import { subscribeToDocument } from "#services/firebase/snapshots";
+import { changeDocument } from "#services/firebase/transactions";
 
 export function createAvailabilityNoteQuery({ firestore }, therapistId) {
   return {
@@ -15,15 +15,9 @@ export function createAvailabilityNoteQuery({ firestore }, therapistId) {
   };
 }
 
-export async function saveAvailabilityNote(
-  { firestore, connectivity, userId },
-  availabilityNote,
-) {
-  assertOnline(connectivity);
-  // Without a server, a transaction fails, whereas `updateDoc` never settles.
-  await runTransaction(firestore, async (transaction) => {
-    transaction.update(doc(firestore, "therapistProfiles", userId), {
-      availabilityNote,
-    });
-  });
+export function saveAvailabilityNote(services, availabilityNote) {
+  const path = `therapistProfiles/${services.userId}`;
+  return changeDocument(services, path, (transaction, profile) =>
+    transaction.update(profile.ref, { availabilityNote }),
+  );
 }

@@ -1,15 +1,13 @@
 import {
   collection,
-  doc,
   orderBy,
   query,
-  runTransaction,
   serverTimestamp,
   where,
 } from "firebase/firestore";
 
-import { assertOnline } from "#services/app/connectivity";
 import { subscribeToQuery } from "#services/firebase/snapshots";
+import { createDocumentUnlessExists } from "#services/firebase/transactions";
 
 /** Returns the live query of the user's tickets, newest first. */
 export function createHelpTicketsQuery({ firestore, userId }) {
@@ -26,23 +24,13 @@ export function createHelpTicketsQuery({ firestore, userId }) {
   };
 }
 
-/** Stores a ticket unless its `id` exists, so a retry cannot duplicate it. */
-export async function submitHelpTicket(
-  { firestore, connectivity, userId },
-  { id, subject, message },
-) {
-  assertOnline(connectivity);
-  const reference = doc(firestore, "helpTickets", id);
-  await runTransaction(firestore, async (transaction) => {
-    if (!(await transaction.get(reference)).exists()) {
-      transaction.set(reference, {
-        id,
-        userId,
-        subject,
-        message,
-        status: "open",
-        createdAt: serverTimestamp(),
-      });
-    }
+export function submitHelpTicket(services, { id, subject, message }) {
+  return createDocumentUnlessExists(services, `helpTickets/${id}`, {
+    id,
+    userId: services.userId,
+    subject,
+    message,
+    status: "open",
+    createdAt: serverTimestamp(),
   });
 }

@@ -1,19 +1,12 @@
-import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
+// A reply can be lost, so each of these operations is safe to repeat.
+import { serverTimestamp } from "firebase/firestore";
 
 import { AppError } from "#domain/errors";
 import { assertOnline } from "#services/app/connectivity";
-
-/**
- * Calls `write(transaction, snapshot)` for the document at `path`. Unlike a plain
- * write, a transaction is never queued. Its reply can be lost, so each operation
- * below is safe to repeat.
- */
-async function changeDocument({ firestore, connectivity }, path, write) {
-  assertOnline(connectivity);
-  await runTransaction(firestore, async (transaction) => {
-    write(transaction, await transaction.get(doc(firestore, path)));
-  });
-}
+import {
+  changeDocument,
+  createDocumentUnlessExists,
+} from "#services/firebase/transactions";
 
 function changeSession(services, sessionId, write) {
   return changeDocument(services, `sessions/${sessionId}`, write);
@@ -98,26 +91,23 @@ export async function endSession(services, sessionId) {
   });
 }
 
-function changeTopic(services, { sessionId, topicId }, write) {
-  const path = `sessions/${sessionId}/agendaTopics/${topicId}`;
-  return changeDocument(services, path, write);
+function getTopicPath({ sessionId, topicId }) {
+  return `sessions/${sessionId}/agendaTopics/${topicId}`;
 }
 
-export function addTopic(services, { sessionId, topicId, text }) {
-  return changeTopic(services, { sessionId, topicId }, (transaction, topic) => {
-    if (!topic.exists()) {
-      transaction.set(topic.ref, {
-        id: topicId,
-        authorId: services.userId,
-        text,
-        createdAt: serverTimestamp(),
-      });
-    }
+/** `topic` is `{ sessionId, topicId, text }`. */
+export function addTopic(services, topic) {
+  return createDocumentUnlessExists(services, getTopicPath(topic), {
+    id: topic.topicId,
+    authorId: services.userId,
+    text: topic.text,
+    createdAt: serverTimestamp(),
   });
 }
 
 export function removeTopic(services, { sessionId, topicId }) {
-  return changeTopic(services, { sessionId, topicId }, (transaction, topic) => {
+  const path = getTopicPath({ sessionId, topicId });
+  return changeDocument(services, path, (transaction, topic) => {
     if (topic.exists()) {
       transaction.delete(topic.ref);
     }
