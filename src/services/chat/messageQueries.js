@@ -2,7 +2,6 @@ import {
   collection,
   doc,
   documentId,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
@@ -12,7 +11,7 @@ import {
 import { MESSAGE_PAGE_SIZE } from "#domain/messageHistory";
 import { assertOnline } from "#services/app/connectivity";
 import {
-  convertDocument,
+  fetchDocuments,
   subscribeToDocument,
   subscribeToQuery,
 } from "#services/firebase/snapshots";
@@ -38,10 +37,9 @@ export function createNewestMessagesQuery({ firestore }, connectionId) {
 
 async function fetchMessages(services, connectionId, constraint) {
   assertOnline(services.connectivity);
-  const { docs } = await getDocsFromServer(
+  return fetchDocuments(
     queryPage(services.firestore, connectionId, constraint),
   );
-  return docs.map(convertDocument);
 }
 
 /** Resolves with the page of messages before the message `cursor`. */

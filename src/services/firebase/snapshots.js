@@ -1,23 +1,28 @@
 import { mapValues } from "es-toolkit";
-import { onSnapshot, Timestamp } from "firebase/firestore";
+import { getDocsFromServer, onSnapshot, Timestamp } from "firebase/firestore";
 
 /** Returns a document's data with each Timestamp as an ISO string. */
-export function convertDocument(snapshot) {
+function convertDocument(snapshot) {
   return mapValues(snapshot.data({ serverTimestamps: "estimate" }), (value) =>
     value instanceof Timestamp ? value.toDate().toISOString() : value,
   );
 }
 
+/** Resolves with the documents that the server has for `query`. */
+export async function fetchDocuments(query) {
+  return (await getDocsFromServer(query)).docs.map(convertDocument);
+}
+
 function subscribeToSnapshots(source, { isEmpty, convert }, onValue, onError) {
   let hasValue = false;
   function handleSnapshot(snapshot) {
-    // At first, an empty snapshot from the cache means "unreachable", not "no
-    // data". After a value, it means that the last document was removed.
-    if (!hasValue && snapshot.metadata.fromCache && isEmpty(snapshot)) {
-      onError({ code: "unavailable" });
-    } else {
+    // Until the server has answered, a snapshot from the cache holds only what
+    // other listeners have loaded, and an empty one means "unreachable".
+    if (hasValue || !snapshot.metadata.fromCache) {
       hasValue = true;
       onValue(convert(snapshot));
+    } else if (isEmpty(snapshot)) {
+      onError({ code: "unavailable" });
     }
   }
   const options = { includeMetadataChanges: true };

@@ -2,7 +2,6 @@ import {
   collection,
   doc,
   documentId,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
@@ -13,7 +12,7 @@ import {
 import { ENDED_SESSION_PAGE_SIZE } from "#domain/session";
 import { assertOnline } from "#services/app/connectivity";
 import {
-  convertDocument,
+  fetchDocuments,
   subscribeToDocument,
   subscribeToQuery,
 } from "#services/firebase/snapshots";
@@ -45,6 +44,7 @@ function createLiveQuery(queryKey, firestoreQuery) {
     queryKey,
     subscribe: (onValue, onError) =>
       subscribeToQuery(firestoreQuery, onValue, onError),
+    fetchValue: () => fetchDocuments(firestoreQuery),
   };
 }
 
@@ -80,7 +80,7 @@ export function createEndedSessionsQuery(services, { connectionId, maxCount }) {
 /** Resolves with the page of sessions that ended before the session `cursor`. */
 export async function fetchOlderSessions(services, { connectionId, cursor }) {
   assertOnline(services.connectivity);
-  const { docs } = await getDocsFromServer(
+  return fetchDocuments(
     queryEndedSessions(
       services,
       connectionId,
@@ -88,7 +88,6 @@ export async function fetchOlderSessions(services, { connectionId, cursor }) {
       limit(ENDED_SESSION_PAGE_SIZE),
     ),
   );
-  return docs.map(convertDocument);
 }
 
 export function createSessionQuery({ firestore }, sessionId) {
