@@ -1,30 +1,24 @@
 import { useTranslation } from "react-i18next";
 
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { useToast } from "#components/feedback/Toast";
-import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 import { useSecurityMutation } from "#hooks/auth/useSecurity";
-import { useErrorMessage } from "#hooks/locale/useErrorMessage";
 
 export function OtherDevicesSheet({ onClose }) {
   const { t } = useTranslation("settings");
   const showToast = useToast();
   const signOut = useSecurityMutation("signOutOtherDevices", {
-    onSuccess() {
-      showToast({ message: t("otherDevices.done") });
-      onClose();
-    },
+    onSuccess: () => showToast({ message: t("otherDevices.done") }),
   });
-  const errorMessage = useErrorMessage(signOut.error);
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       isVisible
       title={t("otherDevices.title")}
       message={t("otherDevices.message")}
       confirmLabel={t("otherDevices.confirm")}
-      isBusy={signOut.isPending}
-      error={errorMessage}
-      onConfirm={() => signOut.mutate()}
+      mutation={signOut}
+
       onClose={onClose}
     />
   );

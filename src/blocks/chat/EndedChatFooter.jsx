@@ -1,19 +1,14 @@
 import Lock from "lucide-react-native/icons/lock";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { CopyTextButton } from "#blocks/chat/CopyTextButton";
-import { LinkButton } from "#components/buttons/LinkButton";
-import { Row } from "#components/containers/Row";
+import { UnsentDraftActions } from "#blocks/forms/UnsentDraftActions";
 import { Notice } from "#components/feedback/Notice";
-import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 import { AppText } from "#components/texts/AppText";
 import { useChatDraft } from "#hooks/chat/useChatDraft";
 
-function UnsentDraft({ text, onRemove }) {
+function UnsentDraft({ text, onDelete }) {
   const { t } = useTranslation("chat");
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <View>
@@ -23,23 +18,7 @@ function UnsentDraft({ text, onRemove }) {
       <ScrollView style={styles.draft}>
         <AppText selectable>{text}</AppText>
       </ScrollView>
-      <Row gap="lg">
-        <CopyTextButton text={text} />
-        <LinkButton
-          label={t("ended.removeDraft")}
-          color="danger"
-          onPress={() => setIsConfirming(true)}
-        />
-      </Row>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        isDestructive
-        title={t("ended.removeDraftTitle")}
-        message={t("ended.removeDraftMessage")}
-        confirmLabel={t("common:remove")}
-        onConfirm={onRemove}
-        onClose={() => setIsConfirming(false)}
-      />
+      <UnsentDraftActions text={text} onDelete={onDelete} />
     </View>
   );
 }
@@ -51,7 +30,7 @@ export function EndedChatFooter({ connectionId }) {
 
   return (
     <>
-      {text ? <UnsentDraft text={text} onRemove={() => setText("")} /> : null}
+      {text ? <UnsentDraft text={text} onDelete={() => setText("")} /> : null}
       <Notice tone="neutral" icon={Lock} message={t("ended.notice")} />
     </>
   );

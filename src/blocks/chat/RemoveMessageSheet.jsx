@@ -1,24 +1,20 @@
 import { useTranslation } from "react-i18next";
 
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { useToast } from "#components/feedback/Toast";
-import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 import { useRemoveMessage } from "#hooks/chat/useOutbox";
-import { useErrorMessage } from "#hooks/locale/useErrorMessage";
 
 /** Removes an unsent `message`, and says so if it can no longer be stopped. */
 export function RemoveMessageSheet({ message, otherName, onClose }) {
   const { t } = useTranslation("chat");
   const showToast = useToast();
-  const removal = useRemoveMessage({
-    onSuccess(result) {
-      showToast({ message: t(`removal.results.${result}`) });
-      onClose();
-    },
+  const removal = useRemoveMessage(message.id, {
+    onSuccess: (result) =>
+      showToast({ message: t(`removal.results.${result}`) }),
   });
-  const errorMessage = useErrorMessage(removal.error);
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       isVisible
       isDestructive
       title={t("removal.title")}
@@ -28,9 +24,8 @@ export function RemoveMessageSheet({ message, otherName, onClose }) {
           : t("removal.message")
       }
       confirmLabel={t("removal.confirm")}
-      isBusy={removal.isPending}
-      error={errorMessage}
-      onConfirm={() => removal.mutate(message.id)}
+      mutation={removal}
+
       onClose={onClose}
     />
   );

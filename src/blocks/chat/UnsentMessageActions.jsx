@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CopyTextButton } from "#blocks/chat/CopyTextButton";
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
+import { CopyTextButton } from "#components/buttons/CopyTextButton";
 import { LinkButton } from "#components/buttons/LinkButton";
 import { Row } from "#components/containers/Row";
 import { AppText } from "#components/texts/AppText";

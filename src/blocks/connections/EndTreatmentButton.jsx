@@ -1,38 +1,30 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { Button } from "#components/buttons/Button";
-import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 import { useEndConnection } from "#hooks/connections/useEndConnection";
-import { useErrorMessage } from "#hooks/locale/useErrorMessage";
 
 export function EndTreatmentButton({ connection }) {
   const { t } = useTranslation("connections");
   const [isConfirming, setIsConfirming] = useState(false);
-  const ending = useEndConnection({ onSuccess: () => setIsConfirming(false) });
-  const errorMessage = useErrorMessage(ending.error);
-
-  function openSheet() {
-    ending.reset();
-    setIsConfirming(true);
-  }
+  const ending = useEndConnection(connection.id);
 
   return (
     <>
       <Button
         label={t("endTreatment.open")}
         variant="dangerText"
-        onPress={openSheet}
+        onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <MutationSheet
         isVisible={isConfirming}
         isDestructive
         title={t("endTreatment.title", { name: connection.clientName })}
         message={t("endTreatment.message")}
         confirmLabel={t("endTreatment.confirm")}
-        isBusy={ending.isPending}
-        error={errorMessage}
-        onConfirm={() => ending.mutate(connection.id)}
+        mutation={ending}
+
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
@@ -9,6 +8,7 @@ import { LinkButton } from "#components/buttons/LinkButton";
 import { Card } from "#components/containers/Card";
 import { Row } from "#components/containers/Row";
 import { useToast } from "#components/feedback/Toast";
+import { useCopyText } from "#components/feedback/useCopyText";
 import { AppText } from "#components/texts/AppText";
 import { toDeviceDate, toDeviceTime } from "#domain/calendar";
 import { formatInviteCode } from "#domain/invite";
@@ -18,13 +18,9 @@ import { spacing } from "#styles/tokens";
 export function InviteCard({ invite, onRevokePress }) {
   const { t } = useTranslation("connections");
   const showToast = useToast();
+  const copyText = useCopyText(t("invite.copied"));
   const { formatDate, formatInstant, formatTime } = useFormatters();
   const code = formatInviteCode(invite.inviteCode);
-
-  async function copyCode() {
-    await setStringAsync(code);
-    showToast({ message: t("invite.copied") });
-  }
 
   function shareCode() {
     const message = t("invite.shareText", {
@@ -47,7 +43,7 @@ export function InviteCard({ invite, onRevokePress }) {
         <IconButton
           icon={Copy}
           label={t("invite.copyCode", { code })}
-          onPress={copyCode}
+          onPress={() => copyText(code)}
         />
         <IconButton
           icon={Share2}

@@ -1,18 +1,15 @@
 import { useTranslation } from "react-i18next";
 
-import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { formatInviteCode } from "#domain/invite";
 import { useRevokeInvite } from "#hooks/connections/useInvites";
-import { useErrorMessage } from "#hooks/locale/useErrorMessage";
 
 export function RevokeInviteSheet({ invite, onClose }) {
   const { t } = useTranslation("connections");
-  const revocation = useRevokeInvite();
-  const errorMessage = useErrorMessage(revocation.error);
-  const isNoLongerOpen = revocation.error?.details?.reason === "not-found";
+  const revocation = useRevokeInvite(invite.id);
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       isVisible
       isDestructive
       title={t("invite.revokeTitle", {
@@ -20,9 +17,8 @@ export function RevokeInviteSheet({ invite, onClose }) {
       })}
       message={t("invite.revokeMessage")}
       confirmLabel={t("invite.revokeConfirm")}
-      isBusy={revocation.isPending}
-      error={isNoLongerOpen ? t("invite.noLongerOpen") : errorMessage}
-      onConfirm={() => revocation.mutate(invite.id, { onSuccess: onClose })}
+      mutation={revocation}
+      messagesByReason={{ "not-found": t("invite.noLongerOpen") }}
       onClose={onClose}
     />
   );

@@ -3,7 +3,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MutationSheet } from "#blocks/sessions/MutationSheet";
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { Button } from "#components/buttons/Button";
 import { useToast } from "#components/feedback/Toast";
 import { useCancelSession } from "#hooks/sessions/useSessionWrites";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MutationSheet } from "#blocks/sessions/MutationSheet";
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { Button } from "#components/buttons/Button";
 import { useEndSession } from "#hooks/sessions/useSessionWrites";
 

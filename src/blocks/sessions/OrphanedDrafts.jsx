@@ -1,21 +1,16 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CopyTextButton } from "#blocks/chat/CopyTextButton";
-import { LinkButton } from "#components/buttons/LinkButton";
+import { UnsentDraftActions } from "#blocks/forms/UnsentDraftActions";
 import { Card } from "#components/containers/Card";
-import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { Notice } from "#components/feedback/Notice";
-import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 import { AppText } from "#components/texts/AppText";
 import { useOrphanedDrafts } from "#hooks/sessions/useOrphanedDrafts";
 
 const PREVIEW_LINE_COUNT = 4;
 
-function OrphanedDraftCard({ text, lineCount, onRemove }) {
+function OrphanedDraftCard({ text, lineCount, onDelete }) {
   const { t } = useTranslation("sessions");
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <Card>
@@ -28,24 +23,8 @@ function OrphanedDraftCard({ text, lineCount, onRemove }) {
         <AppText selectable={!lineCount} numberOfLines={lineCount}>
           {text}
         </AppText>
-        <Row gap="xl" wrap>
-          <CopyTextButton text={text} />
-          <LinkButton
-            label={t("unsaved.dismiss")}
-            color="danger"
-            onPress={() => setIsConfirming(true)}
-          />
-        </Row>
+        <UnsentDraftActions text={text} onDelete={onDelete} />
       </Stack>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        isDestructive
-        title={t("unsaved.dismissTitle")}
-        message={t("unsaved.dismissMessage")}
-        confirmLabel={t("common:delete")}
-        onConfirm={onRemove}
-        onClose={() => setIsConfirming(false)}
-      />
     </Card>
   );
 }
@@ -60,7 +39,7 @@ export function OrphanedDrafts({ sessionId }) {
       key={key}
       text={text}
       lineCount={sessionId ? undefined : PREVIEW_LINE_COUNT}
-      onRemove={remove}
+      onDelete={remove}
     />
   ));
 }

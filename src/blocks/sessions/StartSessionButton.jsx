@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
-import { MutationSheet } from "#blocks/sessions/MutationSheet";
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { Button } from "#components/buttons/Button";
 import { isEarlyStart } from "#domain/session";
 import { useFormatters } from "#hooks/locale/useFormatters";

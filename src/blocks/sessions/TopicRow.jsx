@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { MutationSheet } from "#blocks/sessions/MutationSheet";
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { IconButton } from "#components/buttons/IconButton";
 import { Row } from "#components/containers/Row";
 import { Icon } from "#components/icons/Icon";

@@ -3,9 +3,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { Button } from "#components/buttons/Button";
-import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
-import { useErrorMessage } from "#hooks/locale/useErrorMessage";
 import { useTaskService } from "#hooks/tasks/useTasks";
 
 export function DeleteTaskButton({ task, onDeleted }) {
@@ -16,7 +15,6 @@ export function DeleteTaskButton({ task, onDeleted }) {
     mutationFn: () => service.removeTask(task.id),
     onSuccess: onDeleted,
   });
-  const errorMessage = useErrorMessage(deletion.error);
   const endsSeries = task.status === "open" && task.repeat !== "none";
 
   return (
@@ -27,8 +25,8 @@ export function DeleteTaskButton({ task, onDeleted }) {
         variant="dangerText"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
-        isVisible={isConfirming && !deletion.isSuccess}
+      <MutationSheet
+        isVisible={isConfirming}
         title={t("deletion.title")}
         message={
           endsSeries
@@ -37,9 +35,8 @@ export function DeleteTaskButton({ task, onDeleted }) {
         }
         confirmLabel={t("common:delete")}
         isDestructive
-        isBusy={deletion.isPending}
-        error={errorMessage}
-        onConfirm={() => deletion.mutate()}
+        mutation={deletion}
+
         onClose={() => setIsConfirming(false)}
       />
     </>

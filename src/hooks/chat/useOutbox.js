@@ -56,7 +56,7 @@ export function useRetryMessage() {
 }
 
 /** `onSuccess` receives "removed", "uncertain" or "sent". */
-export function useRemoveMessage({ onSuccess }) {
+export function useRemoveMessage(id, { onSuccess }) {
   const { outbox } = useUserServices();
-  return useMutation({ mutationFn: (id) => outbox.remove(id), onSuccess });
+  return useMutation({ mutationFn: () => outbox.remove(id), onSuccess });
 }

@@ -20,11 +20,10 @@ export function useCreateInvite() {
   });
 }
 
-export function useRevokeInvite() {
+export function useRevokeInvite(connectionId) {
   const { callFunction } = useUserServices();
   return useMutation({
-    mutationFn: (connectionId) =>
-      callFunction("revokeInvite", { connectionId }),
+    mutationFn: () => callFunction("revokeInvite", { connectionId }),
   });
 }
 

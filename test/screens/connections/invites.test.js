@@ -72,6 +72,15 @@ test("copies a code", async () => {
   expect(setStringAsync).toHaveBeenCalledWith(code);
 });
 
+test("says so when the clipboard refuses a code", async () => {
+  setStringAsync.mockRejectedValueOnce(new Error("Clipboard unavailable"));
+  const { app, code } = await launchWithInvite();
+
+  await app.press(`Copy code ${code}`);
+
+  expect(await app.findByText(/^That did not work/)).toBeVisible();
+});
+
 test("shares a code", async () => {
   const shareSpy = jest.spyOn(Share, "share").mockResolvedValue({});
   const { app, code } = await launchWithInvite();
