@@ -1,29 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { EmptyState } from "#components/states/EmptyState";
-import { ErrorState } from "#components/states/ErrorState";
-import { Skeleton } from "#components/states/Skeleton";
+import { LoadState } from "#components/states/LoadState";
 import { spacing } from "#styles/tokens";
 
-/** Replaces a list that has no rows. `children` show if `status` is "ready". */
-export function ChatLoadState({ status, onRetry, children }) {
-  const { t } = useTranslation("chat");
-
+/** A scrolling LoadState, which replaces a list that has no rows. */
+export function ChatLoadState(props) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {status === "loading" && <Skeleton />}
-      {status === "error" && (
-        <ErrorState message={t("errors.notLoaded")} onRetry={onRetry} />
-      )}
-      {status === "offline" && (
-        <EmptyState
-          illustration="offline"
-          title={t("offline.title")}
-          message={t("offline.message")}
-        />
-      )}
-      {status === "ready" && children}
+      <LoadState {...props} />
     </ScrollView>
   );
 }

@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 
 import { ClientList } from "#blocks/connections/ClientList";
 import { ClientSortControl } from "#blocks/connections/ClientSortControl";
-import { ConnectionLoadState } from "#blocks/connections/ConnectionLoadState";
 import { ScrollingSection } from "#blocks/connections/ScrollingSection";
 import { Stack } from "#components/containers/Stack";
 import { SearchField } from "#components/inputs/SearchField";
+import { LoadState } from "#components/states/LoadState";
 import { useCaseload } from "#hooks/connections/useCaseload";
 import { spacing } from "#styles/tokens";
 
@@ -23,7 +23,7 @@ export function Caseload() {
   if (status !== "ready") {
     return (
       <ScrollingSection>
-        <ConnectionLoadState status={status} onRetry={retry} />
+        <LoadState status={status} onRetry={retry} />
       </ScrollingSection>
     );
   }

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { ConnectionLoadState } from "#blocks/connections/ConnectionLoadState";
 import { ScrollingSection } from "#blocks/connections/ScrollingSection";
 import { SharedEntriesLabel } from "#blocks/connections/SharedEntriesLabel";
 import { InsightsOverview } from "#blocks/insights/InsightsOverview";
+import { LoadState } from "#components/states/LoadState";
 import { MIN_INSIGHTS_COUNT } from "#domain/insights";
 import { useSharedRegistrations } from "#hooks/connections/useSharedRegistrations";
 import { useInsightsPeriod } from "#hooks/insights/useInsightsPeriod";
@@ -40,7 +40,7 @@ export function ClientInsights({ connection: { clientId } }) {
           )}
         />
       ) : (
-        <ConnectionLoadState status={status} onRetry={retry} />
+        <LoadState status={status} onRetry={retry} />
       )}
     </ScrollingSection>
   );

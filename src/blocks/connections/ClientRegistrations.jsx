@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConnectionLoadState } from "#blocks/connections/ConnectionLoadState";
 import { SharedEntriesLabel } from "#blocks/connections/SharedEntriesLabel";
 import { RegistrationFilters } from "#blocks/journal/RegistrationFilters";
 import { RegistrationList } from "#blocks/journal/RegistrationList";
 import { Button } from "#components/buttons/Button";
 import { Stack } from "#components/containers/Stack";
 import { EmptyState } from "#components/states/EmptyState";
+import { LoadState } from "#components/states/LoadState";
 import { EMPTY_FILTERS, hasActiveFilters } from "#domain/registrationFilters";
 import { useSharedRegistrations } from "#hooks/connections/useSharedRegistrations";
 
@@ -78,7 +78,7 @@ export function ClientRegistrations({ connection }) {
         </Stack>
       }
       footer={
-        <ConnectionLoadState status={status} onRetry={retry}>
+        <LoadState status={status} onRetry={retry}>
           {hasMore && (
             <Button
               label={t("shared.showOlder")}
@@ -92,7 +92,7 @@ export function ClientRegistrations({ connection }) {
               onFiltersChange={handleFiltersChange}
             />
           )}
-        </ConnectionLoadState>
+        </LoadState>
       }
     />
   );

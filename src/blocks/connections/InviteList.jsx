@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
-import { ConnectionLoadState } from "#blocks/connections/ConnectionLoadState";
 import { CreateInviteForm } from "#blocks/connections/CreateInviteForm";
 import { InviteCard } from "#blocks/connections/InviteCard";
 import { RevokeInviteSheet } from "#blocks/connections/RevokeInviteSheet";
 import { Stack } from "#components/containers/Stack";
 import { EmptyState } from "#components/states/EmptyState";
+import { LoadState } from "#components/states/LoadState";
 import { AppText } from "#components/texts/AppText";
 import { SectionHeader } from "#components/texts/SectionHeader";
 import { useOpenInvites } from "#hooks/connections/useInvites";
@@ -39,9 +39,9 @@ export function InviteList() {
           </Stack>
         }
         ListEmptyComponent={
-          <ConnectionLoadState status={status} onRetry={retry}>
+          <LoadState status={status} onRetry={retry}>
             <EmptyState illustration="people" message={t("invite.empty")} />
-          </ConnectionLoadState>
+          </LoadState>
         }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -3,10 +3,10 @@ import { SectionList, StyleSheet, View } from "react-native";
 
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
 import { CardLoadState } from "#blocks/sessions/CardLoadState";
-import { ScreenLoadState } from "#blocks/sessions/ScreenLoadState";
 import { SessionRow } from "#blocks/sessions/SessionRow";
 import { Button } from "#components/buttons/Button";
 import { Stack } from "#components/containers/Stack";
+import { LoadState } from "#components/states/LoadState";
 import { SectionHeader } from "#components/texts/SectionHeader";
 import { useSessionSections } from "#hooks/sessions/useSessionSections";
 import { spacing } from "#styles/tokens";
@@ -55,7 +55,9 @@ export function SessionList({ connectionId = null, header, empty }) {
       )}
       ListHeaderComponent={<Stack>{header}</Stack>}
       ListEmptyComponent={
-        <ScreenLoadState {...loadState}>{empty}</ScreenLoadState>
+        <LoadState status={loadState.status} onRetry={loadState.retry}>
+          {empty}
+        </LoadState>
       }
       ListFooterComponent={
         sections.length > 0 ? (

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { OrphanedDrafts } from "#blocks/sessions/OrphanedDrafts";
-import { ScreenLoadState } from "#blocks/sessions/ScreenLoadState";
 import { EmptyState } from "#components/states/EmptyState";
+import { LoadState } from "#components/states/LoadState";
 
 /** The screen of a session that has not loaded, was deleted or is not readable. */
 export function UnavailableSession({ sessionId, status, retry }) {
@@ -14,7 +14,7 @@ export function UnavailableSession({ sessionId, status, retry }) {
   return (
     <ScreenLayout title={t("room.title")} isTitleCompact>
       <OrphanedDrafts sessionId={sessionId} />
-      <ScreenLoadState status={status} retry={retry}>
+      <LoadState status={status} onRetry={retry}>
         <EmptyState
           illustration="sessions"
           title={t("room.unavailableTitle")}
@@ -22,7 +22,7 @@ export function UnavailableSession({ sessionId, status, retry }) {
           actionLabel={t("room.leave")}
           onActionPress={() => navigation.popToTop()}
         />
-      </ScreenLoadState>
+      </LoadState>
     </ScreenLayout>
   );
 }

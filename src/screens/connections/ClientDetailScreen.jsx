@@ -1,6 +1,6 @@
 import { ClientDetail } from "#blocks/connections/ClientDetail";
-import { ConnectionLoadState } from "#blocks/connections/ConnectionLoadState";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { LoadState } from "#components/states/LoadState";
 import { useCloseWhenEnded } from "#hooks/connections/useCloseWhenEnded";
 import { useConnection } from "#hooks/connections/useConnections";
 
@@ -13,7 +13,7 @@ export function ClientDetailScreen({ route }) {
   if (!isActive) {
     return (
       <ScreenLayout>
-        <ConnectionLoadState status={status} onRetry={retry} />
+        <LoadState status={status} onRetry={retry} />
       </ScreenLayout>
     );
   }

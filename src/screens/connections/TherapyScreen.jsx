@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { ConnectionLoadState } from "#blocks/connections/ConnectionLoadState";
 import { CurrentTreatment } from "#blocks/connections/CurrentTreatment";
 import { EarlierTreatments } from "#blocks/connections/EarlierTreatments";
 import { InviteCodeForm } from "#blocks/connections/InviteCodeForm";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { LoadState } from "#components/states/LoadState";
 import { ROUTES } from "#constants/routes";
 import {
   listActiveConnections,
@@ -27,14 +27,14 @@ export function TherapyScreen({ navigation }) {
       title={t("therapy.title")}
       subtitle={isSelfGuided ? t("therapy.selfGuided") : null}
     >
-      <ConnectionLoadState status={status} onRetry={retry}>
+      <LoadState status={status} onRetry={retry}>
         {connection ? (
           <CurrentTreatment connection={connection} />
         ) : (
           <InviteCodeForm onPreview={openConsent} />
         )}
         <EarlierTreatments connections={listEndedConnections(connections)} />
-      </ConnectionLoadState>
+      </LoadState>
     </ScreenLayout>
   );
 }

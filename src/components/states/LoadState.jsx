@@ -4,21 +4,24 @@ import { EmptyState } from "#components/states/EmptyState";
 import { ErrorState } from "#components/states/ErrorState";
 import { Skeleton } from "#components/states/Skeleton";
 
-/** Fills a screen that has no session to show. `children` show once "ready". */
-export function ScreenLoadState({ status, retry, children }) {
-  const { t } = useTranslation("sessions");
+/**
+ * Fills a screen while `status` is "loading", "error" or "offline", and renders
+ * `children` once it is "ready".
+ */
+export function LoadState({ status, onRetry, children }) {
+  const { t } = useTranslation("common");
 
   switch (status) {
     case "loading":
       return <Skeleton />;
     case "error":
-      return <ErrorState message={t("load.failed")} onRetry={retry} />;
+      return <ErrorState message={t("loadFailed")} onRetry={onRetry} />;
     case "offline":
       return (
         <EmptyState
           illustration="offline"
-          title={t("load.offlineTitle")}
-          message={t("load.offline")}
+          title={t("offlineTitle")}
+          message={t("offlineMessage")}
         />
       );
     default:
