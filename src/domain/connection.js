@@ -1,8 +1,16 @@
-import dayjs from "dayjs";
 import { differenceBy, orderBy } from "es-toolkit";
 
-// A device with no dismissal yet would otherwise list every former client.
-const ENDED_NOTICE_DAYS = 90;
+/** Returns the `{ id, name }` of the member who is not `userId`. */
+export function getOtherMember(connection, userId) {
+  return connection.clientId === userId
+    ? { id: connection.therapistId, name: connection.therapistName }
+    : { id: connection.clientId, name: connection.clientName };
+}
+
+/** After a connection ends, only its client may read its chat and sessions. */
+export function canReadContent(connection, userId) {
+  return connection?.status === "active" || connection?.clientId === userId;
+}
 
 export function listActiveConnections(connections) {
   return connections.filter(({ status }) => status === "active");
@@ -18,17 +26,15 @@ export function listEndedConnections(connections) {
  * Returns the connections that someone other than their therapist ended after
  * `dismissedUntil`, an instant or null.
  */
-export function listUndismissedEndings(connections, { dismissedUntil, now }) {
-  const cutoff =
-    dismissedUntil ??
-    dayjs(now).subtract(ENDED_NOTICE_DAYS, "day").toISOString();
+export function listUndismissedEndings(connections, dismissedUntil) {
   return listEndedConnections(connections).filter(
-    ({ endedBy, endedAt }) => endedBy !== "therapist" && endedAt > cutoff,
+    ({ endedBy, endedAt }) =>
+      endedBy !== "therapist" && endedAt > (dismissedUntil ?? ""),
   );
 }
 
 /**
- * Returns `{ clientName, endedBy }` for each connection that was active in
+ * Returns `{ id, clientName, endedBy }` for each connection that was active in
  * `previous` and is not in `current`. A connection's document is deleted only
  * with its client's account.
  */
@@ -38,6 +44,7 @@ export function findNewEndings(previous, current) {
     listActiveConnections(current),
     ({ id }) => id,
   ).map(({ id, clientName }) => ({
+    id,
     clientName,
     endedBy: current.find((ended) => ended.id === id)?.endedBy ?? "client",
   }));

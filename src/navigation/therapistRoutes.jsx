@@ -5,6 +5,7 @@ import UsersRound from "lucide-react-native/icons/users-round";
 
 import { useEndedConnectionToast } from "#blocks/connections/useEndedConnectionToast";
 import { ROUTES } from "#constants/routes";
+import { useEndedConnectionCleanup } from "#hooks/connections/useConnectionEndings";
 import { SHARED_SCREENS } from "#navigation/sharedRoutes";
 import { TabNavigator } from "#navigation/TabNavigator";
 import { ConversationsScreen } from "#screens/chat/ConversationsScreen";
@@ -29,6 +30,7 @@ export const THERAPIST_TABS = [
 
 function TherapistTabs() {
   useEndedConnectionToast();
+  useEndedConnectionCleanup();
   return <TabNavigator tabs={THERAPIST_TABS} />;
 }
 

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
 import { Button } from "#components/buttons/Button";
-import { useShareTextFile } from "#hooks/files/useShareTextFile";
 import { useNotesFile } from "#hooks/sessions/useNotesFile";
+import { useShareNotes } from "#hooks/sessions/useShareNotes";
 
 export function ShareNotesButton({ session, connection }) {
   const { t } = useTranslation("sessions");
   const file = useNotesFile({ session, connection });
-  const { mutate, isPending, error } = useShareTextFile();
+  const { mutate, isPending, error } = useShareNotes(connection.id);
 
   return (
     <>

@@ -21,15 +21,18 @@ export function useAttachment(message) {
 }
 
 function useFileLoader({ connectionId, attachmentId, attachment }) {
-  const { outbox, getMediaStore } = useUserServices();
+  const { outbox, getMediaStore, connectionFiles } = useUserServices();
   const [progress, setProgress] = useState(0);
 
-  function loadUri() {
-    return attachment
-      ? outbox.getAttachmentUri(attachment)
-      : getMediaStore(connectionId).getUrl(attachmentId, {
-          onProgress: setProgress,
-        });
+  async function loadUri() {
+    if (attachment) {
+      return outbox.getAttachmentUri(attachment);
+    }
+    const uri = await getMediaStore(connectionId).getUrl(attachmentId, {
+      onProgress: setProgress,
+    });
+    connectionFiles.addFile(connectionId, uri);
+    return uri;
   }
 
   return { loadUri, progress };

@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import { useAppServices } from "#hooks/app/useAppServices";
 import { useIsAppActive } from "#hooks/app/useIsAppActive";
+import { useUserServices } from "#hooks/app/useUserServices";
 import {
   isPhotoAccessDenied,
   pickAttachment,
@@ -20,12 +21,18 @@ export function useIsPhotoAccessDenied() {
 }
 
 /** Holds the `selection`, an `{ attachment, uri }`, for the next message. */
-export function useAttachmentPicker() {
+export function useAttachmentPicker(connectionId) {
+  const { connectionFiles } = useUserServices();
   const { fileSystem } = useAppServices().adapters;
   const [selection, setSelection] = useState(null);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (source) => pickAttachment(fileSystem, source),
-    onSuccess: (result) => setSelection(result),
+    onSuccess(result) {
+      if (result) {
+        connectionFiles.addFile(connectionId, result.uri);
+        setSelection(result);
+      }
+    },
   });
 
   function clearSelection() {

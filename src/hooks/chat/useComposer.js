@@ -9,7 +9,7 @@ import { useChatDraft } from "#hooks/chat/useChatDraft";
 export function useComposer(connectionId) {
   const { outbox } = useUserServices();
   const { text, setText, removeSentText } = useChatDraft(connectionId);
-  const picker = useAttachmentPicker();
+  const picker = useAttachmentPicker(connectionId);
   const [saveStatus, setSaveStatus] = useState("idle");
   // A second tap can come before the render that disables the button.
   const isSavingRef = useRef(false);

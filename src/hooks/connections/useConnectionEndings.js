@@ -2,8 +2,8 @@ import { noop } from "es-toolkit";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { findNewEndings, listUndismissedEndings } from "#domain/connection";
-import { useCurrentMinute } from "#hooks/app/useClock";
 import { useUserSettings } from "#hooks/app/useSettings";
+import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnections } from "#hooks/connections/useConnections";
 
 /** Calls `onEndings` with the result of findNewEndings as connections end. */
@@ -25,6 +25,14 @@ export function useOnConnectionEndings(onEndings) {
   }, [connections, status]);
 }
 
+/** Removes a therapist's copies of a connection's files when it ends. */
+export function useEndedConnectionCleanup() {
+  const { connectionFiles } = useUserServices();
+  useOnConnectionEndings((endings) =>
+    endings.forEach(({ id }) => connectionFiles.removeFiles(id)),
+  );
+}
+
 /**
  * Returns the ended connections that the therapist has yet to dismiss. The
  * device stores one instant for this, and nothing that identifies a client.
@@ -32,10 +40,7 @@ export function useOnConnectionEndings(onEndings) {
 export function useUndismissedEndings() {
   const { connections } = useConnections();
   const [{ endingsDismissedUntil }, updateSettings] = useUserSettings();
-  const endings = listUndismissedEndings(connections, {
-    dismissedUntil: endingsDismissedUntil,
-    now: useCurrentMinute(),
-  });
+  const endings = listUndismissedEndings(connections, endingsDismissedUntil);
 
   // After a failed write, the notice only returns at the next launch.
   function dismissEndings() {

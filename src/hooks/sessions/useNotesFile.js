@@ -7,7 +7,7 @@ import { useFormatters } from "#hooks/locale/useFormatters";
 import { useNotes } from "#hooks/sessions/useNotes";
 import { useTopics } from "#hooks/sessions/useTopics";
 
-/** Returns an ended session as a file for useShareTextFile, once it has loaded. */
+/** Returns an ended session as `{ fileName, textParts }`, once it has loaded. */
 export function useNotesFile({ session, connection }) {
   const { t } = useTranslation("sessions");
   const { formatPattern, formatTime } = useFormatters();
@@ -43,9 +43,5 @@ export function useNotesFile({ session, connection }) {
     })),
   ]);
 
-  return {
-    fileName: t("file.name", { date }),
-    mimeType: "text/plain",
-    textParts: [fileText],
-  };
+  return { fileName: t("file.name", { date }), textParts: [fileText] };
 }

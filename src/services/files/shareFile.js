@@ -24,8 +24,11 @@ export function shareFile(uri, mimeType) {
  * and resolves with its URI. The file stays until the next launch or sign-out:
  * on Android the receiving app can read it after the share sheet has closed.
  */
-export async function writeTextFile(fileSystem, { fileName, textParts }) {
-  const uri = fileSystem.getCacheUri("exports", fileName);
+export async function writeTextFile(
+  fileSystem,
+  { directoryName = "exports", fileName, textParts },
+) {
+  const uri = fileSystem.getCacheUri(directoryName, fileName);
   await fileSystem.createFile(uri);
   try {
     for await (const text of textParts) {

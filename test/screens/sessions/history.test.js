@@ -73,6 +73,26 @@ test.each([
   );
 });
 
+test("the notes of two sessions on one day are shared as separate files", async () => {
+  const users = await createConnectedUsers();
+  for (const time of ["10:00", "14:00"]) {
+    const scheduledAt = new Date(toInstant("2026-02-10", time));
+    await writeSession(users, { status: "ended", scheduledAt });
+  }
+  const app = await launchApp({ account: users.therapist });
+  await app.openTab("Sessions");
+
+  for (const time of ["10:00", "14:00"]) {
+    await app.press(new RegExp(`${time}, Ended$`));
+    await app.press("Share notes");
+    await app.press("Back");
+  }
+
+  await waitUntil(() =>
+    expect(app.adapters.fileSystem.listUris()).toHaveLength(2),
+  );
+});
+
 test("ended sessions load 20 at a time, newest first", async () => {
   const users = await createConnectedUsers();
   const sessionIds = await Promise.all(
