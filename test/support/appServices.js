@@ -2,6 +2,7 @@ import { once } from "es-toolkit";
 
 import { createAppServices } from "#services/app/createAppServices";
 import { createAuthPersistence } from "#services/firebase/createAuthPersistence";
+import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
 
 import { createTestFirebaseClient } from "./firebaseClient.js";
 import { addTeardown } from "./teardowns.js";
@@ -43,6 +44,18 @@ export function listStoredKeys({ keyValueStorage, keyStore }, account) {
   return [...keyValueStorage.values.keys(), ...keyStore.values.keys()].filter(
     (key) => key.includes(account.id),
   );
+}
+
+/** Returns the keys of `account` that end in `keySuffix`, and their decrypted values. */
+export async function readStoredText({ adapters }, account, keySuffix = "") {
+  const storage = createEncryptedStorage({
+    ...adapters,
+    namespace: account.id,
+  });
+  const allKeys = await storage.listKeys();
+  const keys = allKeys.filter((key) => key.endsWith(keySuffix));
+  const values = await Promise.all(keys.map((key) => storage.getItem(key)));
+  return JSON.stringify([keys, values]);
 }
 
 /** Sends each request for the callable `name` through `intercept(sendRequest)`. */

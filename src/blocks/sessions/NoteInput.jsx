@@ -4,13 +4,15 @@ import { StyleSheet } from "react-native";
 import { AppTextInput } from "#components/inputs/AppTextInput";
 import { Field } from "#components/inputs/Field";
 import { MAX_NOTE_LENGTH } from "#domain/sessionNotes";
+import { useHasDraftWriteFailed } from "#hooks/app/useDraft";
 import { useCanSendNotes, useOwnNote } from "#hooks/sessions/useNotes";
 
 /** One of the user's notes, saved while typing. `number` counts their own. */
 export function NoteInput({ sessionId, noteId, number, autoFocus }) {
   const { t } = useTranslation("sessions");
   const { text, setText, isSent } = useOwnNote({ sessionId, noteId });
-  const unsentState = useCanSendNotes() ? "saving" : "local";
+  const offlineState = useHasDraftWriteFailed() ? "unsaved" : "local";
+  const unsentState = useCanSendNotes() ? "saving" : offlineState;
   const saveState = isSent ? "saved" : unsentState;
   const { length } = text;
   const error =

@@ -1,6 +1,7 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { useDraft } from "#hooks/app/useDraft";
 import { useUserServices } from "#hooks/app/useUserServices";
 
 const KEY_PREFIX = "chat/";
@@ -9,7 +10,7 @@ const KEY_PREFIX = "chat/";
 export function useChatDraft(connectionId) {
   const { drafts } = useUserServices();
   const key = KEY_PREFIX + connectionId;
-  const text = useStore(drafts.store, (draftsByKey) => draftsByKey[key] ?? "");
+  const text = useDraft(key) ?? "";
 
   function setText(nextText) {
     return nextText ? drafts.saveDraft(key, nextText) : drafts.removeDraft(key);

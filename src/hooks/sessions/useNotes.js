@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { selectOwnNoteText } from "#domain/sessionNotes";
+import { useDraft } from "#hooks/app/useDraft";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import {
@@ -91,12 +92,9 @@ export function useCanSendNotes() {
 
 /** Returns the editable `text` of one of the user's notes, which need not exist yet. */
 export function useOwnNote({ sessionId, noteId }) {
-  const { drafts, noteSync } = useUserServices();
+  const { noteSync } = useUserServices();
   const serverNote = useNote({ sessionId, noteId });
-  const draft = useStore(
-    drafts.store,
-    (draftsByKey) => draftsByKey[getNoteDraftKey(noteId)],
-  );
+  const draft = useDraft(getNoteDraftKey(noteId));
   const lastCommit = useStore(
     noteSync.store,
     (state) => state.lastCommitsByNoteId[noteId],

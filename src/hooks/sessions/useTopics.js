@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
-import { useStore } from "zustand";
 
 import { createId } from "#domain/ids";
+import { useDraft } from "#hooks/app/useDraft";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import { getTopicDraftKey } from "#services/sessions/sessionDrafts";
@@ -25,7 +25,7 @@ export function useTopicDraft(sessionId) {
   const services = useUserServices();
   const { drafts } = services;
   const key = getTopicDraftKey(sessionId);
-  const draft = useStore(drafts.store, (draftsByKey) => draftsByKey[key]);
+  const draft = useDraft(key);
 
   // A retry repeats `topicId`, so it adds no second topic.
   function setText(text) {

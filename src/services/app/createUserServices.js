@@ -2,6 +2,7 @@ import { compact, difference, memoize, noop } from "es-toolkit";
 import { disableNetwork, enableNetwork, terminate } from "firebase/firestore";
 
 import { createOutbox } from "#services/chat/createOutbox";
+import { createConnectionFiles } from "#services/connections/createConnectionFiles";
 import { createFunctionCaller } from "#services/firebase/createFunctionCaller";
 import { createAppLock } from "#services/lock/createAppLock";
 import { createProfileService } from "#services/profile/createProfileService";
@@ -10,6 +11,7 @@ import { createQueryClient } from "#services/query/createQueryClient";
 import { createQueryPersister } from "#services/query/createQueryPersister";
 import { createReminderService } from "#services/reminders/createReminderService";
 import { createReminderSources } from "#services/reminders/createReminderSources";
+import { createEndedSessionSync } from "#services/sessions/createEndedSessionSync";
 import { createNoteSync } from "#services/sessions/createNoteSync";
 import {
   createUpcomingSessionsQuery,
@@ -86,6 +88,9 @@ export function createUserServices({
     drafts,
     isSessionClosed: (sessionId) => isSessionClosed(queryClient, sessionId),
   });
+  const endedSessionSync = isClient
+    ? createEndedSessionSync({ ...dependencies, role, liveQueries })
+    : null;
   const reminders = createReminderService({
     notifier: adapters.notifier,
     sources: createReminderSources({
@@ -105,6 +110,7 @@ export function createUserServices({
     sync,
     outbox,
     noteSync,
+    endedSessionSync,
     reminders,
   ]);
   let unsubscribeFromConnectivity = noop;
@@ -175,6 +181,7 @@ export function createUserServices({
     queryClient,
     liveQueries,
     getMediaStore,
+    connectionFiles: createConnectionFiles({ fileSystem }),
     outbox,
     noteSync,
     tasks,

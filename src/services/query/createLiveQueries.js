@@ -17,6 +17,10 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
     persister?.persist(queryKey);
   }
 
+  function setValue(queryKey, value) {
+    setResult(queryKey, { value, errorCode: null });
+  }
+
   function setError(queryKey, { code = "unknown" }) {
     if (code === DENIAL_CODE) {
       setResult(queryKey, { value: undefined, errorCode: code });
@@ -25,6 +29,10 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
       const value = queryClient.getQueryData(queryKey)?.value;
       queryClient.setQueryData(queryKey, { value, errorCode: code });
     }
+  }
+
+  async function readStoredValue(queryKey) {
+    return (await persister.retrieve(queryKey))?.value;
   }
 
   async function restoreValue(queryKey) {
@@ -39,7 +47,7 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
   function startListener({ queryKey, subscribe }) {
     return subscribeWhileOnline(connectivity, () =>
       subscribe(
-        (value) => setResult(queryKey, { value, errorCode: null }),
+        (value) => setValue(queryKey, value),
         (error) => setError(queryKey, error),
       ),
     );
@@ -87,5 +95,5 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
     await persister?.waitForWrites();
   }
 
-  return { observe, restart, stop };
+  return { observe, restart, setValue, readStoredValue, stop };
 }

@@ -1,4 +1,5 @@
 import { omit } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
 
 import { createPersistedValues } from "#services/storage/createPersistedValues";
 
@@ -9,22 +10,28 @@ export function createDraftStore({ storage }) {
     key: "drafts",
     defaultValues: {},
   });
-
-  // A failed write leaves the draft in memory, and the next change writes it
-  // again. Saving the finished input reports a storage fault to the user.
-  const ignoreWriteError = () => {};
+  const writeStore = createStore(() => ({ hasFailed: false }));
   const countDrafts = () => Object.keys(drafts.getValues()).length;
+
+  // A failed write leaves the drafts in memory, and the next change writes them
+  // again.
+  function trackWrite(write) {
+    return write.then(
+      () => writeStore.setState({ hasFailed: false }),
+      () => writeStore.setState({ hasFailed: true }),
+    );
+  }
 
   return {
     store: drafts.store,
+    writeStore,
     load: drafts.load,
     waitForWrites: drafts.waitForWrites,
     countDrafts,
     removeSyncedData: async () => (countDrafts() > 0 ? [drafts.key] : []),
     getDraft: (key) => drafts.getValues()[key] ?? null,
-    saveDraft: (key, value) =>
-      drafts.update({ [key]: value }).catch(ignoreWriteError),
+    saveDraft: (key, value) => trackWrite(drafts.update({ [key]: value })),
     removeDraft: (key) =>
-      drafts.replace(omit(drafts.getValues(), [key])).catch(ignoreWriteError),
+      trackWrite(drafts.replace(omit(drafts.getValues(), [key]))),
   };
 }

@@ -3,10 +3,9 @@ import { delay, zip } from "es-toolkit";
 import { setStringAsync } from "expo-clipboard";
 
 import { NotesSection } from "#blocks/sessions/NotesSection";
-import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
 
-import { waitForIdleChannels } from "../../support/channelRequests.js";
-import { createSignedInClient } from "../../support/firebaseClient.js";
+import { readStoredText } from "../../support/appServices.js";
+import { endConnection } from "../../support/connections.js";
 import {
   joinAsClient,
   openTherapistRoom,
@@ -27,14 +26,6 @@ const createLiveSession = () => createUsersWithSession({ status: "live" });
 
 function typeCharacter(input, character) {
   fireEvent.changeText(input, input.props.value + character);
-}
-
-async function readStoredText(app, account) {
-  const storage = createEncryptedStorage({
-    ...app.adapters,
-    namespace: account.id,
-  });
-  return JSON.stringify(await storage.getItems(await storage.listKeys()));
 }
 
 test("both type at once: each text is whole, in the input it began in", async () => {
@@ -112,7 +103,7 @@ test("text typed offline survives a restart, and is sent from outside the room",
   await waitForNoteTexts(users.sessionId, ["On the train"]);
 });
 
-test("words that missed End can be copied after a restart, until dismissed", async () => {
+test("words that missed End can be copied after a restart, until deleted", async () => {
   const users = await createLiveSession();
   let app = await joinAsClient(users);
   app.setOnline(false);
@@ -124,7 +115,7 @@ test("words that missed End can be copied after a restart, until dismissed", asy
   app = await app.restart();
   await app.press("Copy");
   expect(setStringAsync).toHaveBeenCalledWith("One more thing");
-  await app.press("Dismiss");
+  await app.press("Delete text");
   await app.press("Delete");
 
   await waitUntil(async () =>
@@ -172,9 +163,7 @@ test("ending the connection ends the live session, and removes scheduled ones wi
     );
   await waitUntil(async () => expect(await countReminders()).toEqual([1, 1]));
 
-  const { callFunction } = await createSignedInClient(client);
-  await waitForIdleChannels();
-  await callFunction("endConnection", { connectionId });
+  await endConnection(client, connectionId);
 
   await clientApp.findByText(/the notes are read-only/);
   await therapistApp.findByText("This session is no longer available");
