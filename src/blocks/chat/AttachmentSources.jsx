@@ -17,11 +17,7 @@ import { useIsPhotoAccessDenied } from "#hooks/chat/useAttachmentPicker";
 export function AttachmentSources({ onSelect }) {
   const { t } = useTranslation("chat");
   const isAccessDenied = useIsPhotoAccessDenied();
-  const buttonProps = {
-    variant: "secondary",
-    isDisabled: isAccessDenied,
-    style: styles.button,
-  };
+  const buttonProps = { variant: "secondary", style: styles.button };
 
   return (
     <>
@@ -30,6 +26,7 @@ export function AttachmentSources({ onSelect }) {
           {...buttonProps}
           label={t("composer.photos")}
           icon={ImageIcon}
+          isDisabled={isAccessDenied}
           onPress={() => onSelect("photos")}
         />
         <Button

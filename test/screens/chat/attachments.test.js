@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { getDocumentAsync } from "expo-document-picker";
 import { getMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 
@@ -30,6 +31,7 @@ test("shows a PDF by name, and downloads it when tapped", async () => {
   const clientApp = await launchChat(client);
   await attachFile(clientApp, bytes, "../Café plan (1).pdf");
   await clientApp.press("Send");
+  await clientApp.findByText("Sent");
   const app = await launchChat(therapist);
   const { fileSystem } = app.adapters;
   await app.findByText("../Café plan (1).pdf");
@@ -79,7 +81,7 @@ test.each([
   expect(app.getByLabelText("Send")).toBeDisabled();
 });
 
-test("disables attachments with a hint when access is denied", async () => {
+test("denied photo access disables photos with a hint, and not files", async () => {
   getMediaLibraryPermissionsAsync.mockResolvedValueOnce({ status: "denied" });
   const app = await launchChat(client);
 
@@ -87,7 +89,17 @@ test("disables attachments with a hint when access is denied", async () => {
 
   expect(await app.findByText(/no access to your photos/)).toBeVisible();
   expect(app.getByLabelText("Photo")).toBeDisabled();
-  expect(app.getByLabelText("File")).toBeDisabled();
+  expect(app.getByLabelText("File")).toBeEnabled();
+});
+
+test("gives a hint when access to a file is denied", async () => {
+  getDocumentAsync.mockRejectedValueOnce(new Error("Permission denied"));
+  const app = await launchChat(client);
+
+  await app.press("Add an attachment");
+  await app.press("File");
+
+  expect(await app.findByText(/that Tidenote may access it/)).toBeVisible();
 });
 
 test("shows the progress of an upload", async () => {
@@ -123,6 +135,7 @@ test("leaves nothing of a client's message on a therapist's disk", async () => {
   const clientApp = await launchChat(client);
   await attachPhoto(clientApp);
   await clientApp.press("Send");
+  await clientApp.findByText("Sent");
   const firstApp = await launchChat(therapist);
   await firstApp.findByLabelText("Open picture");
 
