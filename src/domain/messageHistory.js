@@ -16,6 +16,11 @@ export function getOldestMessage({ newestPage, olderMessages }) {
   return olderMessages.at(-1) ?? newestPage.at(-1);
 }
 
+/** Returns whether the chat has a message that is newer than the history. */
+export function isOutdated({ newestPage }, lastMessageAt) {
+  return (lastMessageAt ?? "") > (newestPage[0]?.sentAt ?? "");
+}
+
 /**
  * Replaces the live page. Older messages stay only if `newestPage` overlaps the
  * history; otherwise messages could be missing between the two.

@@ -6,8 +6,10 @@ import {
   addOlderPage,
   createHistory,
   getOldestMessage,
+  isOutdated,
   replaceNewestPage,
 } from "#domain/messageHistory";
+import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import { toMessage } from "#services/chat/createMessageSender";
@@ -20,10 +22,12 @@ const EMPTY_PAGE = [];
 
 /**
  * Returns a chat's `history`: its newest page, which is live, and the pages that
- * `olderPages.load` has added. It is empty unless `isReadable`.
+ * `olderPages.load` has added. It is empty unless `isReadable`. Offline, a stored
+ * history that ends before `lastMessageAt` has the `status` "offline".
  */
-export function useMessageHistory(connectionId, { isReadable }) {
+export function useMessageHistory(connectionId, { isReadable, lastMessageAt }) {
   const services = useUserServices();
+  const isOnline = useIsOnline();
   const { outbox, userId } = services;
   const {
     data: newestPage = EMPTY_PAGE,
@@ -60,9 +64,16 @@ export function useMessageHistory(connectionId, { isReadable }) {
     }
   }
 
+  function getStatus() {
+    if (!isReadable) {
+      return "ready";
+    }
+    return !isOnline && isOutdated(history, lastMessageAt) ? "offline" : status;
+  }
+
   return {
     history,
-    status: isReadable ? status : "ready",
+    status: getStatus(),
     retry,
     olderPages: {
       hasMore: !history.isComplete,

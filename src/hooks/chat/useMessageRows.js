@@ -1,7 +1,7 @@
 import { intersectionBy, noop } from "es-toolkit";
 import { useEffect, useMemo, useState } from "react";
 
-import { canReadMessages, getOtherMember } from "#domain/message";
+import { canReadContent, getOtherMember } from "#domain/connection";
 import { listMessages } from "#domain/messageHistory";
 import { buildMessageRows } from "#domain/messageRows";
 import { useUserServices } from "#hooks/app/useUserServices";
@@ -26,9 +26,10 @@ function useDeliveryConfirmation(unsentMessages, serverMessages) {
  */
 export function useMessageRows(connectionId, connection) {
   const { userId } = useUserServices();
-  const isReadable = canReadMessages(connection, userId);
+  const isReadable = canReadContent(connection, userId);
   const { history, ...historyState } = useMessageHistory(connectionId, {
     isReadable,
+    lastMessageAt: connection?.lastMessageAt,
   });
   const { unsentMessages, ...outboxState } = useUnsentMessages(connectionId);
   const recipientReadAt = useReadAt(

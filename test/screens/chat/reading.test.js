@@ -68,6 +68,21 @@ test("shows a client their newest messages after a restart offline", async () =>
   expect(await app.findByText("See you on Monday")).toHaveProp("selectable");
 });
 
+test("tells an offline client that newer messages are waiting", async () => {
+  await writeMessages(connectionId, client, ["When do we meet?"]);
+  const firstApp = await launchChat(client);
+  await firstApp.findByText("When do we meet?");
+  const app = await firstApp.restart();
+  await writeMessages(connectionId, therapist, ["See you on Monday"]);
+  await app.findByText("1 unread message");
+  app.setOnline(false);
+
+  await app.press("1 unread message");
+
+  await app.findByText("When do we meet?");
+  expect(app.getByText(/when you are online again/)).toBeVisible();
+});
+
 test("counts a client's unread messages on Home and the tab bar until read", async () => {
   await writeMessages(connectionId, therapist, ["One", "Two"]);
   const app = await launchApp({ account: client });
