@@ -18,7 +18,8 @@ export function SessionFields({ form, connections, isClientFixed }) {
     return { value, error: error && t(error.message), onChange: handleChange };
   }
 
-  // A save whose reply was lost may have used the id for the previous client.
+  // A save whose reply was lost may have used the id, for a session that one
+  // with another client or on another day must not replace.
   const replaceId = () => form.setFieldValue("id", createId());
 
   return (
@@ -31,7 +32,7 @@ export function SessionFields({ form, connections, isClientFixed }) {
         </form.Field>
       )}
       <Row align="flex-start" gap="lg" wrap>
-        <form.Field name="date">
+        <form.Field name="date" listeners={{ onChange: replaceId }}>
           {(field) => (
             <DateTimeField
               mode="date"
