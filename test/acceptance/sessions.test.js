@@ -1,3 +1,4 @@
+import { waitForIdleChannels } from "../support/channelRequests.js";
 import { launchApp } from "../support/launchApp.jsx";
 import {
   openClientSessions,
@@ -12,6 +13,9 @@ test("check 8: after both type notes and the therapist ends, the client reads th
 
   await therapistApp.press("Start session");
   await clientApp.press("Join");
+  await clientApp.findByLabelText("Your note 1");
+  await therapistApp.findByLabelText("Your note 1");
+  await waitForIdleChannels();
   await therapistApp.fill("Your note 1", "Try a short walk.");
   await clientApp.fill("Your note 1", "Mornings are hardest.");
   await clientApp.findByText("Try a short walk.");
