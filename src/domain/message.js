@@ -19,15 +19,3 @@ export const availabilityFormSchema = z.object({
     "chat:errors.availabilityTooLong",
   ),
 });
-
-/** Returns the `{ id, name }` of the member who is not `userId`. */
-export function getOtherMember(connection, userId) {
-  return connection.clientId === userId
-    ? { id: connection.therapistId, name: connection.therapistName }
-    : { id: connection.clientId, name: connection.clientName };
-}
-
-/** After a connection ends, only its client may read the messages. */
-export function canReadMessages(connection, userId) {
-  return connection?.status === "active" || connection?.clientId === userId;
-}

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ListRow } from "#components/lists/ListRow";
 import { ROUTES } from "#constants/routes";
-import { getOtherMember } from "#domain/message";
+import { getOtherMember } from "#domain/connection";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useNextSessionLabel } from "#hooks/connections/useNextSessionLabel";
 

@@ -4,18 +4,19 @@ import { useTranslation } from "react-i18next";
 
 import { PickerField } from "#components/inputs/PickerField";
 import { OptionSheet } from "#components/sheets/OptionSheet";
+import { sortByClientName } from "#domain/caseload";
 
 /** Picks one of `connections` by its client. Other props go to PickerField. */
 export function ClientField({ connections, value, onChange, ...fieldProps }) {
-  const { t } = useTranslation("sessions");
+  const { t, i18n } = useTranslation("sessions");
   const [isOpen, setIsOpen] = useState(false);
-  const options = connections
-    .map(({ id, clientName, clientEmail }) => ({
+  const options = sortByClientName(connections, i18n.language).map(
+    ({ id, clientName, clientEmail }) => ({
       value: id,
       label: clientName,
       description: clientEmail,
-    }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    }),
+  );
 
   return (
     <>

@@ -8,7 +8,7 @@ import { SessionFields } from "#blocks/sessions/SessionFields";
 import { Notice } from "#components/feedback/Notice";
 import { useToast } from "#components/feedback/Toast";
 import { FieldError } from "#components/inputs/FieldError";
-import { useActiveConnections } from "#hooks/sessions/useActiveConnections";
+import { useActiveConnections } from "#hooks/connections/useConnections";
 import { useSessionForm } from "#hooks/sessions/useSessionForm";
 
 /**

@@ -1,5 +1,6 @@
 import { sumBy } from "es-toolkit";
 
+import { listActiveConnections } from "#domain/connection";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import { createConnectionsQuery } from "#services/connections/connectionQueries";
@@ -20,18 +21,21 @@ export function useConnection(connectionId) {
   return { connection: connection ?? null, ...state };
 }
 
+export function useActiveConnections() {
+  const { connections, ...state } = useConnections();
+  return { connections: listActiveConnections(connections), ...state };
+}
+
 /** Returns a client's one active connection, or null. */
 export function useActiveConnection() {
-  const { connections, ...state } = useConnections();
-  const connection = connections.find(({ status }) => status === "active");
-  return { connection: connection ?? null, ...state };
+  const { connections, ...state } = useActiveConnections();
+  return { connection: connections[0] ?? null, ...state };
 }
 
 /** Returns whether a therapist has an active connection with `clientId`. */
 export function useIsConnectedTo(clientId) {
-  return useConnections().connections.some(
-    (connection) =>
-      connection.clientId === clientId && connection.status === "active",
+  return useActiveConnections().connections.some(
+    (connection) => connection.clientId === clientId,
   );
 }
 

@@ -4,7 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { hasText } from "#domain/sessionNotes";
 import { useUserServices } from "#hooks/app/useUserServices";
-import { useActiveConnections } from "#hooks/sessions/useActiveConnections";
+import { useActiveConnections } from "#hooks/connections/useConnections";
 import { useUpcomingSessions } from "#hooks/sessions/useUpcomingSessions";
 import { selectSessionDraftKeys } from "#services/sessions/sessionDrafts";
 

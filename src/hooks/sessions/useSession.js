@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { canReadMessages } from "#domain/message";
+import { canReadContent } from "#domain/connection";
 import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnection } from "#hooks/connections/useConnections";
@@ -45,7 +45,7 @@ export function useSession(sessionId) {
   );
   const loadState = combineLoadStates([sessionState, connectionState]);
 
-  return canReadMessages(connection, userId)
+  return canReadContent(connection, userId)
     ? { session, connection, ...loadState }
     : { session: null, connection: null, ...loadState };
 }

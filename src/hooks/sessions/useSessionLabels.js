@@ -1,4 +1,4 @@
-import { getOtherMember } from "#domain/message";
+import { getOtherMember } from "#domain/connection";
 import { getDisplayStatus, getSessionStart } from "#domain/session";
 import { useCurrentMinute } from "#hooks/app/useClock";
 import { useUserServices } from "#hooks/app/useUserServices";

@@ -1,6 +1,6 @@
 import { keyBy, uniqBy } from "es-toolkit";
 
-import { canReadMessages } from "#domain/message";
+import { canReadContent } from "#domain/connection";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnections } from "#hooks/connections/useConnections";
 import { combineLoadStates } from "#hooks/query/combineLoadStates";
@@ -26,7 +26,7 @@ export function useSessionSections(connectionId) {
       session,
       connection: connectionsById[session.connectionId],
     }))
-    .filter(({ connection }) => canReadMessages(connection, userId));
+    .filter(({ connection }) => canReadContent(connection, userId));
   const sections = SECTION_STATUSES.map((status) => ({
     key: status,
     data: rows.filter(({ session }) => session.status === status),

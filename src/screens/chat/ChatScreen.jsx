@@ -7,7 +7,7 @@ import { Composer } from "#blocks/chat/Composer";
 import { EndedChatFooter } from "#blocks/chat/EndedChatFooter";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { Divider } from "#components/containers/Divider";
-import { getOtherMember } from "#domain/message";
+import { getOtherMember } from "#domain/connection";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnection } from "#hooks/connections/useConnections";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ZoomableImage } from "#blocks/chat/ZoomableImage";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { EmptyState } from "#components/states/EmptyState";
-import { canReadMessages } from "#domain/message";
+import { canReadContent } from "#domain/connection";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnection } from "#hooks/connections/useConnections";
 
@@ -19,7 +19,7 @@ export function ImageViewerScreen({ route }) {
       isTitleCompact
       isScrollable={false}
     >
-      {canReadMessages(connection, userId) ? (
+      {canReadContent(connection, userId) ? (
         <ZoomableImage uri={uri} label={t("attachments.fullScreenPicture")} />
       ) : (
         <EmptyState title={t("attachments.unavailable")} />

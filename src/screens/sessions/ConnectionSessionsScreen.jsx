@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { SessionListLayout } from "#blocks/sessions/SessionListLayout";
-import { getOtherMember } from "#domain/message";
+import { getOtherMember } from "#domain/connection";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnection } from "#hooks/connections/useConnections";
 

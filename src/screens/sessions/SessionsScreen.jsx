@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { OrphanedDrafts } from "#blocks/sessions/OrphanedDrafts";
 import { SessionListLayout } from "#blocks/sessions/SessionListLayout";
 import { ROUTES } from "#constants/routes";
-import { useActiveConnections } from "#hooks/sessions/useActiveConnections";
+import { useActiveConnections } from "#hooks/connections/useConnections";
 
 export function SessionsScreen({ navigation }) {
   const { t } = useTranslation("sessions");
