@@ -1,3 +1,4 @@
+import Unlink from "lucide-react-native/icons/unlink";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,6 +15,7 @@ export function EndTreatmentButton({ connection }) {
     <>
       <Button
         label={t("endTreatment.open")}
+        icon={Unlink}
         variant="dangerText"
         onPress={() => setIsConfirming(true)}
       />
@@ -24,7 +26,6 @@ export function EndTreatmentButton({ connection }) {
         message={t("endTreatment.message")}
         confirmLabel={t("endTreatment.confirm")}
         mutation={ending}
-
         onClose={() => setIsConfirming(false)}
       />
     </>

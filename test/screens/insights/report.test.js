@@ -51,7 +51,7 @@ test("adds the entries and the private ones when both are switched on", async ()
   const app = await launchReport();
 
   await app.press("The registrations themselves", "switch");
-  await app.press("Registrations marked “Only for me”", "switch");
+  await app.press("Include “Only for me”", "switch");
 
   expect(await shareReport(app)).toMatch(/Private text.*Shared text/s);
 });
