@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   groupedRow: {
     minHeight: 56,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    paddingVertical: spacing.md,
   },
 });

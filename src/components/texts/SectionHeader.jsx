@@ -32,5 +32,5 @@ export function SectionHeader({
 const styles = StyleSheet.create({
   title: { flex: 1 },
   // The negative margin keeps headers with and without an action equally tall.
-  action: { marginVertical: -9, maxWidth: "50%" },
+  action: { alignItems: "flex-end", marginVertical: -9, maxWidth: "50%" },
 });

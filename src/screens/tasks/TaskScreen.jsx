@@ -1,5 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { TaskCard } from "#blocks/tasks/TaskCard";
@@ -43,6 +44,7 @@ export function TaskScreen({ navigation, route }) {
         <LinkButton
           label={t("common:edit")}
           onPress={() => navigation.navigate(ROUTES.TASK_EDITOR, { taskId })}
+          style={styles.editButton}
         />
       }
       footer={
@@ -59,3 +61,7 @@ export function TaskScreen({ navigation, route }) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { alignItems: "flex-end" },
+});
