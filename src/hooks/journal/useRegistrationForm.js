@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { noop } from "es-toolkit";
 import { useMemo } from "react";
 import { Keyboard } from "react-native";
 
@@ -30,9 +31,11 @@ export function useRegistrationForm({ draft, onFinish }) {
     [original, getFeelingLabel],
   );
 
-  function finishEditing(outcome) {
-    removeDraft(services, original.id);
-    onFinish(outcome);
+  function finishEditing(mutation, registration, outcome) {
+    // Unlike `onSuccess`, the promise also settles after the editor has closed.
+    mutation
+      .mutateAsync(registration, { onSuccess: () => onFinish(outcome) })
+      .then(() => removeDraft(services, original.id), noop);
   }
 
   function handleChange({ formApi }) {
@@ -44,15 +47,11 @@ export function useRegistrationForm({ draft, onFinish }) {
 
   function handleSubmit(registration) {
     Keyboard.dismiss();
-    saveMutation.mutate(registration, {
-      onSuccess: () => finishEditing("saved"),
-    });
+    finishEditing(saveMutation, registration, "saved");
   }
 
   function deleteOriginal() {
-    deleteMutation.mutate(original, {
-      onSuccess: () => finishEditing("deleted"),
-    });
+    finishEditing(deleteMutation, original, "deleted");
   }
 
   const form = useSchemaForm({

@@ -6,17 +6,22 @@ import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { Button } from "#components/buttons/Button";
 import { useToast } from "#components/feedback/Toast";
 import { ROUTES } from "#constants/routes";
+import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
 
 /** Asks for a code and then for consent. With the param `invite`, only the latter. */
 export function ConnectScreen({ navigation, route }) {
   const { t } = useTranslation("connections");
   const showToast = useToast();
   const invite = route.params?.invite;
-  const closeScreen = () => navigation.goBack();
+  const closeScreen = useCloseScreen();
 
   function handleConnected() {
     showToast({ message: t("connect.done", { name: invite.therapistName }) });
-    navigation.popTo(ROUTES.MAIN, { screen: ROUTES.THERAPY });
+    if (navigation.isFocused()) {
+      navigation.popTo(ROUTES.MAIN, { screen: ROUTES.THERAPY });
+    } else {
+      closeScreen();
+    }
   }
 
   if (!invite) {

@@ -4,17 +4,17 @@ import { IdentityProofForm } from "#blocks/account/IdentityProofForm";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { useToast } from "#components/feedback/Toast";
 import { useHasPassword, useSecurityMutation } from "#hooks/auth/useSecurity";
+import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
 
-export function PasswordScreen({ navigation }) {
+export function PasswordScreen() {
   const { t } = useTranslation("settings");
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const action = useHasPassword() ? "change" : "set";
   const setPassword = useSecurityMutation("setPassword", {
     onSuccess() {
       showToast({ message: t("password.saved") });
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     },
   });
 

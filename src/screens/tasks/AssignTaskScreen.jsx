@@ -5,11 +5,13 @@ import { TaskEditor } from "#blocks/tasks/TaskEditor";
 import { Notice } from "#components/feedback/Notice";
 import { useToast } from "#components/feedback/Toast";
 import { useConnection } from "#hooks/connections/useConnections";
+import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
 import { useAssignTask } from "#hooks/tasks/useAssignedTasks";
 import { useTaskForm } from "#hooks/tasks/useTaskForm";
 
-export function AssignTaskScreen({ navigation, route }) {
+export function AssignTaskScreen({ route }) {
   const { t } = useTranslation("tasks");
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const { connectionId } = route.params;
   const { connection } = useConnection(connectionId);
@@ -18,7 +20,7 @@ export function AssignTaskScreen({ navigation, route }) {
     mutation: useAssignTask(connection?.clientId),
     onSaved: () => {
       showToast({ message: t("assign.done") });
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -5,17 +5,19 @@ import { AssignerNotice } from "#blocks/tasks/AssignerNotice";
 import { DeleteTaskButton } from "#blocks/tasks/DeleteTaskButton";
 import { TaskEditor } from "#blocks/tasks/TaskEditor";
 import { useToast } from "#components/feedback/Toast";
+import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
 import { useTaskForm } from "#hooks/tasks/useTaskForm";
 import { useSaveTask, useTask } from "#hooks/tasks/useTasks";
 
-function ClientTaskEditor({ navigation, taskId }) {
+function ClientTaskEditor({ taskId }) {
   const { t } = useTranslation("tasks");
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const [openedTask] = useState(useTask(taskId).task);
 
   function closeEditor(message) {
     showToast({ message });
-    navigation.goBack();
+    closeScreen();
   }
 
   const taskForm = useTaskForm({
@@ -45,9 +47,7 @@ function ClientTaskEditor({ navigation, taskId }) {
 }
 
 /** Edits the loaded task `route.params.taskId`, or a new task. */
-export function TaskEditorScreen({ navigation, route }) {
+export function TaskEditorScreen({ route }) {
   const taskId = route.params?.taskId;
-  return (
-    <ClientTaskEditor key={taskId} navigation={navigation} taskId={taskId} />
-  );
+  return <ClientTaskEditor key={taskId} taskId={taskId} />;
 }

@@ -15,11 +15,13 @@ import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 import { isNewRegistration } from "#domain/registrationForm";
 import { useDraftOriginals } from "#hooks/journal/useRegistrationDrafts";
 import { useRegistrationForm } from "#hooks/journal/useRegistrationForm";
+import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
 
 /** Edits `draft`. `isRestored` says that it holds earlier, unsaved input. */
 export function RegistrationEditor({ draft, isRestored, onDiscard }) {
   const { t } = useTranslation("journal");
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const [isDiscardSheetVisible, setIsDiscardSheetVisible] = useState(false);
   const { original } = draft;
@@ -39,8 +41,8 @@ export function RegistrationEditor({ draft, isRestored, onDiscard }) {
   );
 
   function handleFinish(outcome) {
-    navigation.goBack();
-    // Comes after goBack, so that it replaces the toast of "beforeRemove".
+    closeScreen();
+    // Comes last, so that it replaces the toast of "beforeRemove".
     showToast({ message: t(`editor.outcomes.${outcome}`) });
   }
 
