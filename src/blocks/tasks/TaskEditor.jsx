@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "#blocks/forms/FormTextField";
+import { RestoredDraftNotice } from "#blocks/forms/RestoredDraftNotice";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { StepFields } from "#blocks/tasks/StepFields";
 import { TaskScheduleFields } from "#blocks/tasks/TaskScheduleFields";
-import { Notice } from "#components/feedback/Notice";
 import { FieldError } from "#components/inputs/FieldError";
 import { useDragController } from "#hooks/tasks/useRowDrag";
 
@@ -41,13 +41,7 @@ export function TaskEditor({ title, taskForm, submitLabel, notice, children }) {
         dragController.setScrollOffset(nativeEvent.contentOffset.y)
       }
     >
-      {isDraftRestored && (
-        <Notice
-          message={t("editor.draftRestored")}
-          actionLabel={t("editor.discardDraft")}
-          onActionPress={discardDraft}
-        />
-      )}
+      {isDraftRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       {notice}
       <FormTextField
         form={form}

@@ -104,7 +104,7 @@ test("a draft survives a restart, and is gone once it is saved", async () => {
   expect(await restartedApp.findByLabelText("Title")).toHaveDisplayValue("");
 });
 
-test("a draft survives Back, and can be discarded", async () => {
+test("a draft survives Back, and is discarded after a confirmation", async () => {
   const { app } = await launchEditor(TASK);
   await app.press("Add step");
   await app.fill("Step 4", "Keys");
@@ -113,6 +113,7 @@ test("a draft survives Back, and can be discarded", async () => {
   expect(await app.findByLabelText("Step 4")).toHaveDisplayValue("Keys");
 
   await app.press("Discard changes");
+  await app.press("Discard");
 
   expect(getStepTexts(app)).toEqual(STEP_TEXTS);
 });

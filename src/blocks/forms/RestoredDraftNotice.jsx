@@ -1,0 +1,30 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Notice } from "#components/feedback/Notice";
+import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
+
+/** Says that a form holds earlier, unsaved input, and asks before `onDiscard`. */
+export function RestoredDraftNotice({ onDiscard }) {
+  const { t } = useTranslation("layout");
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Notice
+        message={t("draft.restored")}
+        actionLabel={t("draft.discard")}
+        onActionPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t("draft.discardTitle")}
+        message={t("draft.discardMessage")}
+        confirmLabel={t("draft.confirmDiscard")}
+        isDestructive
+        onConfirm={onDiscard}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
