@@ -1,5 +1,6 @@
 import { connectAuthEmulator } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
+import * as lite from "firebase/firestore/lite";
 import { connectFunctionsEmulator } from "firebase/functions";
 
 import { createFirebaseClient } from "../../src/services/firebase/createFirebaseClient.js";
@@ -19,6 +20,11 @@ export function createEmulatorClient({
     disableWarnings: true,
   });
   connectFunctionsEmulator(client.functions, host, ports.functions);
+  lite.connectFirestoreEmulator(
+    lite.getFirestore(client.app),
+    host,
+    ports.firestore,
+  );
 
   return {
     ...client,

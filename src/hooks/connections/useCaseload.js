@@ -8,7 +8,7 @@ import { listActiveConnections } from "#domain/connection";
 import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnections } from "#hooks/connections/useConnections";
-import { fetchLastActivity } from "#services/connections/sharedRegistrationQueries";
+import { fetchLastActivity } from "#services/connections/fetchLastActivity";
 
 const LAST_ACTIVITY_STALE_TIME_MS = 15 * 60_000;
 

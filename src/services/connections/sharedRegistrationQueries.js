@@ -1,12 +1,5 @@
-import { compact, zipObject } from "es-toolkit";
-import {
-  collection,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-} from "firebase/firestore";
+import { compact } from "es-toolkit";
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
 
 import {
   getEarliestInstant,
@@ -49,20 +42,4 @@ export function createSharedRegistrationsQuery({ firestore }, criteria) {
         onError,
       ),
   };
-}
-
-/**
- * Returns the `occurredAt` of each client's newest shared registration, or
- * null, by client id. It costs one read a client.
- */
-export async function fetchLastActivity({ firestore }, clientIds) {
-  const snapshots = await Promise.all(
-    clientIds.map((clientId) =>
-      getDocsFromServer(buildQuery(firestore, { clientId, maxCount: 1 })),
-    ),
-  );
-  return zipObject(
-    clientIds,
-    snapshots.map(({ docs }) => docs[0]?.get("occurredAt") ?? null),
-  );
 }

@@ -6,6 +6,7 @@ import {
   memoryLocalCache,
   setLogLevel,
 } from "firebase/firestore";
+import { setLogLevel as setLiteLogLevel } from "firebase/firestore/lite";
 import { getFunctions } from "firebase/functions";
 
 /**
@@ -21,6 +22,7 @@ export function createFirebaseClient({
 }) {
   // At its default level the SDK logs a failed request with the user's text.
   setLogLevel("silent");
+  setLiteLogLevel("silent");
 
   // The default cache keeps documents after their listener ends, and replays
   // them to the next one even if the user may no longer read them.

@@ -3,14 +3,14 @@ import {
   collection,
   doc,
   documentId,
-  getDocsFromServer,
-  limit,
   onSnapshot,
-  orderBy,
   query,
   runTransaction,
   where,
 } from "firebase/firestore";
+import * as lite from "firebase/firestore/lite";
+
+import { fetchDocuments } from "#services/firebase/fetchDocuments";
 
 const REJECTION_CODES = ["permission-denied", "invalid-argument"];
 
@@ -83,16 +83,12 @@ export function createRemoteCollection({ firestore, parentPath, name }) {
     }
   }
 
-  async function fetchPage(afterRevision, pageSize) {
-    const snapshot = await getDocsFromServer(
-      query(
-        collectionRef,
-        where("revision", ">", afterRevision),
-        orderBy("revision"),
-        limit(pageSize),
-      ),
-    );
-    return snapshot.docs.map((document) => document.data());
+  function fetchPage(afterRevision, pageSize) {
+    return fetchDocuments(firestore, collectionRef.path, [
+      lite.where("revision", ">", afterRevision),
+      lite.orderBy("revision"),
+      lite.limit(pageSize),
+    ]);
   }
 
   function subscribeToRevision(onRevision, onError) {

@@ -3,6 +3,7 @@ import { doc, runTransaction } from "firebase/firestore/lite";
 import { createId } from "#domain/ids";
 
 import { adminFirestore } from "../../support/adminFirestore.js";
+import { waitForIdleChannels } from "../../support/channelRequests.js";
 import { waitUntil } from "../../support/waitUntil.js";
 import { createOneDevice } from "./support/devices.js";
 
@@ -25,6 +26,7 @@ test("follows the top-level counter and collection of articles", async () => {
   const { phone } = await createOneDevice(["articles"]);
   phone.setOnline(true);
   await phone.sync.syncNow();
+  await waitForIdleChannels();
   const id = createId();
 
   await writeArticleTombstone(id);

@@ -146,17 +146,18 @@ test("queries no records for a launch with nothing new, nor for its own save", a
   await syncInOrder(phone);
   await phone.restart();
   const sendSpy = jest.spyOn(XMLHttpRequest.prototype, "send");
-  const getRequestBodies = () => sendSpy.mock.calls.join();
+  const fetchSpy = jest.spyOn(globalThis, "fetch");
 
   phone.setOnline(true);
-  await waitUntil(() => expect(getRequestBodies()).toContain("addTarget"));
+  await waitUntil(() =>
+    expect(sendSpy.mock.calls.join()).toContain("addTarget"),
+  );
   for (const text of ["First", "Second"]) {
     await editRecord(phone.registrations, id, { text });
     await waitUntilPushed(phone.registrations);
   }
 
-  expect(getRequestBodies()).not.toContain(
-    encodeURIComponent('"collectionId":"registrations"'),
-  );
+  expect(fetchSpy.mock.calls.join()).not.toContain(":runQuery");
+  fetchSpy.mockRestore();
   sendSpy.mockRestore();
 });
