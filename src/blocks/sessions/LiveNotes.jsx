@@ -4,23 +4,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CardLoadState } from "#blocks/sessions/CardLoadState";
-import { NoteCard, ReadOnlyNote } from "#blocks/sessions/NoteCard";
-import { NoteInput } from "#blocks/sessions/NoteInput";
+import { LiveNoteList } from "#blocks/sessions/LiveNoteList";
 import { NotesSection } from "#blocks/sessions/NotesSection";
 import { Button } from "#components/buttons/Button";
 import { Notice } from "#components/feedback/Notice";
 import { createId } from "#domain/ids";
-import { hasText } from "#domain/sessionNotes";
 import { useUserServices } from "#hooks/app/useUserServices";
-import { useCanSendNotes, useNote } from "#hooks/sessions/useNotes";
-
-function OtherMemberNote({ sessionId, noteId, connection }) {
-  const note = useNote({ sessionId, noteId });
-  return (
-    note &&
-    hasText(note) && <ReadOnlyNote connection={connection} note={note} />
-  );
-}
+import { useCanSendNotes } from "#hooks/sessions/useNotes";
 
 /**
  * Appends a blank note to `headers` after `addNote`, and for a user who has no
@@ -37,37 +27,19 @@ function useBlankNote(headers, authorId) {
   const isShown = !isStored && (blankNote.isRequested || !hasOwnNote);
 
   return {
-    rows: isShown ? [...headers, blankNote] : headers,
+    rows: isShown ? [...headers, { id: blankNote.id, authorId }] : headers,
+    addedNoteId: blankNote.isRequested ? blankNote.id : null,
     addNote: () =>
       setBlankNote({ id: createId(), authorId, isRequested: true }),
   };
 }
 
-/** The page that both members type in. Each row observes its own text. */
+/** The page that both members type in. */
 export function LiveNotes({ sessionId, connection, headers, loadState }) {
   const { t } = useTranslation("sessions");
   const { userId } = useUserServices();
   const canSend = useCanSendNotes();
-  const { rows, addNote } = useBlankNote(headers, userId);
-  const ownRows = rows.filter(({ authorId }) => authorId === userId);
-
-  function renderRow(row) {
-    const noteProps = { sessionId, noteId: row.id };
-    if (row.authorId !== userId) {
-      return (
-        <OtherMemberNote key={row.id} connection={connection} {...noteProps} />
-      );
-    }
-    return (
-      <NoteCard key={row.id} connection={connection} authorId={userId}>
-        <NoteInput
-          number={ownRows.indexOf(row) + 1}
-          autoFocus={row.isRequested}
-          {...noteProps}
-        />
-      </NoteCard>
-    );
-  }
+  const { rows, addedNoteId, addNote } = useBlankNote(headers, userId);
 
   return (
     <NotesSection description={t("notes.shared")}>
@@ -82,7 +54,12 @@ export function LiveNotes({ sessionId, connection, headers, loadState }) {
       {loadState.status !== "ready" && (
         <CardLoadState title={t("notes.earlier")} {...loadState} />
       )}
-      {rows.map(renderRow)}
+      <LiveNoteList
+        sessionId={sessionId}
+        connection={connection}
+        rows={rows}
+        addedNoteId={addedNoteId}
+      />
       <Button
         variant="secondary"
         icon={Plus}
