@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import { compact, memoize } from "es-toolkit";
 
 import { getRegistrationDate } from "#domain/registration";
 import { normalizeSearchText } from "#domain/text";
@@ -28,27 +28,19 @@ const getSearchableText = memoize(
   { cache: new WeakMap() },
 );
 
-function createSearchPredicate(searchText, getFeelingLabel) {
-  const terms = normalizeSearchText(searchText)
-    .split(TERM_SEPARATOR)
-    .filter(Boolean);
-  const getSearchableLabel = memoize((feeling) =>
-    normalizeSearchText(getFeelingLabel(feeling)),
-  );
-  return (registration) =>
-    terms.every(
-      (term) =>
-        getSearchableText(registration).includes(term) ||
-        registration.feelings.some((feeling) =>
-          getSearchableLabel(feeling).includes(term),
-        ),
+function createSearchPredicates(searchText, getFeelingLabel) {
+  const terms = normalizeSearchText(searchText).split(TERM_SEPARATOR);
+  return compact(terms).map((term) => {
+    const matchesFeeling = memoize((feeling) =>
+      normalizeSearchText(getFeelingLabel(feeling)).includes(term),
     );
+    return (registration) =>
+      getSearchableText(registration).includes(term) ||
+      registration.feelings.some(matchesFeeling);
+  });
 }
 
 function isInDateRange(registration, { startDate, endDate }) {
-  if (!startDate && !endDate) {
-    return true;
-  }
   const date = getRegistrationDate(registration);
   return (!startDate || date >= startDate) && (!endDate || date <= endDate);
 }
@@ -62,12 +54,15 @@ export function hasActiveFilters({ searchText, type, startDate, endDate }) {
  * in a text field or in a feeling's label, whatever its case and accents.
  */
 export function filterRegistrations(registrations, filters, getFeelingLabel) {
-  const { searchText, type } = filters;
-  const matchesSearch = createSearchPredicate(searchText, getFeelingLabel);
-  return registrations.filter(
-    (registration) =>
-      (!type || registration.type === type) &&
-      isInDateRange(registration, filters) &&
-      matchesSearch(registration),
+  const { searchText, type, startDate, endDate } = filters;
+  const predicates = compact([
+    type && ((registration) => registration.type === type),
+    (startDate || endDate) &&
+      ((registration) => isInDateRange(registration, filters)),
+    ...createSearchPredicates(searchText, getFeelingLabel),
+  ]);
+  return predicates.reduce(
+    (matches, predicate) => matches.filter(predicate),
+    registrations,
   );
 }

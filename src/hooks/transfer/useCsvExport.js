@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import { getLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +16,7 @@ export function useCsvExport() {
   const labels = {
     ...useRegistrationLabels(),
     getColumnLabel: (name) => t(`csv.columns.${name}`),
-    getBooleanLabel: (value) => (value ? t("csv.yes") : t("csv.no")),
+    getBooleanLabel: memoize((value) => (value ? t("csv.yes") : t("csv.no"))),
   };
 
   function shareCsv(registrations) {
