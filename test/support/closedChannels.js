@@ -4,7 +4,7 @@ const HEALTH_CHECK_DELAY_MS = 10_000;
 const CHANNEL_TIMEOUT_MS = 45_000;
 
 const timers = [];
-const requests = [];
+const requests = new Set();
 
 export function trackTimer(timer, delayMs) {
   if ([HEALTH_CHECK_DELAY_MS, CHANNEL_TIMEOUT_MS].includes(delayMs)) {
@@ -13,7 +13,8 @@ export function trackTimer(timer, delayMs) {
 }
 
 export function trackRequest(request) {
-  requests.push(request);
+  requests.add(request);
+  request.addEventListener("loadend", () => requests.delete(request));
 }
 
 /** Call this once every client is closed. */
@@ -21,7 +22,8 @@ export function stopClosedChannels() {
   for (const timer of timers.splice(0)) {
     timer.close();
   }
-  for (const request of requests.splice(0)) {
+  for (const request of requests) {
     request.onreadystatechange = null;
   }
+  requests.clear();
 }
