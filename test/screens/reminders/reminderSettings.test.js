@@ -6,6 +6,7 @@ import { toDeviceTime } from "#domain/calendar";
 import { createClient, createTherapist } from "../../support/accounts.js";
 import { launchApp } from "../../support/launchApp.jsx";
 import { waitForPendingReminders } from "../../support/reminders.js";
+import { createUsersWithSession } from "../../support/sessions.js";
 import { launchSettings, pressLabels } from "../../support/settings.js";
 import { launchWithTasks } from "../../support/taskActions.js";
 import { buildTask } from "../../support/tasks.js";
@@ -13,6 +14,8 @@ import { addTeardown } from "../../support/teardowns.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 const TASK = buildTask({ dueDate: "2099-02-01" });
+
+const getTitle = (reminder) => reminder.title;
 
 /** Waits until each of the many journal reminders has the value `expected`. */
 function waitForJournalReminders(app, getValue, expected) {
@@ -34,6 +37,33 @@ test("the task switch stops and restores the reminders", async () => {
   await waitForPendingReminders(notifier, [{ id: TASK.id }]);
 });
 
+test("the session switch stops and restores the reminders", async () => {
+  const { therapist } = await createUsersWithSession({
+    scheduledAt: new Date("2099-02-01"),
+  });
+  const app = await launchSettings(therapist);
+  const { notifier } = app.adapters;
+  const reminders = await waitForPendingReminders(notifier, [{}]);
+
+  await pressLabels(app, "Session reminders");
+  await waitForPendingReminders(notifier, []);
+  await pressLabels(app, "Session reminders");
+
+  await waitForPendingReminders(notifier, reminders);
+});
+
+test("the journal switch stops the reminders", async () => {
+  const app = await launchSettings(
+    await createClient(),
+    "Daily journal reminder",
+  );
+  await waitForJournalReminders(app, getTitle, "A moment for yourself?");
+
+  await pressLabels(app, "Daily journal reminder");
+
+  await waitForPendingReminders(app.adapters.notifier, []);
+});
+
 test("the journal reminder asks for permission, and comes at the chosen time", async () => {
   const app = await launchSettings(await createClient());
   app.adapters.notifier.setPermission("undetermined");
@@ -46,7 +76,6 @@ test("the journal reminder asks for permission, and comes at the chosen time", a
 });
 
 test("pending reminders follow a change of language", async () => {
-  const getTitle = (reminder) => reminder.title;
   const app = await launchSettings(
     await createClient(),
     "Daily journal reminder",

@@ -5,8 +5,10 @@ import { themes } from "#styles/themes";
 
 import { createClient, createTherapist } from "../../support/accounts.js";
 import { readDocument } from "../../support/adminFirestore.js";
+import { getDateDaysAgo } from "../../support/insights.js";
 import { addRegistration, writeRegistrations } from "../../support/journal.js";
 import { launchApp } from "../../support/launchApp.jsx";
+import { buildMoods } from "../../support/moods.js";
 import { launchSettings, pressLabels } from "../../support/settings.js";
 import { addTeardown } from "../../support/teardowns.js";
 import { waitUntil } from "../../support/waitUntil.js";
@@ -79,6 +81,33 @@ test("follows a Dutch phone, in the app and in mails", async () => {
 
   expect(await app.findByLabelText("Instellingen")).toBeVisible();
   await waitForUser(client, { preferences: { language: "nl" } });
+});
+
+describe("after a change to Dutch", () => {
+  async function launchInDutch(registrations) {
+    const client = await createClient();
+    await writeRegistrations(client, registrations);
+    return launchSettings(client, "Language", "Nederlands", "Terug");
+  }
+
+  test("a registration has a Dutch date and feeling", async () => {
+    const app = await launchInDutch(
+      buildMoods("2024-05-30", [5], { feelings: ["tired"] }),
+    );
+
+    await app.openTab("Dagboek");
+
+    expect(await app.findByText("Donderdag 30 mei 2024")).toBeVisible();
+    expect(app.getByText("Moe")).toBeVisible();
+  });
+
+  test("a mean has a decimal comma", async () => {
+    const app = await launchInDutch(buildMoods(getDateDaysAgo(2), [4, 4, 5]));
+
+    await pressLabels(app, /Open Inzichten/);
+
+    expect(await app.findByLabelText(/^Grafiek .* Laagste 4,3 /)).toBeVisible();
+  });
 });
 
 test("shows what has not synced, until it has", async () => {
