@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { createTextSchema } from "#domain/text";
 
-export const MAX_MESSAGE_LENGTH = 5000;
+const MAX_MESSAGE_LENGTH = 5000;
 export const MAX_AVAILABILITY_NOTE_LENGTH = 500;
 
 /** The time without progress after which an unsent message shows as failed. */

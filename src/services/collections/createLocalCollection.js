@@ -104,11 +104,6 @@ export function createLocalCollection({
     });
   }
 
-  /** Deletes without a tombstone. Only for a collection that does not sync. */
-  function purge(id) {
-    return updateRecords([id], () => undefined);
-  }
-
   async function purgeSynced() {
     await load();
     await updateRecords(getStoredIds(), (storedRecord) =>
@@ -136,7 +131,6 @@ export function createLocalCollection({
     saveManyGenerated,
     updateGenerated,
     remove,
-    purge,
     purgeSynced,
     retry,
   };

@@ -92,7 +92,7 @@ test("replaces a removed record with a tombstone that keeps only tombstoneFields
 test("leaves nothing in storage of a purged record", async () => {
   await notes.save({ id: "a" });
 
-  await notes.purge("a");
+  await notes.updateRecords(["a"], () => undefined);
 
   expect(notes.getUnsyncedRecords()).toEqual([]);
   expect(await storage.listKeys()).toEqual([]);
