@@ -1,5 +1,5 @@
 import { upperFirst } from "es-toolkit";
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -19,7 +19,7 @@ import { WEEKDAYS } from "#domain/patterns";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { spacing } from "#styles/tokens";
 
-export function MoodCalendarCard({
+export const MoodCalendarCard = memo(function MoodCalendarCard({
   registrations,
   month,
   today,
@@ -79,7 +79,7 @@ export function MoodCalendarCard({
       </Stack>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
