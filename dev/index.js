@@ -8,6 +8,7 @@ import { App } from "../src/App.jsx";
 import { createAuthPersistence } from "../src/services/firebase/createAuthPersistence.js";
 import { createEmulatorClient } from "./emulators/createEmulatorClient.js";
 import { DEV_ENVIRONMENT } from "./emulators/environments.js";
+import { installBrowserSharing } from "./standIns/browserSharing.js";
 import { createBrowserStandIns } from "./standIns/createBrowserStandIns.js";
 
 function createPhoneSetup() {
@@ -21,8 +22,10 @@ function createPhoneSetup() {
 }
 
 function createBrowserSetup() {
+  const standIns = createBrowserStandIns();
+  installBrowserSharing(standIns.fileSystem);
   return {
-    adapters: { ...createDeviceAdapters(), ...createBrowserStandIns() },
+    adapters: { ...createDeviceAdapters(), ...standIns },
     persistence: browserLocalPersistence,
   };
 }
