@@ -18,9 +18,9 @@ import { CONNECTED_CLIENTS, LOGINS } from "./logins.js";
 import { seedSyncedRecords } from "./syncedRecords.js";
 
 const DAY_COUNT = 90;
-const GAP_PROBABILITY = 0.1;
+const GAP_INTERVAL_DAYS = 9;
 const SECOND_ENTRY_PROBABILITY = 0.3;
-const PRIVATE_PROBABILITY = 0.08;
+const PRIVATE_PROBABILITY = 0.3;
 const ENTRY_OFFSET_PER_CLIENT = 8;
 const WEEKDAY_MOOD_OFFSETS = [0.5, -0.9, -0.4, 0, 0, 0.3, 0.9];
 
@@ -93,20 +93,22 @@ function buildRegistration({ clientId, daysAgo, entryIndex, pickEntry }) {
     occurredAt: time.toISOString(),
     utcOffsetMinutes: getDeviceUtcOffset(time.toISOString()),
     updatedAt: time.toISOString(),
-    isPrivate: hashToFraction(`${id}/private`) < PRIVATE_PROBABILITY,
+    isPrivate:
+      entryIndex > 0 && hashToFraction(`${id}/private`) < PRIVATE_PROBABILITY,
     conflictOfId: null,
     thoughtRecord: answers && { ...answers, moodAfter: mood + 2 },
   });
 }
 
 function getEntryCount(clientId, daysAgo) {
-  if (daysAgo === COURSES_BY_CLIENT_ID[clientId].inactiveDayCount) {
+  const dayIndex = daysAgo - COURSES_BY_CLIENT_ID[clientId].inactiveDayCount;
+  if (dayIndex === 0) {
     return 2;
   }
-  const fraction = hashToFraction(`${clientId}-${daysAgo}`);
-  if (fraction < GAP_PROBABILITY) {
+  if (dayIndex % GAP_INTERVAL_DAYS === 0) {
     return 0;
   }
+  const fraction = hashToFraction(`${clientId}-${daysAgo}`);
   return fraction > 1 - SECOND_ENTRY_PROBABILITY ? 2 : 1;
 }
 

@@ -3,12 +3,19 @@ import { getConnectedClient, LOGINS } from "../../seed/logins.js";
 // No other scene uses this login, so its phone has no data yet.
 const clientOnNewPhone = getConnectedClient("mei");
 
+function waitForSkeleton({ findByRole }) {
+  return findByRole("common:loading", "progressbar").waitFor();
+}
+
 function createFirstSyncScene(tabName) {
   return {
     name: `loading-${tabName.toLowerCase()}`,
     login: clientOnNewPhone,
-    prepare: (driver) => driver.holdRequests(/Listen/, "syncCounters"),
-    open: (driver) => driver.openTab(tabName),
+    prepare: (driver) => driver.holdRequests(/:runQuery/, "revision"),
+    async open(driver) {
+      await driver.openTab(tabName);
+      await waitForSkeleton(driver);
+    },
   };
 }
 
@@ -21,6 +28,7 @@ export const scenes = [
       await driver.waitForText(LOGINS.client.displayName);
       await driver.holdRequests(/Listen/, "addTarget");
       await driver.press(LOGINS.client.displayName);
+      await waitForSkeleton(driver);
     },
   },
 ];

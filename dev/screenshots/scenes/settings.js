@@ -34,6 +34,18 @@ export const scenes = [
       await waitForText(/\d\d (items|onderdelen)/);
     },
   },
+  {
+    name: "json-export-ready",
+    login: newClient,
+    async open({ page, press }) {
+      await press("layout:settings");
+      await press("settings:export.title");
+      await Promise.all([
+        page.waitForEvent("download"),
+        press("settings:export.start"),
+      ]);
+    },
+  },
   createScene(
     "helpdesk-empty",
     newClient,
@@ -42,8 +54,8 @@ export const scenes = [
   ),
   {
     name: "app-lock-offer",
-    login: newClient,
-    open: ({ scrollToText }) => scrollToText("tasks:today.title"),
+    login: client,
+    open: ({ scrollToText }) => scrollToText("settings:lock.offer.title"),
   },
   {
     name: "sign-out",
