@@ -1,14 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { RestoredDraftNotice } from "#blocks/forms/RestoredDraftNotice";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { CancelSessionButton } from "#blocks/sessions/CancelSessionButton";
 import { SessionFields } from "#blocks/sessions/SessionFields";
-import { Notice } from "#components/feedback/Notice";
 import { useToast } from "#components/feedback/Toast";
 import { FieldError } from "#components/inputs/FieldError";
 import { useActiveConnections } from "#hooks/connections/useConnections";
+import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
 import { useSessionForm } from "#hooks/sessions/useSessionForm";
 
 /**
@@ -17,7 +17,7 @@ import { useSessionForm } from "#hooks/sessions/useSessionForm";
  */
 export function SessionEditor({ session, connection }) {
   const { t } = useTranslation("sessions");
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const { connections } = useActiveConnections();
   const { form, mutation, isDraftRestored, discardDraft } = useSessionForm({
@@ -26,7 +26,7 @@ export function SessionEditor({ session, connection }) {
     connections,
     onSaved: () => {
       showToast({ message: t("editor.saved") });
-      navigation.goBack();
+      closeScreen();
     },
   });
 
@@ -45,13 +45,7 @@ export function SessionEditor({ session, connection }) {
       subtitle={connection && t("withName", { name: connection.clientName })}
       footer={footer}
     >
-      {isDraftRestored && (
-        <Notice
-          message={t("editor.draftRestored")}
-          actionLabel={t("editor.discardDraft")}
-          onActionPress={discardDraft}
-        />
-      )}
+      {isDraftRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       <SessionFields
         form={form}
         connections={connections}
