@@ -30,14 +30,12 @@ async function seedAccount({ auth, firestore }, login) {
       : null,
   });
   if (role === "therapist") {
-    await firestore
-      .doc(`therapistProfiles/${id}`)
-      .set(
-        buildTherapistProfileDocument({
-          userId: id,
-          institutionId: DEV_INSTITUTION.id,
-        }),
-      );
+    await firestore.doc(`therapistProfiles/${id}`).set(
+      buildTherapistProfileDocument({
+        userId: id,
+        institutionId: DEV_INSTITUTION.id,
+      }),
+    );
   }
 }
 
