@@ -1,8 +1,10 @@
-// An unshare is a change to private, or a deletion, of a registration that is
-// shared on the server. It is pending until the server has it. The local record
-// no longer shows that it was shared, so `settings` keeps its last shared
-// revision.
-import { pickBy } from "es-toolkit";
+import { createUnshareTracker } from "#services/collections/pendingUnshares";
+
+const unshares = createUnshareTracker({
+  collectionName: "registrations",
+  settingName: "lastSharedRevisions",
+  isShared: (record) => !record.isDeleted && !record.isPrivate,
+});
 
 /** Returns whether the stored registration `id` is shared, and has left the device. */
 export function isSharedOnServer({ collections: { registrations } }, id) {
@@ -12,30 +14,14 @@ export function isSharedOnServer({ collections: { registrations } }, id) {
   );
 }
 
-function getPendingUnshares({ collections, settings }) {
-  return pickBy(settings.getValues().lastSharedRevisions, (revision, id) => {
-    const record = collections.registrations.getStoredRecord(id);
-    return (
-      (record?.isDeleted || record?.isPrivate) && record.revision <= revision
-    );
-  });
-}
-
 async function trackUnshare(services, id) {
   if (isSharedOnServer(services, id)) {
-    const { revision } = services.collections.registrations.getRecord(id);
-    await services.settings.update({
-      lastSharedRevisions: {
-        ...getPendingUnshares(services),
-        [id]: revision,
-      },
-    });
+    const record = services.collections.registrations.getRecord(id);
+    await unshares.trackRecords(services, [record]);
   }
 }
 
-export function countPendingUnshares(services) {
-  return Object.keys(getPendingUnshares(services)).length;
-}
+export const countPendingUnshares = unshares.countPending;
 
 export async function saveRegistration(services, registration) {
   if (registration.isPrivate) {

@@ -1,29 +1,17 @@
-// An unshare or a deletion is pending until the server has it. The local record
-// no longer shows that it was shared, so `settings` keeps its shared revision.
-import { pickBy } from "es-toolkit";
-
 import { AppError } from "#domain/errors";
 import { getNewItemTherapistId } from "#domain/safetyPlan";
+import { createUnshareTracker } from "#services/collections/pendingUnshares";
 
-function getPendingUnshares({ collections, settings }) {
-  return pickBy(settings.getValues().sharedPlanRevisions, (revision, id) => {
-    const record = collections.safetyPlanItems.getStoredRecord(id);
-    return record?.revision <= revision && !record.sharedWithTherapistId;
-  });
-}
+const isShared = (item) => Boolean(item.sharedWithTherapistId);
 
-async function trackUnshares(services, items) {
-  const revisions = items
-    .filter((item) => item.sharedWithTherapistId)
-    .map((item) => [item.id, item.revision]);
-  if (revisions.length > 0) {
-    await services.settings.update({
-      sharedPlanRevisions: {
-        ...getPendingUnshares(services),
-        ...Object.fromEntries(revisions),
-      },
-    });
-  }
+const unshares = createUnshareTracker({
+  collectionName: "safetyPlanItems",
+  settingName: "sharedPlanRevisions",
+  isShared,
+});
+
+function trackUnshares(services, items) {
+  return unshares.trackRecords(services, items.filter(isShared));
 }
 
 async function shareItems(services, items, therapistId) {
@@ -40,7 +28,7 @@ async function shareItems(services, items, therapistId) {
 }
 
 export function hasPendingUnshares(services) {
-  return Object.keys(getPendingUnshares(services)).length > 0;
+  return unshares.countPending(services) > 0;
 }
 
 /** Shares every item with `therapistId`, or with nobody if it is null. */
