@@ -116,6 +116,17 @@ test("keeps the text when the storage write throws", async () => {
 });
 
 describe("drafts", () => {
+  test("Back says so when the draft could not be stored", async () => {
+    const { app } = await launchJournal();
+    app.adapters.keyValueStorage.beforeWrite = () =>
+      Promise.reject(new Error("Disk full"));
+    await startRegistration(app, { text: "Half a thought" });
+
+    await app.press("Back");
+
+    expect(await app.findByText(/cannot store the draft/)).toBeVisible();
+  });
+
   test("a draft survives the Crisis link, Back and a restart, and is no entry", async () => {
     const { app } = await launchJournal();
     await startRegistration(app, { text: "Half a thought" });

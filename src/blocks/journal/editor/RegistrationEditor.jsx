@@ -13,6 +13,7 @@ import { Notice } from "#components/feedback/Notice";
 import { useToast } from "#components/feedback/Toast";
 import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 import { isNewRegistration } from "#domain/registrationForm";
+import { useHasDraftWriteFailed } from "#hooks/app/useDraft";
 import { useDraftOriginals } from "#hooks/journal/useRegistrationDrafts";
 import { useRegistrationForm } from "#hooks/journal/useRegistrationForm";
 import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
@@ -27,6 +28,9 @@ export function RegistrationEditor({ draft, isRestored, onDiscard }) {
   const { original } = draft;
   const isNew = isNewRegistration(original);
   const hasChanges = useDraftOriginals().some(({ id }) => id === original.id);
+  const draftMessage = useHasDraftWriteFailed()
+    ? t("draft.inMemory")
+    : t("draft.kept");
   const { form, saveMutation, deleteMutation, deleteOriginal } =
     useRegistrationForm({ draft, onFinish: handleFinish });
 
@@ -34,10 +38,10 @@ export function RegistrationEditor({ draft, isRestored, onDiscard }) {
     () =>
       navigation.addListener("beforeRemove", () => {
         if (hasChanges) {
-          showToast({ message: t("draft.kept") });
+          showToast({ message: draftMessage });
         }
       }),
-    [navigation, hasChanges, showToast, t],
+    [navigation, hasChanges, showToast, draftMessage],
   );
 
   function handleFinish(outcome) {
