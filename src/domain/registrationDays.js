@@ -1,5 +1,6 @@
-import { groupBy } from "es-toolkit";
+import { countBy, groupBy } from "es-toolkit";
 
+import { addDays } from "#domain/calendar";
 import { getRegistrationDate } from "#domain/registration";
 
 function compareNewestFirst(a, b) {
@@ -19,4 +20,32 @@ export function groupRegistrationsByDay(registrations) {
       date,
       registrations: registrationsByDate[date].sort(compareNewestFirst),
     }));
+}
+
+function selectFromDate(registrations, startDate) {
+  const lowerBound = addDays(startDate, -1);
+  return registrations.filter(
+    (registration) =>
+      registration.occurredAt > lowerBound &&
+      getRegistrationDate(registration) >= startDate,
+  );
+}
+
+/**
+ * Returns the newest whole days that hold at least `minimumCount`
+ * registrations, in no particular order, without sorting the journal.
+ */
+export function selectNewestDays(registrations, minimumCount) {
+  const countsByUtcMonth = countBy(registrations, ({ occurredAt }) =>
+    occurredAt.slice(0, 7),
+  );
+  let count = 0;
+  for (const month of Object.keys(countsByUtcMonth).sort().reverse()) {
+    count += countsByUtcMonth[month];
+    if (count >= minimumCount) {
+      // A local date is within a day of the UTC date.
+      return selectFromDate(registrations, addDays(`${month}-01`, -1));
+    }
+  }
+  return registrations;
 }

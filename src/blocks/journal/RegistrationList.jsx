@@ -1,13 +1,18 @@
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { RegistrationCard } from "#blocks/journal/RegistrationCard";
 import { AppText } from "#components/texts/AppText";
-import { groupRegistrationsByDay } from "#domain/registrationDays";
+import {
+  groupRegistrationsByDay,
+  selectNewestDays,
+} from "#domain/registrationDays";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { spacing } from "#styles/tokens";
 
 const INITIAL_ROW_COUNT = 10;
+// Registrations are sorted into rows as scrolling reaches them.
+const PAGE_SIZE = 100;
 // In viewport heights: the visible one, and two on either side.
 const WINDOW_SIZE = 5;
 
@@ -42,13 +47,18 @@ export function RegistrationList({
   footer,
   empty,
 }) {
+  const [minimumCount, setMinimumCount] = useState(PAGE_SIZE);
+  const newestRegistrations = useMemo(
+    () => selectNewestDays(registrations, minimumCount),
+    [registrations, minimumCount],
+  );
   const rows = useMemo(
     () =>
-      groupRegistrationsByDay(registrations).flatMap((day) => [
+      groupRegistrationsByDay(newestRegistrations).flatMap((day) => [
         day.date,
         ...day.registrations,
       ]),
-    [registrations],
+    [newestRegistrations],
   );
   const renderRow = useCallback(
     ({ item: row }) => (
@@ -63,6 +73,13 @@ export function RegistrationList({
     [onRegistrationPress],
   );
 
+  function handleEndReached() {
+    setMinimumCount(newestRegistrations.length + PAGE_SIZE);
+    if (newestRegistrations.length === registrations.length) {
+      onEndReached?.();
+    }
+  }
+
   return (
     <FlatList
       data={rows}
@@ -70,7 +87,7 @@ export function RegistrationList({
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
-      onEndReached={onEndReached}
+      onEndReached={handleEndReached}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.row}
       ListFooterComponent={footer}

@@ -1,7 +1,10 @@
 import fc from "fast-check";
 
 import { getRegistrationDate, getRegistrationTime } from "#domain/registration";
-import { groupRegistrationsByDay } from "#domain/registrationDays";
+import {
+  groupRegistrationsByDay,
+  selectNewestDays,
+} from "#domain/registrationDays";
 
 import { buildRegistration } from "../../support/registrations.js";
 
@@ -47,4 +50,50 @@ test("the recorded date, time and offset identify the instant", () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+describe("selectNewestDays", () => {
+  // The range spans a month's start, where a local date and a UTC date differ.
+  const registrationsArbitrary = fc.array(
+    fc
+      .tuple(
+        fc.integer({ min: Date.UTC(2027, 0, 29), max: Date.UTC(2027, 1, 3) }),
+        fc.integer({ min: -840, max: 840 }),
+      )
+      .map(([time, utcOffsetMinutes]) => buildAt(time, utcOffsetMinutes)),
+    { maxLength: 30, size: "max" },
+  );
+
+  function assertProperty(predicate) {
+    fc.assert(
+      fc.property(
+        registrationsArbitrary,
+        fc.integer({ min: 1, max: 10 }),
+        predicate,
+      ),
+      { seed: 1 },
+    );
+  }
+
+  test("selects the first days of the whole journal, each complete", () => {
+    assertProperty((registrations, minimumCount) => {
+      const days = groupRegistrationsByDay(
+        selectNewestDays(registrations, minimumCount),
+      );
+
+      expect(days).toEqual(
+        groupRegistrationsByDay(registrations).slice(0, days.length),
+      );
+    });
+  });
+
+  test("selects at least minimumCount registrations, or all", () => {
+    assertProperty((registrations, minimumCount) => {
+      const { length } = selectNewestDays(registrations, minimumCount);
+
+      expect(length).toBeGreaterThanOrEqual(
+        Math.min(minimumCount, registrations.length),
+      );
+    });
+  });
 });
