@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { fireEvent, within } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
 import MiniSearch from "minisearch";
 
@@ -71,8 +72,11 @@ test("a search that is too long says so, and keeps the text", async () => {
 test("a category chip shows only that category", async () => {
   const app = await launchClient();
   await app.openTab("Library");
+  // The card under "Today's read" can have the same category name.
+  await app.findByText("Today's read");
+  const chips = within(app.getByLabelText("Filter articles"));
 
-  await app.press("Sleep");
+  fireEvent.press(chips.getByRole("button", { name: "Sleep" }));
 
   expect(await app.findByText(lanterns.title)).toBeVisible();
   expect(app.queryByText(postcards.title)).toBeNull();
