@@ -29,6 +29,39 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
 
 const HERMES_MESSAGE = "Hermes and React Native do not implement this.";
 
+const CURRENT_TIME_SELECTORS = [
+  "MemberExpression[object.name=/^(Date|performance|Timestamp)$/][property.name='now']",
+  "NewExpression[callee.name='Date'][arguments.length=0]",
+  "CallExpression[callee.name=/^(Date|dayjs)$/][arguments.length=0]",
+  "CallExpression[callee.object.name='dayjs'][callee.property.name='utc'][arguments.length=0]",
+];
+
+// One unanswered write of the full SDK blocks all of its requests and listeners.
+const FIRESTORE_WRITE_FUNCTIONS = [
+  "addDoc",
+  "deleteDoc",
+  "runTransaction",
+  "serverTimestamp",
+  "setDoc",
+  "updateDoc",
+  "waitForPendingWrites",
+  "writeBatch",
+];
+
+// Metro bundles every module that an entry point imports, used or not.
+const OVERSIZED_ENTRY_POINTS = Object.entries({
+  "@expo-google-fonts/inter": "@expo-google-fonts/inter/<weight>",
+  "es-toolkit/compat": "es-toolkit/compat/<function>",
+  "libphonenumber-js": "libphonenumber-js/min/es6",
+  "libphonenumber-js/max": "libphonenumber-js/min/es6",
+  "libphonenumber-js/min": "libphonenumber-js/min/es6",
+  "lucide-react-native": "lucide-react-native/icons/<icon>",
+  semver: "semver/functions/<function>",
+}).map(([name, replacement]) => ({
+  name,
+  message: `Import ${replacement}, which keeps the bundle smaller.`,
+}));
+
 export default defineConfig([
   globalIgnores(["dist", "**/.expo", "**/android", "**/ios", "screenshots"]),
   expoConfig,
@@ -36,7 +69,6 @@ export default defineConfig([
     rules: {
       eqeqeq: "error",
       "import/named": "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
       "import/no-restricted-paths": [
@@ -55,6 +87,11 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    // This rule walks the whole import graph again for each test file.
+    files: ["{admin,functions,src}/**"],
+    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
   },
   {
     files: ["src/**"],
@@ -88,6 +125,7 @@ export default defineConfig([
       "no-restricted-imports": [
         "error",
         {
+          paths: OVERSIZED_ENTRY_POINTS,
           patterns: [
             { regex: "^@?firebase", message: "Only services use Firebase." },
           ],
@@ -96,7 +134,35 @@ export default defineConfig([
     },
   },
   {
-    files: ["{admin,bench,dev,functions,plugins,test}/**"],
+    files: ["src/services/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        ...OVERSIZED_ENTRY_POINTS,
+        {
+          name: "firebase/firestore",
+          importNames: FIRESTORE_WRITE_FUNCTIONS,
+          message:
+            "Write through #services/firebase/transactions, with Lite's field values.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/**"],
+    ignores: ["src/adapters/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...CURRENT_TIME_SELECTORS.map((selector) => ({
+          selector,
+          message: "Read the current time from the clock adapter.",
+        })),
+      ],
+    },
+  },
+  {
+    files: ["{admin,bench,dev,functions,plugins,test}/**", "*.config.cjs"],
     languageOptions: { globals: globals.node },
   },
   {
