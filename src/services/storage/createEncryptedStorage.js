@@ -1,26 +1,57 @@
+import { noop } from "es-toolkit";
 import { AESEncryptionKey } from "expo-crypto";
 
+import { AppError } from "#domain/common/errors";
+import {
+  createQuarantine,
+  isQuarantineKey,
+} from "#services/storage/createQuarantine";
+import { createTextStorage } from "#services/storage/createTextStorage";
 import { decryptText, encryptText } from "#services/storage/encryption";
+import { SCHEMA_VERSION } from "#services/storage/storageMigrations";
 
-const SCHEMA_VERSION = 1;
+// Precedes the ciphertext, so it is readable when that is not. Base64 has no colon.
+const SYNCED_PREFIX = "synced:";
 
-/** A value was read but cannot be used, so reading it again will not help. */
-export class InvalidValueError extends Error {}
+/** A value was read but cannot be decoded. Not retryable. */
+export class InvalidValueError extends Error {
+  name = "InvalidValueError";
+}
+
+/** Throws reason "update-required" for data that a newer app wrote. */
+export function assertSupportedVersion(storedVersion, schemaVersion) {
+  if (storedVersion > schemaVersion) {
+    throw new AppError(
+      "update-required",
+      `storedVersion ${storedVersion} exceeds schemaVersion ${schemaVersion}`,
+    );
+  }
+}
 
 /**
  * Returns a store of JSON values under `namespace`, encrypted with that
- * namespace's own key. A read gives null for an absent value, and throws for
- * one that cannot be read.
+ * namespace's own key. A read gives null for an absent value, and throws if the
+ * device fails. Each value is stored in an envelope, `{ schemaVersion, value }`.
+ *
+ * A value that was read and cannot be decoded is quarantined, and replaced with
+ * the result of the read's `recover()` option, by default null. It stays in place
+ * until `recover` has succeeded, so an interrupted recovery runs again.
  */
 export function createEncryptedStorage({
   keyValueStorage,
   keyStore,
   namespace,
+  reportError = noop,
+  schemaVersion = SCHEMA_VERSION,
 }) {
   const keyName = `tidenote.${namespace}`;
-  const prefix = `${namespace}:`;
-  const addPrefix = (key) => prefix + key;
+  const textStorage = createTextStorage({ keyValueStorage, namespace });
+  const quarantine = createQuarantine(textStorage);
   let encryptionKeyPromise = null;
+
+  async function removeAllTexts() {
+    await textStorage.removeTexts(await textStorage.listKeys());
+  }
 
   async function loadOrGenerateKey() {
     const encodedKey = await keyStore.getItemAsync(keyName);
@@ -29,7 +60,7 @@ export function createEncryptedStorage({
     }
     // A device transfer can copy values without their key. They can never be
     // decrypted, and would fail every launch.
-    await removeItems(await listKeys());
+    await removeAllTexts();
     const key = await AESEncryptionKey.generate();
     await keyStore.setItemAsync(keyName, await key.encoded("base64"));
     return key;
@@ -43,63 +74,108 @@ export function createEncryptedStorage({
     return encryptionKeyPromise;
   }
 
-  async function decodeEntry([key, encryptedText], encryptionKey) {
-    if (encryptedText === null) {
+  async function decodeText(key, text, encryptionKey) {
+    if (text === null) {
       return null;
     }
-    const text = await decryptText(encryptedText, encryptionKey).catch(
-      ({ message }) => {
-        throw new InvalidValueError(`Cannot decrypt ${key}: ${message}`);
-      },
-    );
-    const { schemaVersion, value } = JSON.parse(text);
-    if (schemaVersion !== SCHEMA_VERSION) {
-      throw new InvalidValueError(
-        `schemaVersion ${schemaVersion} of ${key} is not ${SCHEMA_VERSION}`,
-      );
-    }
-    return value;
+    const isSynced = text.startsWith(SYNCED_PREFIX);
+    const encryptedText = isSynced ? text.slice(SYNCED_PREFIX.length) : text;
+    const envelope = await decryptText(encryptedText, encryptionKey)
+      .then(JSON.parse)
+      .catch(({ name }) => {
+        quarantine.markDamaged(key, text, { isSynced });
+        throw new InvalidValueError(`Cannot decode key ${key}: ${name}`);
+      });
+    assertSupportedVersion(envelope.schemaVersion, schemaVersion);
+    return envelope;
   }
 
-  async function getItems(keys) {
+  /** Rejects with an InvalidValueError for a damaged value, and leaves it in place. */
+  async function getEnvelope(key) {
     const encryptionKey = await getEncryptionKey();
-    const entries = await keyValueStorage.multiGet(keys.map(addPrefix));
+    const [text] = await textStorage.getTexts([key]);
+    return decodeText(key, text, encryptionKey);
+  }
+
+  async function replaceDamagedText(key, damagedText, value) {
+    await quarantine.copyDamagedTexts([key]);
+    const [text] = await textStorage.getTexts([key]);
+    if (text === damagedText) {
+      await (value === null ? removeItems([key]) : setItem(key, value));
+    }
+  }
+
+  async function getItems(keys, { recover = noop } = {}) {
+    const encryptionKey = await getEncryptionKey();
+    const texts = await textStorage.getTexts(keys);
+
+    async function decodeOrRecover(key, text) {
+      try {
+        const envelope = await decodeText(key, text, encryptionKey);
+        return envelope && envelope.value;
+      } catch (error) {
+        if (!(error instanceof InvalidValueError)) {
+          throw error;
+        }
+        reportError("storage.quarantine", error);
+      }
+      const value = (await recover()) ?? null;
+      // On a full disk the damaged text stays, and the app still opens.
+      await replaceDamagedText(key, text, value).catch((error) =>
+        reportError("storage.quarantine", error),
+      );
+      return value;
+    }
+
     return Promise.all(
-      entries.map((entry) => decodeEntry(entry, encryptionKey)),
+      keys.map((key, index) => decodeOrRecover(key, texts[index])),
     );
   }
 
-  async function getItem(key) {
-    const [value] = await getItems([key]);
+  async function getItem(key, options) {
+    const [value] = await getItems([key], options);
     return value;
   }
 
-  async function setItem(key, value) {
-    const text = JSON.stringify({ schemaVersion: SCHEMA_VERSION, value });
+  async function setEnvelope(key, envelope, { isSynced = false } = {}) {
+    const text = JSON.stringify(envelope);
     const encryptedText = await encryptText(text, await getEncryptionKey());
-    await keyValueStorage.setItem(addPrefix(key), encryptedText);
+    await quarantine.copyDamagedTexts([key]);
+    const prefix = isSynced ? SYNCED_PREFIX : "";
+    await textStorage.setText(key, prefix + encryptedText);
+  }
+
+  /** `options.isSynced` says that the server has all of `value`, so damage loses nothing. */
+  function setItem(key, value, options) {
+    return setEnvelope(key, { schemaVersion, value }, options);
   }
 
   async function removeItems(keys) {
-    // AsyncStorage on Android rejects an empty list of keys.
-    if (keys.length > 0) {
-      await keyValueStorage.multiRemove(keys.map(addPrefix));
-    }
+    await quarantine.copyDamagedTexts(keys);
+    await textStorage.removeTexts(keys);
   }
 
   async function listKeys() {
-    const keys = await keyValueStorage.getAllKeys();
-    return keys
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length));
+    const keys = await textStorage.listKeys();
+    return keys.filter((key) => !isQuarantineKey(key));
   }
 
-  /** Removes every value of the namespace, then its encryption key. */
+  /** Removes every value of the namespace, quarantined or not, then its encryption key. */
   async function destroy() {
-    await removeItems(await listKeys());
+    await removeAllTexts();
     await keyStore.deleteItemAsync(keyName);
     encryptionKeyPromise = null;
   }
 
-  return { getItem, getItems, setItem, removeItems, listKeys, destroy };
+  return {
+    getItem,
+    getItems,
+    setItem,
+    getEnvelope,
+    setEnvelope,
+    removeItems,
+    listKeys,
+    destroy,
+    quarantine,
+  };
 }

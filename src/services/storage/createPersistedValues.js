@@ -4,14 +4,25 @@ import { createStore } from "zustand/vanilla";
 /**
  * Returns a zustand `store` of one small object that is kept under `key`.
  * A change shows at once; its promise resolves when it is on disk.
+ * `recoveryValues` replace a damaged value. `isSynced(values)` returns whether
+ * the server has all of them.
  */
-export function createPersistedValues({ storage, key, defaultValues }) {
+export function createPersistedValues({
+  storage,
+  key,
+  defaultValues,
+  recoveryValues,
+  isSynced = () => false,
+}) {
   const store = createStore(() => defaultValues);
   const writeMutex = new Mutex();
   let storedValues = null;
 
   async function load() {
-    storedValues = { ...defaultValues, ...(await storage.getItem(key)) };
+    const values = await storage.getItem(key, {
+      recover: () => recoveryValues,
+    });
+    storedValues = { ...defaultValues, ...values };
     store.setState(storedValues, true);
   }
 
@@ -19,7 +30,7 @@ export function createPersistedValues({ storage, key, defaultValues }) {
   async function writeValues() {
     const values = store.getState();
     if (values !== storedValues) {
-      await storage.setItem(key, values);
+      await storage.setItem(key, values, { isSynced: isSynced(values) });
       storedValues = values;
     }
   }

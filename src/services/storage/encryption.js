@@ -15,5 +15,10 @@ export async function decryptText(encryptedText, key) {
     encryptedText.slice(0, IV_BASE64_LENGTH),
     encryptedText.slice(IV_BASE64_LENGTH),
   );
-  return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+  const bytes = await aesDecryptAsync(sealedData, key);
+  // Up to Android 8.1, `bytes` is `tagSize` longer than the plaintext.
+  const { combinedSize, ivSize, tagSize } = sealedData;
+  return new TextDecoder().decode(
+    bytes.subarray(0, combinedSize - ivSize - tagSize),
+  );
 }
