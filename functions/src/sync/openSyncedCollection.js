@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 const SERVER_DEVICE_ID = "server";
-const MAX_SAVE_ID_COUNT = 20;
+export const MAX_SAVE_ID_COUNT = 20;
 
 /**
  * Reads the sync counter of a collection under `users/{uid}`, and returns

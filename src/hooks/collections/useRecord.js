@@ -2,7 +2,7 @@ import { useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 /**
- * Returns one record of a local collection. `record` is null without an `id`,
+ * Returns one record of a local collection. `data` is null without an `id`,
  * and for a record that is absent, deleted or not loaded yet.
  */
 export function useRecord(collection, id) {
@@ -10,5 +10,5 @@ export function useRecord(collection, id) {
   const record = useSyncExternalStore(collection.subscribe, () =>
     id ? collection.getRecord(id) : null,
   );
-  return { status, record, reload: collection.load };
+  return { data: record, status, retry: collection.load };
 }

@@ -11,5 +11,5 @@ export function useRecords(collection) {
     collection.subscribe,
     collection.getRecords,
   );
-  return { status, records, reload: collection.load };
+  return { data: records, status, retry: collection.load };
 }

@@ -1,8 +1,7 @@
 import { useStore } from "zustand";
 
 /**
- * Returns the sync state of a synced collection. Until `hasCompletedFirstPull`,
- * an empty collection does not mean that the user has no records.
+ * Returns the sync state of a synced collection.
  * `pullProgress` is `{ pulledCount, fraction }` during a pull of several pages,
  * otherwise null. `syncError` is the error of the last attempt, or null.
  */

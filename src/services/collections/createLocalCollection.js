@@ -1,39 +1,122 @@
 import { pick } from "es-toolkit";
 
-import { createId } from "#domain/ids";
+import { normalizeRecord } from "#domain/collections/normalizeRecord";
+import { keepUnknownFields } from "#domain/collections/unknownFields";
+import { createId } from "#domain/common/ids";
+import { getNextBases, resetEditedTexts } from "#domain/conflicts/bases";
+import { mergeFields } from "#domain/conflicts/mergeFields";
 import { createShardedStore } from "#services/collections/createShardedStore";
+import { createSharingState } from "#services/collections/createSharingState";
 import { getContent } from "#services/collections/recordContent";
 
 const isLive = (record) => record !== undefined && !record.isDeleted;
+const isSameVersion = (record, other) =>
+  record.revision === other?.revision && record.saveId === other?.saveId;
 const indexById = (records) =>
   new Map(records.map((record) => [record.id, record]));
 
-function createLocalRecord(record, storedRecord) {
-  return {
-    // Memory must equal the disk, where JSON has no undefined and no -0.
-    ...JSON.parse(JSON.stringify(getContent(record))),
-    isDeleted: false,
-    revision: record.revision ?? 0,
-    foreignRevision: storedRecord?.foreignRevision ?? 0,
-    saveId: createId(),
-    syncState: "local",
-  };
-}
-
 /**
  * Creates a collection of records on the device. Every write resolves once it
- * is on disk, and only then shows in reads. A tombstone keeps the fields named
- * in `tombstoneFields`.
+ * is on disk, and only then shows in reads. `definition` is a
+ * CollectionDefinition.
  */
 export function createLocalCollection({
   storage,
   name,
-  shardCount,
-  tombstoneFields = [],
+  definition,
+  reportError,
 }) {
-  const shardedStore = createShardedStore({ storage, name, shardCount });
+  const { shardCount, tombstoneFields = [] } = definition;
+  const shardedStore = createShardedStore({
+    storage,
+    name,
+    shardCount,
+    normalizeRecord: (record) => normalizeRecord(definition, record),
+    reportError,
+  });
+  const sharingState = createSharingState(shardedStore, {
+    name,
+    definition,
+    reportError,
+  });
   const { store, load, updateRecords, getStoredRecord, getStoredIds } =
     shardedStore;
+
+  function createLocalRecord(record, storedRecord) {
+    const content = keepUnknownFields(
+      definition,
+      normalizeRecord(definition, getContent(record)),
+      storedRecord && getContent(storedRecord),
+    );
+    const { serverSaveIds } =
+      record.isDeleted && record.revision === storedRecord?.revision
+        ? storedRecord
+        : record;
+    return {
+      // Memory must equal the disk, where JSON has no undefined and no -0.
+      ...JSON.parse(JSON.stringify(content)),
+      isDeleted: record.isDeleted ?? false,
+      revision: record.revision ?? 0,
+      foreignRevision: storedRecord?.foreignRevision ?? 0,
+      ...(serverSaveIds && { serverSaveIds }),
+      saveId: createId(),
+      syncState: "local",
+      isSharedOnServer: sharingState.isSharedOnServer(record.id),
+    };
+  }
+
+  function createEdit(record, storedRecord, base) {
+    const localRecord = createLocalRecord(record, storedRecord);
+    return isLive(base) && isLive(record)
+      ? { ...localRecord, bases: getNextBases(base, getContent(base)) }
+      : localRecord;
+  }
+
+  /** Keeps the changes of an unsynced save that the editor of `record` never saw. */
+  function rebaseEdit(record, storedRecord, base) {
+    const { merged, hasDisplacedText } = mergeFields(
+      {
+        base: getContent(base),
+        local: getContent(record),
+        remote: getContent(storedRecord),
+      },
+      definition.merge,
+    );
+    if (definition.merge?.isValid?.(merged) === false) {
+      return createEdit(record, storedRecord, base);
+    }
+    const version = pick(hasDisplacedText ? base : storedRecord, [
+      "revision",
+      "serverSaveIds",
+    ]);
+    const edit = createEdit(
+      { ...merged, ...version },
+      storedRecord,
+      storedRecord,
+    );
+    // Against the opened texts, the push keeps another device's text as a copy.
+    return hasDisplacedText
+      ? {
+          ...edit,
+          bases: resetEditedTexts(definition, edit.bases, { base, record }),
+        }
+      : edit;
+  }
+
+  function createSavedRecord(record, storedRecord, base) {
+    if (!base) {
+      return isSameVersion(record, storedRecord)
+        ? createEdit(record, storedRecord, storedRecord)
+        : createLocalRecord(record, storedRecord);
+    }
+    const hasMissedSave =
+      isLive(storedRecord) &&
+      storedRecord.syncState !== "synced" &&
+      !isSameVersion(base, storedRecord);
+    return hasMissedSave
+      ? rebaseEdit(record, storedRecord, base)
+      : createEdit(record, storedRecord, base);
+  }
 
   /** Returns null for a record that is absent, deleted or not loaded yet. */
   function getRecord(id) {
@@ -45,22 +128,25 @@ export function createLocalCollection({
   function saveMany(records) {
     const recordsById = indexById(records);
     return updateRecords([...recordsById.keys()], (storedRecord, id) =>
-      createLocalRecord(recordsById.get(id), storedRecord),
+      createSavedRecord(recordsById.get(id), storedRecord),
     );
   }
 
   /**
    * Resolves with the stored record. `record.revision` is the revision that the
-   * editor opened; a new record has none.
+   * editor opened; a new record has none. `base` is the whole record that it
+   * opened, and can be omitted if that is still the stored one.
    */
-  async function save(record) {
-    await saveMany([record]);
+  async function save(record, { base } = {}) {
+    await updateRecords([record.id], (storedRecord) =>
+      createSavedRecord(record, storedRecord, base),
+    );
     return getRecord(record.id);
   }
 
   /**
-   * Saves records that any device can derive. Until `save` edits one, it yields
-   * to a record or tombstone with the same id, here and on the server.
+   * Saves records that any device can derive. Until `save` edits one, it is
+   * insert-if-absent, here and on the server. A tombstone counts as present.
    */
   function saveManyGenerated(records, onProgress) {
     const recordsById = indexById(records);
@@ -75,32 +161,41 @@ export function createLocalCollection({
     );
   }
 
-  /** Applies `changes` that do not count as an edit of a generated record. */
+  /**
+   * Applies `changes` that any device can derive. In a write conflict the remote
+   * version wins, unless the record also has an unsynced edit.
+   */
   function updateGenerated(id, changes) {
-    return updateRecords([id], (storedRecord) =>
-      isLive(storedRecord)
-        ? {
-            ...createLocalRecord({ ...storedRecord, ...changes }, storedRecord),
-            ...pick(storedRecord, ["isGenerated"]),
-          }
-        : storedRecord,
-    );
+    return updateRecords([id], (storedRecord) => {
+      if (!isLive(storedRecord)) {
+        return storedRecord;
+      }
+      const record = createSavedRecord(
+        { ...storedRecord, ...changes },
+        storedRecord,
+      );
+      const hasEdit =
+        storedRecord.syncState !== "synced" && !storedRecord.isGenerated;
+      return hasEdit ? record : { ...record, isGenerated: true };
+    });
   }
 
   /**
-   * Replaces a record with a tombstone. `revision` is the revision that the
-   * user saw, by default the stored one.
+   * Replaces each `{ id, revision }` of `records` with a tombstone. `revision`
+   * is the revision that the user saw, by default the stored one.
    */
-  function remove(id, { revision } = {}) {
-    return updateRecords([id], (storedRecord) => {
+  function removeMany(records) {
+    const recordsById = indexById(records);
+    return updateRecords([...recordsById.keys()], (storedRecord, id) => {
       if (!isLive(storedRecord)) {
         return storedRecord;
       }
       const tombstone = {
         ...pick(storedRecord, ["id", ...tombstoneFields]),
-        revision: revision ?? storedRecord.revision,
+        revision: recordsById.get(id).revision ?? storedRecord.revision,
+        isDeleted: true,
       };
-      return { ...createLocalRecord(tombstone, storedRecord), isDeleted: true };
+      return createLocalRecord(tombstone, storedRecord);
     });
   }
 
@@ -122,15 +217,17 @@ export function createLocalCollection({
 
   return {
     ...shardedStore,
+    ...sharingState,
     name,
+    definition,
     subscribe: store.subscribe,
     getRecord,
     save,
     saveMany,
-    saveGenerated: (record) => saveManyGenerated([record]),
     saveManyGenerated,
     updateGenerated,
-    remove,
+    remove: (id, { revision } = {}) => removeMany([{ id, revision }]),
+    removeMany,
     purgeSynced,
     retry,
   };

@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import { chunk, compact, delay, groupBy, range, sumBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { AppError } from "#domain/common/errors";
 import { getShardIndex } from "#services/collections/getShardIndex";
 
 const SHARDS_PER_READ = 16;
@@ -22,9 +23,16 @@ function createShard(records) {
 
 /**
  * Keeps records in `shardCount` storage values, and a copy in memory that
- * changes only after the storage write has succeeded.
+ * changes only after the storage write has succeeded. Each record that it
+ * reads passes through `normalizeRecord`.
  */
-export function createShardedStore({ storage, name, shardCount }) {
+export function createShardedStore({
+  storage,
+  name,
+  shardCount,
+  normalizeRecord,
+  reportError,
+}) {
   // A shard is null until it has been read.
   const shards = new Array(shardCount).fill(null);
   const store = createStore(() => ({
@@ -37,6 +45,8 @@ export function createShardedStore({ storage, name, shardCount }) {
   const pendingUpdates = new Set();
   let pendingLoad = null;
   let cachedRecords = null;
+  let readError = null;
+  let handleDamage = null;
 
   const getShardKey = (index) => `collections/${name}/${index}`;
   const getUnreadIndexes = () =>
@@ -56,16 +66,28 @@ export function createShardedStore({ storage, name, shardCount }) {
     });
   }
 
+  async function recoverShard() {
+    await handleDamage?.();
+    return null;
+  }
+
   async function readShards(indexes) {
     try {
-      const values = await storage.getItems(indexes.map(getShardKey));
-      values.forEach((records, valueIndex) => {
-        shards[indexes[valueIndex]] ??= createShard(records ?? []);
+      const values = await storage.getItems(indexes.map(getShardKey), {
+        recover: recoverShard,
       });
-    } catch {
+      values.forEach((records, valueIndex) => {
+        shards[indexes[valueIndex]] ??= createShard(
+          (records ?? []).map(normalizeRecord),
+        );
+      });
+    } catch (error) {
       // One unreadable value fails the whole read. Only its shard stays null.
       if (indexes.length > 1) {
         await Promise.all(indexes.map((index) => readShards([index])));
+      } else {
+        readError = error;
+        reportError(`storage.read.${name}`, error);
       }
     }
   }
@@ -90,13 +112,27 @@ export function createShardedStore({ storage, name, shardCount }) {
     return store.getState().status;
   }
 
-  async function updateShard(index, ids, getNextRecord) {
+  /** Throws unless every shard is in memory. */
+  function assertLoaded() {
+    const { status } = store.getState();
+    if (status !== "ready") {
+      throw new AppError(
+        "storage-unreadable",
+        `Collection ${name} has status ${status}`,
+        { cause: readError },
+      );
+    }
+  }
+
+  async function updateShard(index, ids, { getNextRecord, onWriteError }) {
     const key = getShardKey(index);
     if (!shards[index]) {
       await load();
     }
     if (!shards[index]) {
-      throw new Error(`Shard ${key} is unreadable and cannot be written`);
+      throw new Error(`Shard ${key} is unreadable and cannot be written`, {
+        cause: readError,
+      });
     }
     const previousRecordsById = shards[index].recordsById;
     const recordsById = new Map(previousRecordsById);
@@ -109,16 +145,18 @@ export function createShardedStore({ storage, name, shardCount }) {
       return false;
     }
     const records = compact([...recordsById.values()]);
-    if (records.length > 0) {
-      await storage.setItem(key, records);
-    } else {
-      await storage.removeItems([key]);
-    }
-    shards[index] = createShard(records);
+    const shard = createShard(records);
+    const isSynced = shard.unsyncedRecords.length === 0;
+    const write =
+      records.length > 0
+        ? storage.setItem(key, records, { isSynced })
+        : storage.removeItems([key]);
+    await write.catch(onWriteError);
+    shards[index] = shard;
     return true;
   }
 
-  async function updateShards(ids, getNextRecord, onProgress) {
+  async function updateShards(ids, { onProgress, ...options }) {
     const idsByShard = groupBy(ids, (id) => getShardIndex(id, shardCount));
     let hasChanged = false;
     let completedCount = 0;
@@ -126,7 +164,7 @@ export function createShardedStore({ storage, name, shardCount }) {
       // One lock per shard, so that a save does not wait for a whole import.
       for (const [index, shardIds] of Object.entries(idsByShard)) {
         const hasShardChanged = await writeMutex.runExclusive(() =>
-          updateShard(Number(index), shardIds, getNextRecord),
+          updateShard(Number(index), shardIds, options),
         );
         hasChanged ||= hasShardChanged;
         completedCount += shardIds.length;
@@ -139,15 +177,27 @@ export function createShardedStore({ storage, name, shardCount }) {
     }
   }
 
+  function trackUpdate(update) {
+    pendingUpdates.add(update);
+    return update.finally(() => pendingUpdates.delete(update));
+  }
+
   /**
    * Replaces each record with `getNextRecord(storedRecord, id)`; undefined
-   * stands for an absent record in both. Atomic per shard, not across shards.
+   * means an absent record in both. Atomic per shard, not across shards.
    * `onProgress` receives the completed fraction after each shard.
    */
   function updateRecords(ids, getNextRecord, onProgress) {
-    const update = updateShards(ids, getNextRecord, onProgress);
-    pendingUpdates.add(update);
-    return update.finally(() => pendingUpdates.delete(update));
+    return trackUpdate(updateShards(ids, { getNextRecord, onProgress }));
+  }
+
+  /**
+   * Like `updateRecords`, but the memory changes even if the write fails. Only
+   * for changes that an idempotent push repeats after a restart.
+   */
+  function updateSyncState(ids, getNextRecord) {
+    const onWriteError = (error) => reportError(`storage.write.${name}`, error);
+    return trackUpdate(updateShards(ids, { getNextRecord, onWriteError }));
   }
 
   /** Returns the records without tombstones, in no particular order. */
@@ -159,8 +209,14 @@ export function createShardedStore({ storage, name, shardCount }) {
   return {
     store,
     load,
+    assertLoaded,
     updateRecords,
+    updateSyncState,
     getRecords,
+    /** A damaged shard reads as empty only after `handler()` has resolved. */
+    setDamageHandler(handler) {
+      handleDamage = handler;
+    },
     getStoredRecord: (id) =>
       shards[getShardIndex(id, shardCount)]?.recordsById.get(id),
     getStoredIds: () =>

@@ -4,8 +4,12 @@ const METADATA_FIELDS = [
   "revision",
   "foreignRevision",
   "saveId",
+  "bases",
+  "serverSaveIds",
+  "isRequeued",
   "syncState",
   "isGenerated",
+  "isSharedOnServer",
   "deviceId",
   "saveIds",
 ];

@@ -1,23 +1,30 @@
+import { noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { createQueue } from "#services/queues/createQueue";
 import { throwIfAborted } from "#services/sync/abort";
+import { captureCollectionChanges } from "#services/sync/captureCollectionChanges";
+import { createCounterTracker } from "#services/sync/createCounterTracker";
 import { createCursor } from "#services/sync/createCursor";
 import { createScheduler } from "#services/sync/createScheduler";
-import { pull } from "#services/sync/pull";
-import { push } from "#services/sync/push";
+import { pullNewDocuments } from "#services/sync/pullNewDocuments";
+import { pushUnsyncedRecords } from "#services/sync/pushUnsyncedRecords";
+import {
+  CounterRegressionError,
+  startReconciliation,
+} from "#services/sync/reconciliation";
 
-/**
- * Decides when one collection pushes and pulls. Without `resolveConflict` it
- * only pulls.
- */
+/** Decides when one collection pushes and pulls. A top-level one only pulls. */
 export function createCollectionSync({
   collection,
   remote,
-  resolveConflict,
   storage,
-  connectivity,
   getDeviceId,
+  removeDeviceId,
+  ...dependencies
 }) {
+  const { reportError, syncConnectivity } = dependencies;
+  const appConfig = syncConnectivity?.appConfig;
   const syncStore = createStore(() => ({
     hasCompletedFirstPull: false,
     pullProgress: null,
@@ -26,48 +33,30 @@ export function createCollectionSync({
   const cursor = createCursor({
     storage,
     name: collection.name,
+    reportError,
     onChange: ({ hasCompletedFirstPull }) =>
       syncStore.setState({ hasCompletedFirstPull }),
   });
   const scheduler = createScheduler({
-    connectivity,
+    ...dependencies,
     runTask: runSync,
-    onError: (syncError) => syncStore.setState({ syncError }),
+    name: collection.name,
   });
-  let remoteRevision = 0;
-  let isListening = false;
-  let shouldForcePull = false;
+  scheduler.store.subscribe(({ error }) =>
+    syncStore.setState({ syncError: error }),
+  );
+  const counter = createCounterTracker({ remote, cursor, scheduler });
   let shouldPushFailed = false;
+  let hasCounterRegressed = false;
+  let unsubscribeFromConfig = null;
 
-  function listenToCounter(signal) {
-    const unsubscribe = remote.subscribeToRevision(
-      (revision) => {
-        remoteRevision = revision;
-        if (revision > cursor.getRevision()) {
-          scheduler.requestRun();
-        }
-      },
-      () => {
-        // The forced pull reports the cause, and keeps the backoff growing.
-        stopListening();
-        shouldForcePull = true;
-        scheduler.scheduleRetry();
-      },
-    );
-    function stopListening() {
-      signal.removeEventListener("abort", stopListening);
-      unsubscribe();
-      isListening = false;
-    }
-    signal.addEventListener("abort", stopListening);
-    isListening = true;
-  }
+  const getServerEpoch = () => appConfig?.store.getState().config.epoch ?? 0;
 
   async function pushChanges(context) {
     const includeFailed = shouldPushFailed;
     shouldPushFailed = false;
     try {
-      await push(context, { includeFailed });
+      await pushUnsyncedRecords(context, { includeFailed });
     } catch (error) {
       shouldPushFailed ||= includeFailed;
       throw error;
@@ -77,18 +66,14 @@ export function createCollectionSync({
   async function pullChanges(context) {
     const startRevision = cursor.getRevision();
     function handleProgress({ pulledCount, revision }) {
-      const endRevision = Math.max(remoteRevision, revision);
+      const endRevision = Math.max(counter.getRevision(), revision);
       const fraction =
         (revision - startRevision) / (endRevision - startRevision);
       syncStore.setState({ pullProgress: { pulledCount, fraction } });
     }
 
-    shouldForcePull = false;
     try {
-      await pull(context, { onProgress: handleProgress });
-    } catch (error) {
-      shouldForcePull = true;
-      throw error;
+      await pullNewDocuments(context, { onProgress: handleProgress });
     } finally {
       syncStore.setState({ pullProgress: null });
     }
@@ -96,71 +81,127 @@ export function createCollectionSync({
 
   function isPullDue() {
     return (
-      shouldForcePull ||
-      remoteRevision > cursor.getRevision() ||
+      counter.getRevision() > cursor.getRevision() ||
       !syncStore.getState().hasCompletedFirstPull
     );
   }
 
-  async function runSync(signal) {
-    // Screens need the cursor and the records offline too.
+  function loadLocalState() {
     const isLoading = collection.store.getState().status === "loading";
-    await Promise.all([cursor.load(), isLoading && collection.load()]);
-    throwIfAborted(signal);
-    if (!isListening) {
-      listenToCounter(signal);
-    }
+    return Promise.all([cursor.load(), isLoading && collection.load()]);
+  }
 
-    const deviceId = await getDeviceId();
+  async function reconcileIfRestored() {
+    const epoch = Math.max(getServerEpoch(), cursor.getEpoch());
+    if (hasCounterRegressed || epoch > cursor.getEpoch()) {
+      await startReconciliation({ collection, cursor }, epoch);
+      hasCounterRegressed = false;
+      counter.invalidate();
+    }
+  }
+
+  async function exchangeChanges(signal) {
     const context = {
       collection,
       remote,
       cursor,
-      resolveConflict,
-      deviceId,
+      deviceId: await getDeviceId(),
       signal,
+      onRevision: counter.raiseRevision,
     };
-    if (resolveConflict) {
+    if (!collection.definition.isTopLevel) {
       await pushChanges(context);
     }
-    const { status } = collection.store.getState();
-    if (status !== "ready") {
-      throw new Error(`Cannot pull ${collection.name} with status ${status}`);
+    collection.assertLoaded();
+    if (counter.isStale()) {
+      await counter.refresh(context);
     }
     if (isPullDue()) {
       await pullChanges(context);
     }
-    syncStore.setState({ syncError: null });
+  }
+
+  async function runSync(signal) {
+    await loadLocalState();
+    await reconcileIfRestored();
+    throwIfAborted(signal);
+    counter.startListening(signal);
+    try {
+      await exchangeChanges(signal);
+    } catch (error) {
+      if (!(error instanceof CounterRegressionError)) {
+        throw error;
+      }
+      hasCounterRegressed = true;
+      await runSync(signal);
+    }
+  }
+
+  async function loadAtLaunch() {
+    await loadLocalState();
+    if (!cursor.wasStoredAtLaunch()) {
+      if (collection.store.getState().storedCount > 0) {
+        counter.invalidate();
+      }
+      await collection.markSharedOnServer(collection.getUnsyncedRecords());
+    }
   }
 
   function start() {
     shouldPushFailed = true;
+    // A run first waits for the app config; screens must not. It reports a failure.
+    loadAtLaunch().catch(noop);
+    unsubscribeFromConfig ??= appConfig?.store.subscribe(scheduler.requestRun);
     scheduler.start();
   }
 
   async function stop() {
+    unsubscribeFromConfig?.();
+    unsubscribeFromConfig = null;
     await scheduler.stop();
     await collection.waitForIdle();
   }
 
   function syncNow() {
     shouldPushFailed = true;
-    shouldForcePull = true;
+    counter.invalidate();
+    appConfig?.invalidate();
     return scheduler.requestRun();
   }
 
-  async function removeSyncedData() {
+  async function resetSyncPosition() {
+    // Without its records, the device no longer knows what it wrote.
+    await removeDeviceId();
     // A cursor that outlived its records would hide them from every pull.
     await cursor.remove();
+  }
+
+  async function removeSyncedData() {
+    try {
+      await loadLocalState();
+      await reconcileIfRestored();
+    } catch (error) {
+      // Any record may be the only copy, so all of them stay.
+      reportError("storage.reconcile", error);
+      return collection.getStorageKeys();
+    }
+    await resetSyncPosition();
     await collection.purgeSynced();
     return collection.getStorageKeys();
   }
 
-  /** Also true for a record whose push may have landed without a reply. */
-  function isOnServer({ id, revision }) {
-    return revision > 0 || cursor.getUnconfirmedIds().includes(id);
+  function getStatus() {
+    const { unsyncedCount, failedCount } = collection.store.getState();
+    const { pullProgress, hasCompletedFirstPull } = syncStore.getState();
+    return {
+      unsyncedCount,
+      hasFailed: failedCount > 0,
+      isPulling: pullProgress !== null || !hasCompletedFirstPull,
+    };
   }
 
+  // The cursor loads first, so that a pending read cannot restore it.
+  collection.setDamageHandler(() => cursor.load().then(resetSyncPosition));
   collection.subscribe((state, previousState) => {
     const hasLocalRecords = state.unsyncedCount > state.failedCount;
     const hasLoaded =
@@ -171,10 +212,18 @@ export function createCollectionSync({
   });
 
   return {
-    collection: { ...collection, syncStore, isOnServer },
-    start,
-    stop,
-    syncNow,
-    removeSyncedData,
+    collection: { ...collection, syncStore },
+    queue: createQueue({
+      kind: "changes",
+      scheduler,
+      stores: [collection.store, syncStore],
+      getStatus,
+      load: collection.load,
+      start,
+      stop,
+      syncNow,
+      removeSyncedData,
+      captureChanges: () => captureCollectionChanges(collection),
+    }),
   };
 }

@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 
-import { createId } from "#domain/ids";
+import { createId } from "#domain/common/ids";
 
 const DEVICE_ID_KEY = "sync/deviceId";
 

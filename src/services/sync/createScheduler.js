@@ -1,25 +1,57 @@
 import { Mutex } from "async-mutex";
+import { FirebaseError } from "firebase/app";
+import { createStore } from "zustand/vanilla";
 
-export const MIN_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 60000;
+import { runAbortable } from "#services/sync/abort";
 
 /**
  * Runs `runTask(signal)` at start, on request, after a reconnect and, with
  * exponential backoff, after a failure; never twice at once. `signal` is
- * aborted while the device is offline, and by `stop`.
+ * aborted by `stop`, and while `syncConnectivity` is offline, as it is in an app
+ * below the minimum version. Online, a run first waits for its `appConfig`. The
+ * `error` in `store` is that of the last run, or null.
  */
-export function createScheduler({ connectivity, runTask, onError }) {
+export function createScheduler({
+  name,
+  connectivity,
+  syncConnectivity = connectivity,
+  clock,
+  timeouts,
+  reportError,
+  runTask,
+}) {
+  const store = createStore(() => ({ error: null }));
   const mutex = new Mutex();
   let unsubscribe = null;
   let abortController = null;
   let queuedRun = null;
-  let retryTimer = null;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let cancelRetry = null;
+  let isRetrying = false;
+  let retryDelayMs = timeouts.minRetryDelayMs;
+
+  function retry() {
+    isRetrying = true;
+    requestRun();
+  }
+
+  function resetBackoff() {
+    isRetrying = false;
+    retryDelayMs = timeouts.minRetryDelayMs;
+  }
 
   function scheduleRetry() {
-    clearTimeout(retryTimer);
-    retryTimer = setTimeout(requestRun, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    cancelRetry?.();
+    cancelRetry = clock.startTimer(retry, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, timeouts.maxRetryDelayMs);
+  }
+
+  function handleFailure(error) {
+    // One failed request is normal: links drop, and transactions contend.
+    if (isRetrying || !(error instanceof FirebaseError)) {
+      reportError(`sync.${name}`, error);
+    }
+    store.setState({ error });
+    scheduleRetry();
   }
 
   async function executeRun() {
@@ -27,16 +59,19 @@ export function createScheduler({ connectivity, runTask, onError }) {
     if (!unsubscribe) {
       return false;
     }
-    clearTimeout(retryTimer);
+    cancelRetry?.();
     const { signal } = abortController;
     try {
+      if (syncConnectivity.appConfig && !signal.aborted) {
+        await runAbortable(syncConnectivity.appConfig.waitUntilCurrent, signal);
+      }
       await runTask(signal);
-      retryDelayMs = MIN_RETRY_DELAY_MS;
+      resetBackoff();
+      store.setState({ error: null });
       return true;
     } catch (error) {
       if (!signal.aborted) {
-        onError(error);
-        scheduleRetry();
+        handleFailure(error);
       }
       return false;
     }
@@ -49,19 +84,19 @@ export function createScheduler({ connectivity, runTask, onError }) {
   }
 
   function handleConnectivityChange() {
-    if (!connectivity.isOnline()) {
+    if (!syncConnectivity.isOnline()) {
       abortController.abort();
     } else if (abortController.signal.aborted) {
       abortController = new AbortController();
     }
-    retryDelayMs = MIN_RETRY_DELAY_MS;
+    resetBackoff();
     requestRun();
   }
 
   function start() {
     if (!unsubscribe) {
       abortController = new AbortController();
-      unsubscribe = connectivity.subscribe(handleConnectivityChange);
+      unsubscribe = syncConnectivity.subscribe(handleConnectivityChange);
       handleConnectivityChange();
     }
   }
@@ -70,9 +105,9 @@ export function createScheduler({ connectivity, runTask, onError }) {
     unsubscribe?.();
     unsubscribe = null;
     abortController?.abort();
-    clearTimeout(retryTimer);
+    cancelRetry?.();
     await mutex.waitForUnlock();
   }
 
-  return { start, stop, requestRun, scheduleRetry };
+  return { store, start, stop, requestRun, scheduleRetry };
 }

@@ -1,6 +1,7 @@
 import { createLocalCollection } from "#services/collections/createLocalCollection";
 import { getContent } from "#services/collections/recordContent";
 
+import { createCoreAdapters } from "../../support/app/testDevice.js";
 import { createTestStorage } from "./testStorage.js";
 
 let storage;
@@ -8,10 +9,10 @@ let notes;
 
 async function loadNotes(options) {
   const collection = createLocalCollection({
+    ...createCoreAdapters(),
     storage,
     name: "notes",
-    shardCount: 1,
-    ...options,
+    definition: { shardCount: 1, ...options },
   });
   await collection.load();
   return collection;
@@ -102,8 +103,10 @@ test("does not replace a record or a tombstone with a generated record", async (
   await notes.saveMany([{ id: "a", text: "Edited" }, { id: "b" }]);
   await notes.remove("b");
 
-  await notes.saveGenerated({ id: "a", text: "Generated" });
-  await notes.saveGenerated({ id: "b", text: "Generated" });
+  await notes.saveManyGenerated([
+    { id: "a", text: "Generated" },
+    { id: "b", text: "Generated" },
+  ]);
 
   expect(notes.getRecords()).toMatchObject([{ id: "a", text: "Edited" }]);
 });

@@ -1,10 +1,11 @@
 import { countBy, range } from "es-toolkit";
 
-import { createId } from "#domain/ids";
+import { createId } from "#domain/common/ids";
 import { createLocalCollection } from "#services/collections/createLocalCollection";
 import { getShardIndex } from "#services/collections/getShardIndex";
-import { COLLECTION_DEFINITIONS } from "#services/sync/collectionDefinitions";
+import { COLLECTION_DEFINITIONS } from "#domain/collections/collectionDefinitions";
 
+import { createCoreAdapters } from "../../support/app/testDevice.js";
 import { countWrittenBytes, createTestStorage } from "./testStorage.js";
 
 test("keeps the shard index of an id, which stored data depends on", () => {
@@ -15,9 +16,10 @@ test("writes under a hundredth of a 10,000-record journal for one save", async (
   const { storage, keyValueStorage } = createTestStorage();
   const { shardCount } = COLLECTION_DEFINITIONS.registrations;
   const journal = createLocalCollection({
+    ...createCoreAdapters(),
     storage,
     name: "journal",
-    shardCount,
+    definition: { shardCount },
   });
   const records = range(10_000).map(() => ({ id: createId(), text: "One" }));
 
@@ -34,9 +36,10 @@ test("writes under a hundredth of a 10,000-record journal for one save", async (
 test("writes each shard once in a saveMany", async () => {
   const { storage, keyValueStorage } = createTestStorage();
   const notes = createLocalCollection({
+    ...createCoreAdapters(),
     storage,
     name: "notes",
-    shardCount: 8,
+    definition: { shardCount: 8 },
   });
   keyValueStorage.beforeWrite = jest.fn();
 

@@ -1,7 +1,9 @@
 import { signInWithEmailAndPassword, signOut } from "firebase/auth";
 
-import { updateDocument, writeDocument } from "../../support/adminFirestore.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { allowErrors } from "../../support/app/reportedErrors.js";
+import { updateDocument } from "../../support/firebase/adminFirestore.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
+import { waitForIdleChannels } from "../../support/firebase/channelRequests.js";
 import { holdPush } from "./support/commitInterceptor.js";
 import {
   createDevicesWithRegistration,
@@ -12,11 +14,9 @@ import {
   syncInOrder,
   waitUntilPushed,
 } from "./support/devices.js";
-import {
-  buildRegistration,
-  buildRegistrations,
-  buildTask,
-} from "./support/records.js";
+import { createFirestoreServer } from "./support/firestoreServer.js";
+import { createMemoryServer } from "./support/memoryServer.js";
+import { buildRegistration, buildRegistrations } from "./support/records.js";
 
 function setTokensValidAfter(client, tokensValidAfter) {
   return updateDocument(`users/${client.id}`, { tokensValidAfter });
@@ -30,11 +30,23 @@ function waitUntilDenied({ registrations }) {
   );
 }
 
-test("syncs 99 of 100 records, and fails the one that the rules reject", async () => {
-  const { client, phone } = await createOneDevice();
+/** Waits until `assert` passes, and fires the retry timers of a device meanwhile. */
+function waitWithoutBackoff({ clock, timeouts }, assert) {
+  return waitUntil(() => {
+    clock.advance(timeouts.maxRetryDelayMs);
+    assert();
+  });
+}
+
+// The emulator's denial names each earlier write of the batch, and becomes status
+// 500 above 8 kB, at about 84 writes. pushQueue.test.js has the large batches.
+test("fails only the record of a batch that the rules reject", async () => {
+  const { server, client, phone } = await createOneDevice(
+    createFirestoreServer,
+  );
   const invalidRecord = buildRegistration(client, { mood: 11 });
   await phone.registrations.saveMany([
-    ...buildRegistrations(client, 99),
+    ...buildRegistrations(client, 2),
     invalidRecord,
   ]);
 
@@ -44,11 +56,11 @@ test("syncs 99 of 100 records, and fails the one that the rules reject", async (
     { id: invalidRecord.id, syncState: "failed" },
   ]);
   expect(phone.registrations.store.getState().failedCount).toBe(1);
-  expect(await readRegistrations(client)).toHaveLength(99);
+  expect(await readRegistrations(server)).toHaveLength(2);
 });
 
 test("fails only the record that the SDK cannot serialise", async () => {
-  const { client, phone } = await createOneDevice();
+  const { client, phone } = await createOneDevice(createFirestoreServer);
   await phone.registrations.saveMany([
     buildRegistration(client),
     buildRegistration(client, { feelings: [["nested"]] }),
@@ -63,7 +75,7 @@ test("fails only the record that the SDK cannot serialise", async () => {
 });
 
 test("pushes -0, which Firestore would store as a double, as the integer 0", async () => {
-  const { client, phone } = await createOneDevice();
+  const { client, phone } = await createOneDevice(createFirestoreServer);
   await phone.registrations.save(
     buildRegistration(client, { utcOffsetMinutes: -0 }),
   );
@@ -74,7 +86,7 @@ test("pushes -0, which Firestore would store as a double, as the integer 0", asy
 });
 
 test("logs no text of a rejected record", async () => {
-  const { client, phone } = await createOneDevice();
+  const { client, phone } = await createOneDevice(createFirestoreServer);
   const spies = ["log", "info", "warn", "error"].map((method) =>
     jest.spyOn(console, method),
   );
@@ -89,28 +101,30 @@ test("logs no text of a rejected record", async () => {
 });
 
 test.each([
-  ["retry", (phone) => phone.tasks.retry("series_1")],
+  ["retry", (phone, id) => phone.registrations.retry(id)],
   ["a restart", (phone) => phone.restart()],
   ["syncNow", (phone) => phone.syncOnce()],
 ])("pushes a failed record again after %s", async (_, retryPush) => {
-  const { client, phone } = await createOneDevice(["tasks"]);
-  // The rules deny the repeat of an assigned task until its first task exists.
-  const firstTask = buildTask(client, { assignedBy: "therapist" });
-  await phone.tasks.save({ ...firstTask, id: "series_1" });
+  const { server, client, phone } = await createOneDevice(createMemoryServer);
+  const { id } = await phone.registrations.save(buildRegistration(client));
+  server.isAllowed = () => false;
   await syncInOrder(phone);
-  expect(getValues(phone.tasks, "syncState")).toEqual(["failed"]);
-  await writeDocument(`users/${client.id}/tasks/series`, firstTask);
+  expect(getValues(phone.registrations, "syncState")).toEqual(["failed"]);
+  server.isAllowed = () => true;
 
-  await retryPush(phone);
+  await retryPush(phone, id);
   phone.setOnline(true);
 
   await waitUntil(() =>
-    expect(getValues(phone.tasks, "syncState")).toEqual(["synced"]),
+    expect(getValues(phone.registrations, "syncState")).toEqual(["synced"]),
   );
 });
 
 test("syncs three entries after Auth drops the session and the user signs in again", async () => {
-  const { client, phone } = await createOneDevice();
+  allowErrors("sync.registrations");
+  const { server, client, phone } = await createOneDevice(
+    createFirestoreServer,
+  );
   await phone.registrations.saveMany(buildRegistrations(client, 3));
   await signOut(phone.auth);
   expect(await phone.syncOnce()).toBe(false);
@@ -124,11 +138,12 @@ test("syncs three entries after Auth drops the session and the user signs in aga
   phone.setOnline(true);
   await waitUntilPushed(phone.registrations);
 
-  expect(await readRegistrations(client)).toHaveLength(3);
+  expect(await readRegistrations(server)).toHaveLength(3);
 });
 
 test("does not fail a record when the account loses access during its push", async () => {
-  const { client, phone } = await createOneDevice();
+  allowErrors("sync.registrations");
+  const { client, phone } = await createOneDevice(createFirestoreServer);
   await phone.registrations.save(buildRegistration(client));
   const commit = await holdPush(phone);
   await setTokensValidAfter(client, Number.MAX_SAFE_INTEGER);
@@ -141,19 +156,23 @@ test("does not fail a record when the account loses access during its push", asy
 });
 
 test("listens to the counter again after a temporary denial", async () => {
-  const { client, phone, tablet, id } = await createDevicesWithRegistration();
+  allowErrors("sync.registrations");
+  const { client, phone, tablet, id } = await createDevicesWithRegistration(
+    createFirestoreServer,
+  );
   await setTokensValidAfter(client, Number.MAX_SAFE_INTEGER);
   phone.setOnline(true);
   await waitUntilDenied(phone);
   await setTokensValidAfter(client, 0);
-  await waitUntil(() =>
+  await waitWithoutBackoff(phone, () =>
     expect(phone.registrations.syncStore.getState().syncError).toBeNull(),
   );
+  await waitForIdleChannels();
 
   await editRecord(tablet.registrations, id, { text: "Edited" });
   await syncInOrder(tablet);
 
-  await waitUntil(() =>
+  await waitWithoutBackoff(phone, () =>
     expect(getValues(phone.registrations, "text")).toEqual(["Edited"]),
   );
 });

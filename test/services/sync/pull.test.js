@@ -1,9 +1,10 @@
 import { compact, sumBy, uniq } from "es-toolkit";
 
-import { PULL_PAGE_SIZE } from "#services/sync/pull";
+import { PULL_PAGE_SIZE } from "#services/sync/pullNewDocuments";
 
-import { writeSyncedRecords } from "../../support/syncedRecords.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { addTeardown } from "../../support/common/teardowns.js";
+import { waitForIdleChannels } from "../../support/firebase/channelRequests.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 import {
   countWrittenBytes,
   throwStorageError,
@@ -18,12 +19,14 @@ import {
   syncInOrder,
   waitUntilPushed,
 } from "./support/devices.js";
+import { createFirestoreServer } from "./support/firestoreServer.js";
+import { createMemoryServer } from "./support/memoryServer.js";
 import { buildRegistration, buildRegistrations } from "./support/records.js";
 
 const getSyncState = (device) => device.registrations.syncStore.getState();
 
 test("gives both devices the entries that each added offline", async () => {
-  const { client, phone, tablet } = await createTwoDevices();
+  const { client, phone, tablet } = await createTwoDevices(createMemoryServer);
   await phone.registrations.save(buildRegistration(client, { text: "Phone" }));
   await tablet.registrations.save(
     buildRegistration(client, { text: "Tablet" }),
@@ -36,8 +39,11 @@ test("gives both devices the entries that each added offline", async () => {
 });
 
 test("pulls another device's edit by itself while online", async () => {
-  const { phone, tablet, id } = await createDevicesWithRegistration();
+  const { phone, tablet, id } = await createDevicesWithRegistration(
+    createFirestoreServer,
+  );
   tablet.setOnline(true);
+  await waitForIdleChannels();
 
   await editRecord(phone.registrations, id, { text: "Edited" });
   await syncInOrder(phone);
@@ -48,14 +54,16 @@ test("pulls another device's edit by itself while online", async () => {
 });
 
 test("removes a deleted entry from a device that comes online later", async () => {
-  const { client, phone, tablet, id } = await createDevicesWithRegistration();
+  const { server, phone, tablet, id } = await createDevicesWithRegistration(
+    createFirestoreServer,
+  );
 
   await phone.registrations.remove(id);
   await syncInOrder(phone, tablet);
 
   expect(phone.registrations.getRecords()).toEqual([]);
   expect(tablet.registrations.getRecords()).toEqual([]);
-  expect(await readRegistrations(client)).toEqual([
+  expect(await readRegistrations(server)).toEqual([
     {
       id,
       isDeleted: true,
@@ -67,10 +75,9 @@ test("removes a deleted entry from a device that comes online later", async () =
 });
 
 test("gives a new phone everything, with progress, and deletes nothing", async () => {
-  const { client, phone } = await createOneDevice();
+  const { server, client, phone } = await createOneDevice(createMemoryServer);
   const documentCount = PULL_PAGE_SIZE * 2.5;
-  await writeSyncedRecords(
-    client,
+  await server.writeRecords(
     "registrations",
     buildRegistrations(client, documentCount),
   );
@@ -91,13 +98,12 @@ test("gives a new phone everything, with progress, and deletes nothing", async (
     pullProgress: null,
   });
   expect(phone.registrations.getRecords()).toHaveLength(documentCount);
-  expect(await readRegistrations(client)).toHaveLength(documentCount);
+  expect(await readRegistrations(server)).toHaveLength(documentCount);
 });
 
 test("writes under three times the journal's size in a first pull of eight pages", async () => {
-  const { client, phone } = await createOneDevice();
-  await writeSyncedRecords(
-    client,
+  const { server, client, phone } = await createOneDevice(createMemoryServer);
+  await server.writeRecords(
     "registrations",
     buildRegistrations(client, PULL_PAGE_SIZE * 8),
   );
@@ -115,7 +121,7 @@ test("writes under three times the journal's size in a first pull of eight pages
 });
 
 test("knows after an offline restart that an empty journal was pulled", async () => {
-  const { phone } = await createOneDevice();
+  const { phone } = await createOneDevice(createMemoryServer);
   await syncInOrder(phone);
 
   await phone.restart();
@@ -126,7 +132,8 @@ test("knows after an offline restart that an empty journal was pulled", async ()
 });
 
 test("pulls a document again if its shard could not be written", async () => {
-  const { phone, tablet, id } = await createDevicesWithRegistration();
+  const { phone, tablet, id } =
+    await createDevicesWithRegistration(createMemoryServer);
   await editRecord(phone.registrations, id, { text: "Edited" });
   await syncInOrder(phone);
   tablet.keyValueStorage.beforeWrite = (key) =>
@@ -140,13 +147,15 @@ test("pulls a document again if its shard could not be written", async () => {
   expect(getValues(tablet.registrations, "text")).toEqual(["Edited"]);
 });
 
-test("queries no records for a launch with nothing new, nor for its own save", async () => {
-  const { client, phone } = await createOneDevice();
+test("pulls nothing for a launch with nothing new, nor for its own save", async () => {
+  const { client, phone } = await createOneDevice(createFirestoreServer);
   const { id } = await phone.registrations.save(buildRegistration(client));
   await syncInOrder(phone);
   await phone.restart();
   const sendSpy = jest.spyOn(XMLHttpRequest.prototype, "send");
   const fetchSpy = jest.spyOn(globalThis, "fetch");
+  addTeardown(() => sendSpy.mockRestore());
+  addTeardown(() => fetchSpy.mockRestore());
 
   phone.setOnline(true);
   await waitUntil(() =>
@@ -157,7 +166,8 @@ test("queries no records for a launch with nothing new, nor for its own save", a
     await waitUntilPushed(phone.registrations);
   }
 
-  expect(fetchSpy.mock.calls.join()).not.toContain(":runQuery");
+  const bodies = fetchSpy.mock.calls.map(([, options]) => options.body);
+  expect(bodies.join()).not.toContain("GREATER_THAN");
   fetchSpy.mockRestore();
   sendSpy.mockRestore();
 });

@@ -5,33 +5,15 @@ import {
   getValues,
   syncInOrder,
 } from "./support/devices.js";
+import { createMemoryServer } from "./support/memoryServer.js";
 
 let phone;
 let tablet;
 let id;
 
 beforeEach(async () => {
-  ({ phone, tablet, id } = await createDevicesWithRegistration());
-});
-
-test("keeps both texts when two devices edit one entry offline", async () => {
-  await editRecord(phone.registrations, id, { text: "Phone" });
-  await editRecord(tablet.registrations, id, { text: "Tablet" });
-
-  await syncInOrder(phone, tablet, phone);
-
-  for (const { registrations } of [phone, tablet]) {
-    const copies = registrations
-      .getRecords()
-      .filter((record) => record.id !== id);
-    expect(registrations.getRecord(id)).toMatchObject({
-      text: "Tablet",
-      isPrivate: false,
-    });
-    expect(copies).toMatchObject([
-      { text: "Phone", isPrivate: true, conflictOfId: id },
-    ]);
-  }
+  ({ phone, tablet, id } =
+    await createDevicesWithRegistration(createMemoryServer));
 });
 
 test("keeps both texts when an edit arrives while the editor is open", async () => {
@@ -106,20 +88,69 @@ test("shares a private entry when the user clears isPrivate without a conflict",
   expect(getValues(tablet.registrations, "isPrivate")).toEqual([false]);
 });
 
+test("keeps a removed sentence out when the other device changes only the mood", async () => {
+  await editRecord(phone.registrations, id, { text: "Shorter" });
+  await editRecord(tablet.registrations, id, { mood: 9 });
+
+  await syncInOrder(phone, tablet);
+
+  expect(tablet.registrations.getRecords()).toMatchObject([
+    { text: "Shorter", mood: 9, isPrivate: false },
+  ]);
+});
+
+test("merges a restored draft against the version that its editor opened", async () => {
+  const base = JSON.parse(JSON.stringify(phone.registrations.getRecord(id)));
+  await editRecord(tablet.registrations, id, { text: "Shorter" });
+  await syncInOrder(tablet, phone);
+  await phone.restart();
+
+  await phone.registrations.save({ ...base, mood: 9 }, { base });
+  await syncInOrder(phone);
+
+  expect(phone.registrations.getRecords()).toMatchObject([
+    { text: "Shorter", mood: 9 },
+  ]);
+});
+
+test("keeps an unsynced unshare that an open editor never saw", async () => {
+  const base = phone.registrations.getRecord(id);
+  await editRecord(phone.registrations, id, { isPrivate: true });
+
+  await phone.registrations.save({ ...base, mood: 9 }, { base });
+
+  expect(phone.registrations.getRecords()).toMatchObject([
+    { isPrivate: true, mood: 9 },
+  ]);
+});
+
+test("keeps the removal of a sentence whose push got no reply", async () => {
+  await editRecord(phone.registrations, id, { text: "Original. Secret" });
+  await pushWithLostReply(phone);
+  await editRecord(phone.registrations, id, { text: "Original" });
+  await editRecord(tablet.registrations, id, { mood: 9 });
+
+  await syncInOrder(tablet, phone);
+
+  expect(phone.registrations.getRecords()).toMatchObject([
+    { text: "Original", mood: 9 },
+  ]);
+});
+
 describe.each([
   ["before", () => syncInOrder(phone, tablet, phone)],
   ["after", () => syncInOrder(tablet, phone, tablet)],
 ])("when the phone syncs %s the tablet's edit", (_, syncDevices) => {
   beforeEach(() => editRecord(tablet.registrations, id, { text: "Tablet" }));
 
-  test("'Only for me' makes the entry and its copy private", async () => {
+  test("'Only for me' makes the edited entry private", async () => {
     await editRecord(phone.registrations, id, { isPrivate: true });
 
     await syncDevices();
 
     for (const { registrations } of [phone, tablet]) {
-      expect(getValues(registrations, "text")).toEqual(["Original", "Tablet"]);
-      expect(getValues(registrations, "isPrivate")).toEqual([true, true]);
+      expect(getValues(registrations, "text")).toEqual(["Tablet"]);
+      expect(getValues(registrations, "isPrivate")).toEqual([true]);
     }
   });
 
@@ -130,7 +161,7 @@ describe.each([
 
     for (const { registrations } of [phone, tablet]) {
       expect(registrations.getRecords()).toMatchObject([
-        { id, text: "Tablet", isPrivate: true },
+        { id, text: "Tablet", isPrivate: true, conflictOfId: id },
       ]);
     }
   });

@@ -5,6 +5,7 @@ import {
   getValues,
   syncInOrder,
 } from "./support/devices.js";
+import { createMemoryServer } from "./support/memoryServer.js";
 import { buildRegistration } from "./support/records.js";
 
 let client;
@@ -13,7 +14,8 @@ let tablet;
 let id;
 
 beforeEach(async () => {
-  ({ client, phone, tablet, id } = await createDevicesWithRegistration());
+  ({ client, phone, tablet, id } =
+    await createDevicesWithRegistration(createMemoryServer));
 });
 
 test("stops without waiting for a reply, and writes nothing when it arrives", async () => {
@@ -42,7 +44,7 @@ test("counts unsynced saves and deletes", async () => {
   await phone.registrations.save(buildRegistration(client));
   await phone.registrations.remove(id);
 
-  expect(await phone.sync.countUnsyncedRecords()).toBe(2);
+  expect(await phone.sync.countUnsynced()).toEqual({ changes: 2 });
 });
 
 test("leaves nothing in storage when everything has synced", async () => {
@@ -50,20 +52,32 @@ test("leaves nothing in storage when everything has synced", async () => {
   expect(await phone.storage.listKeys()).toEqual([]);
 });
 
-test("keeps only unsynced records, and syncs everything at the next sign-in", async () => {
-  await phone.registrations.save(
-    buildRegistration(client, { text: "Unsynced" }),
+describe("with an unsynced record", () => {
+  beforeEach(() =>
+    phone.registrations.save(buildRegistration(client, { text: "Unsynced" })),
   );
 
-  const keptKeys = await phone.sync.removeSyncedData();
-  expect(await phone.storage.listKeys()).toEqual(keptKeys);
-  await phone.restart();
-  expect(getValues(phone.registrations, "text")).toEqual(["Unsynced"]);
+  test("keeps only that record", async () => {
+    const keptKeys = await phone.sync.removeSyncedData();
 
-  await syncInOrder(phone, tablet);
-  for (const { registrations } of [phone, tablet]) {
-    expect(getValues(registrations, "text")).toEqual(["Original", "Unsynced"]);
-  }
+    expect(await phone.storage.listKeys()).toEqual(keptKeys);
+    await phone.restart();
+    expect(getValues(phone.registrations, "text")).toEqual(["Unsynced"]);
+  });
+
+  test("syncs everything at the next sign-in", async () => {
+    await phone.sync.removeSyncedData();
+    await phone.restart();
+
+    await syncInOrder(phone, tablet);
+
+    for (const { registrations } of [phone, tablet]) {
+      expect(getValues(registrations, "text")).toEqual([
+        "Original",
+        "Unsynced",
+      ]);
+    }
+  });
 });
 
 test("keeps text from before a sign-out when a new record reuses its id", async () => {

@@ -1,44 +1,76 @@
-import { pick } from "es-toolkit";
+import { compact, noop, pick } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
 
-import { COLLECTION_DEFINITIONS } from "#services/sync/collectionDefinitions";
+import { createQueueList } from "#services/queues/createQueueList";
+import { COLLECTION_DEFINITIONS } from "#domain/collections/collectionDefinitions";
 import { createSyncedCollections } from "#services/sync/createSyncedCollections";
 
 import { createConnectivitySwitch } from "../../../fakes/connectivitySwitch.js";
-import { createClient } from "../../../support/accounts.js";
-import { readCollection } from "../../../support/adminFirestore.js";
-import { createSignedInClient } from "../../../support/firebaseClient.js";
-import { addTeardown } from "../../../support/teardowns.js";
-import { waitUntil } from "../../../support/waitUntil.js";
+import { createCoreAdapters } from "../../../support/app/testDevice.js";
+import { addTeardown } from "../../../support/common/teardowns.js";
+import { waitUntil } from "../../../support/common/waitUntil.js";
 import { createTestStorage } from "../../collections/testStorage.js";
 import { buildRegistration } from "./records.js";
 
 /**
- * Returns a device that is signed in as `client` and offline. It has each
- * collection of `names` as a property.
+ * One client's server side: `createMemoryServer` or `createFirestoreServer`.
+ *
+ * @typedef {object} SyncServer
+ * @property {{ id: string }} client
+ * @property {() => Promise<object>} signIn Resolves with a Firebase client.
+ * @property {Function} createRemote Has the signature of `createRemoteCollection`.
+ * @property {(name: string) => Promise<object[]>} readDocuments
+ * @property {(name: string, records: object[]) => Promise<void>} writeRecords
+ * @property {(names?: string[]) => Promise<Function>} createBackup Resolves with
+ *   the function that restores those collections.
+ * @property {() => Promise<object>} interceptNextCommit
  */
-export async function createDevice(client, names = ["registrations"]) {
-  const { auth, firestore } = await createSignedInClient(client);
+
+/**
+ * Returns an offline device of the client of the SyncServer `server`. It has
+ * each collection of `names` as a property.
+ */
+export async function createDevice(server, names = ["registrations"]) {
+  const { auth, firestore } = await server.signIn();
   const { storage, keyValueStorage } = createTestStorage();
+  const adapters = createCoreAdapters();
   const connectivity = createConnectivitySwitch();
   const { setOnline } = connectivity;
+  // All tests share `config/app`, so each device has a config of its own.
+  const appConfig = {
+    store: createStore(() => ({ config: {} })),
+    waitUntilCurrent: async () => {},
+    invalidate: noop,
+  };
+  adapters.timeouts = { ...adapters.timeouts };
   const device = {
+    ...adapters,
+    server,
     auth,
     storage,
     keyValueStorage,
     setOnline,
+    setEpoch: (epoch) => appConfig.store.setState({ config: { epoch } }),
     restart,
     syncOnce,
   };
 
   async function restart() {
     await device.sync?.stop();
-    const sync = createSyncedCollections({
+    const { collections, queues, pullOnlyQueues } = createSyncedCollections({
+      ...adapters,
       firestore,
       storage,
       connectivity,
-      userId: client.id,
+      syncConnectivity: { ...connectivity, appConfig },
+      userId: server.client.id,
+      createRemote: server.createRemote,
       definitions: pick(COLLECTION_DEFINITIONS, names),
     });
+    const sync = {
+      collections,
+      ...createQueueList([...queues, ...pullOnlyQueues]),
+    };
     Object.assign(device, { sync }, sync.collections);
     sync.start();
     await Promise.all(
@@ -60,34 +92,36 @@ export async function createDevice(client, names = ["registrations"]) {
   return device;
 }
 
-export async function createOneDevice(names) {
-  const client = await createClient();
-  return { client, phone: await createDevice(client, names) };
+export async function createOneDevice(createServer, names) {
+  const server = await createServer();
+  const phone = await createDevice(server, names);
+  return { server, client: server.client, phone };
 }
 
-export async function createTwoDevices(names) {
-  const client = await createClient();
-  const [phone, tablet] = await Promise.all([
-    createDevice(client, names),
-    createDevice(client, names),
-  ]);
-  return { client, phone, tablet };
+export async function createTwoDevices(createServer, names) {
+  const { server, client, phone } = await createOneDevice(createServer, names);
+  return { server, client, phone, tablet: await createDevice(server, names) };
 }
 
+/** Syncs each device once. Rejects with the errors of a sync that fails. */
 export async function syncInOrder(...devices) {
   for (const device of devices) {
-    expect(await device.syncOnce()).toBe(true);
+    if (!(await device.syncOnce())) {
+      const errors = Object.values(device.sync.collections).map(
+        ({ syncStore }) => syncStore.getState().syncError,
+      );
+      throw new Error(`syncOnce failed: ${compact(errors).join("; ")}`);
+    }
   }
 }
 
 /** Returns two devices that both hold the synced registration `id`. */
-export async function createDevicesWithRegistration(overrides) {
-  const { client, phone, tablet } = await createTwoDevices();
-  const { id } = await phone.registrations.save(
-    buildRegistration(client, overrides),
-  );
+export async function createDevicesWithRegistration(createServer) {
+  const { server, client, phone, tablet } =
+    await createTwoDevices(createServer);
+  const { id } = await phone.registrations.save(buildRegistration(client));
   await syncInOrder(phone, tablet);
-  return { client, phone, tablet, id };
+  return { server, client, phone, tablet, id };
 }
 
 export function editRecord(collection, id, changes) {
@@ -102,8 +136,8 @@ export function getValues(collection, field) {
     .sort();
 }
 
-export function readRegistrations(client) {
-  return readCollection(`users/${client.id}/registrations`);
+export function readRegistrations(server) {
+  return server.readDocuments("registrations");
 }
 
 export function waitUntilPushed(collection) {

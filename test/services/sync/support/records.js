@@ -1,7 +1,7 @@
-import { createId } from "#domain/ids";
+import { createId } from "#domain/common/ids";
 
-import { buildRegistration as buildBaseRegistration } from "../../../support/registrations.js";
-import { buildTask as buildBaseTask } from "../../../support/tasks.js";
+import { buildRegistration as buildBaseRegistration } from "../../../support/journal/registrations.js";
+import { buildTask as buildBaseTask } from "../../../support/tasks/tasks.js";
 
 const INSTANT = "2027-02-10T09:00:00.000Z";
 

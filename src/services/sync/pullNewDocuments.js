@@ -1,4 +1,3 @@
-import { runAbortable } from "#services/sync/abort";
 import { storeDocuments } from "#services/sync/storeDocuments";
 
 export const PULL_PAGE_SIZE = 200;
@@ -7,7 +6,7 @@ export const PULL_PAGE_SIZE = 200;
  * Stores every document with a revision above the cursor. Calls
  * `onProgress({ pulledCount, revision })` after each page but the last.
  */
-export async function pull(context, { onProgress }) {
+export async function pullNewDocuments(context, { onProgress }) {
   const { collection, remote, cursor, signal } = context;
   const buffer = [];
   let revision = cursor.getRevision();
@@ -21,10 +20,7 @@ export async function pull(context, { onProgress }) {
   }
 
   async function fetchNextPage() {
-    const page = await runAbortable(
-      () => remote.fetchPage(revision, PULL_PAGE_SIZE),
-      signal,
-    );
+    const page = await remote.fetchPage(revision, PULL_PAGE_SIZE, { signal });
     buffer.push(...page);
     pulledCount += page.length;
     revision = page.at(-1)?.revision ?? revision;
