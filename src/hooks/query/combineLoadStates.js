@@ -1,4 +1,10 @@
-const STATUSES_BY_PRIORITY = ["error", "offline", "loading", "ready"];
+const STATUSES_BY_PRIORITY = [
+  "error",
+  "outdated",
+  "offline",
+  "loading",
+  "ready",
+];
 
 /** Merges several `{ status, retry }` into one, which is "ready" when all are. */
 export function combineLoadStates(loadStates) {

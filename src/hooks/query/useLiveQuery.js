@@ -34,7 +34,7 @@ export function useLiveQuery(liveQuery, options) {
   });
 
   useEffect(
-    () => (liveQuery ? liveQueries.observe(liveQuery) : undefined),
+    () => (liveQuery ? liveQueries.observeQuery(liveQuery) : undefined),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- queryHash identifies liveQuery
     [liveQueries, queryHash],
   );
@@ -44,6 +44,6 @@ export function useLiveQuery(liveQuery, options) {
     status: getStatus(result, isOnline),
     errorCode: result.errorCode ?? null,
     isPlaceholderData,
-    retry: () => liveQueries.restart(liveQuery),
+    retry: () => liveQueries.restartListener(liveQuery),
   };
 }

@@ -1,6 +1,8 @@
 import { mapValues } from "es-toolkit";
 import { getDocsFromServer, onSnapshot, Timestamp } from "firebase/firestore";
 
+import { runWithDeadline } from "#services/firebase/deadline";
+
 /** Returns a document's data with each Timestamp as an ISO string. */
 function convertDocument(snapshot) {
   return mapValues(snapshot.data({ serverTimestamps: "estimate" }), (value) =>
@@ -9,18 +11,31 @@ function convertDocument(snapshot) {
 }
 
 /** Resolves with the documents that the server has for `query`. */
-export async function fetchDocuments(query) {
-  return (await getDocsFromServer(query)).docs.map(convertDocument);
+export async function fetchQueryFromServer(
+  { timeouts },
+  query,
+  { signal } = {},
+) {
+  const { docs } = await runWithDeadline(() => getDocsFromServer(query), {
+    timeouts,
+    signal,
+  });
+  return docs.map(convertDocument);
 }
 
-function subscribeToSnapshots(source, { isEmpty, convert }, onValue, onError) {
+function subscribeToSnapshots(
+  source,
+  { isEmpty, convertSnapshot },
+  onValue,
+  onError,
+) {
   let hasValue = false;
   function handleSnapshot(snapshot) {
     // Until the server has answered, a snapshot from the cache holds only what
     // other listeners have loaded, and an empty one means "unreachable".
     if (hasValue || !snapshot.metadata.fromCache) {
       hasValue = true;
-      onValue(convert(snapshot));
+      onValue(convertSnapshot(snapshot));
     } else if (isEmpty(snapshot)) {
       onError({ code: "unavailable" });
     }
@@ -33,7 +48,7 @@ function subscribeToSnapshots(source, { isEmpty, convert }, onValue, onError) {
 export function subscribeToQuery(query, onValue, onError) {
   const reader = {
     isEmpty: (snapshot) => snapshot.empty,
-    convert: (snapshot) => snapshot.docs.map(convertDocument),
+    convertSnapshot: (snapshot) => snapshot.docs.map(convertDocument),
   };
   return subscribeToSnapshots(query, reader, onValue, onError);
 }
@@ -42,7 +57,7 @@ export function subscribeToQuery(query, onValue, onError) {
 export function subscribeToDocument(reference, onValue, onError) {
   const reader = {
     isEmpty: (snapshot) => !snapshot.exists(),
-    convert: (snapshot) =>
+    convertSnapshot: (snapshot) =>
       snapshot.exists() ? convertDocument(snapshot) : null,
   };
   return subscribeToSnapshots(reference, reader, onValue, onError);

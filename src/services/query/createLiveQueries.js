@@ -7,14 +7,17 @@ const DENIAL_CODE = "permission-denied";
 /**
  * Feeds `queryClient` from listeners, one for each query key however many
  * observers it has. A query's data is `{ value, errorCode }`. Without a
- * `persister`, data is dropped as soon as its last observer leaves.
+ * `persister`, or for a query whose `isPersisted` is false, data is dropped as
+ * soon as its last observer leaves.
  */
 export function createLiveQueries({ queryClient, connectivity, persister }) {
   const listenersByHash = new Map();
 
   function setResult(queryKey, result) {
     queryClient.setQueryData(queryKey, result);
-    persister?.persist(queryKey);
+    if (listenersByHash.get(hashKey(queryKey))?.isPersisted !== false) {
+      persister?.writeQuery(queryKey);
+    }
   }
 
   function setValue(queryKey, value) {
@@ -32,11 +35,11 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
   }
 
   async function readStoredValue(queryKey) {
-    return (await persister.retrieve(queryKey))?.value;
+    return (await persister.readQueryData(queryKey))?.value;
   }
 
   async function restoreValue(queryKey) {
-    const stored = await persister.retrieve(queryKey);
+    const stored = await persister.readQueryData(queryKey);
     const { value, errorCode = null } =
       queryClient.getQueryData(queryKey) ?? {};
     if (stored && value === undefined && errorCode !== DENIAL_CODE) {
@@ -57,13 +60,14 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
    * Keeps `liveQuery`, a `{ queryKey, subscribe(onValue, onError) }`, up to date
    * until the returned function is called.
    */
-  function observe(liveQuery) {
+  function observeQuery(liveQuery) {
     const { queryKey } = liveQuery;
     const hash = hashKey(queryKey);
+    const isPersisted = Boolean(persister) && liveQuery.isPersisted !== false;
     if (!listenersByHash.has(hash)) {
       const stop = startListener(liveQuery);
-      listenersByHash.set(hash, { observerCount: 0, stop });
-      if (persister) {
+      listenersByHash.set(hash, { observerCount: 0, isPersisted, stop });
+      if (isPersisted) {
         restoreValue(queryKey);
       }
     }
@@ -77,14 +81,14 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
       }
       listener.stop();
       listenersByHash.delete(hash);
-      if (!persister) {
+      if (!isPersisted) {
         queryClient.resetQueries({ queryKey, exact: true });
       }
     };
   }
 
   /** Replaces a listener that has ended with an error. */
-  function restart(liveQuery) {
+  function restartListener(liveQuery) {
     const listener = listenersByHash.get(hashKey(liveQuery.queryKey));
     listener.stop();
     listener.stop = startListener(liveQuery);
@@ -95,5 +99,12 @@ export function createLiveQueries({ queryClient, connectivity, persister }) {
     await persister?.waitForWrites();
   }
 
-  return { observe, restart, setValue, readStoredValue, stop };
+  return {
+    observeQuery,
+    restartListener,
+    setValue,
+    readStoredValue,
+    listStoredQueries: async () => persister?.listQueries() ?? [],
+    stop,
+  };
 }

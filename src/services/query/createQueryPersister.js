@@ -1,45 +1,45 @@
-import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
 import { hashKey } from "@tanstack/react-query";
 import { Mutex } from "async-mutex";
-import { identity, noop, once, orderBy } from "es-toolkit";
+import { noop, once, orderBy } from "es-toolkit";
 
-const KEY_PREFIX = "query";
+const KEY_PREFIX = "query-";
 // Each opened attachment adds one query, and each opened session three.
 export const MAX_QUERY_COUNT = 600;
-// The margin spares most launches the reads of an eviction.
+// Below MAX_QUERY_COUNT, so that most launches need no eviction.
 export const RETAINED_QUERY_COUNT = 500;
 
+const getStorageKey = (queryKey) => KEY_PREFIX + hashKey(queryKey);
+
 /**
- * Keeps each query's data as its own value in the encrypted `storage`. The
- * server holds this data, so a failed read or write loses nothing.
+ * Stores each query as `{ state: { data, dataUpdatedAt } }` in the encrypted
+ * `storage`. The server holds this data, so a failed read or write loses nothing.
  */
-export function createQueryPersister({ queryClient, storage }) {
+export function createQueryPersister({ queryClient, storage, reportError }) {
   const writeMutex = new Mutex();
-  const enqueueWrite = (write) => writeMutex.runExclusive(write).catch(noop);
-  // The persister would remove a value after one failed read.
-  const readQuery = (key) => storage.getItem(key).catch(() => null);
-  const persister = experimental_createQueryPersister({
-    prefix: KEY_PREFIX,
-    maxAge: Infinity,
-    serialize: identity,
-    deserialize: identity,
-    storage: {
-      getItem: readQuery,
-      setItem: storage.setItem,
-      removeItem: (key) => storage.removeItems([key]),
-    },
-  });
+  const enqueueWrite = (write) =>
+    writeMutex
+      .runExclusive(write)
+      .catch((error) => reportError("storage.writeQuery", error));
+  const readEntry = (key) =>
+    storage.getItem(key).catch((error) => {
+      reportError("storage.readQuery", error);
+      return null;
+    });
+
+  async function listStorageKeys() {
+    const keys = await storage.listKeys();
+    return keys.filter((key) => key.startsWith(KEY_PREFIX));
+  }
 
   /** Removes the least recently updated queries, past MAX_QUERY_COUNT. */
   async function evictQueries() {
-    const allKeys = await storage.listKeys();
-    const keys = allKeys.filter((key) => key.startsWith(`${KEY_PREFIX}-`));
+    const keys = await listStorageKeys();
     if (keys.length <= MAX_QUERY_COUNT) {
       return;
     }
     const entries = [];
     for (const key of keys) {
-      const query = await readQuery(key);
+      const query = await readEntry(key);
       entries.push({ key, updatedAt: query?.state.dataUpdatedAt ?? 0 });
     }
     const newestFirst = orderBy(entries, ["updatedAt"], ["desc"]);
@@ -50,14 +50,33 @@ export function createQueryPersister({ queryClient, storage }) {
 
   const enqueueEvictionOnce = once(() => enqueueWrite(evictQueries));
 
-  function persist(queryKey) {
-    enqueueWrite(() => persister.persistQueryByKey(queryKey, queryClient));
+  function writeQuery(queryKey) {
+    const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey);
+    const entry = { state: { data, dataUpdatedAt } };
+    enqueueWrite(() => storage.setItem(getStorageKey(queryKey), entry));
     enqueueEvictionOnce();
   }
 
+  async function readQueryData(queryKey) {
+    return (await readEntry(getStorageKey(queryKey)))?.state.data;
+  }
+
+  /** Resolves with each `{ queryKey, value }`, the most recently updated first. */
+  async function listQueries() {
+    await writeMutex.waitForUnlock();
+    const queries = [];
+    for (const key of await listStorageKeys()) {
+      const { data, dataUpdatedAt = 0 } = (await readEntry(key))?.state ?? {};
+      const queryKey = JSON.parse(key.slice(KEY_PREFIX.length));
+      queries.push({ queryKey, value: data?.value, dataUpdatedAt });
+    }
+    return orderBy(queries, ["dataUpdatedAt"], ["desc"]);
+  }
+
   return {
-    persist,
-    retrieve: (queryKey) => persister.retrieveQuery(hashKey(queryKey)),
+    writeQuery,
+    readQueryData,
+    listQueries,
     waitForWrites: () => enqueueWrite(noop),
   };
 }

@@ -4,10 +4,10 @@ import { disableNetwork } from "firebase/firestore";
 
 import { createNewestMessagesQuery } from "#services/chat/messageQueries";
 
-import { createConnectedUsers } from "../../support/accounts.js";
-import { startServices } from "../../support/appServices.js";
-import { writeMessages } from "../../support/chat.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { createConnectedUsers } from "../../support/account/accounts.js";
+import { startServices } from "../../support/app/appServices.js";
+import { writeMessages } from "../../support/chat/chat.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 
 const MESSAGES = [{ body: "Hello" }];
 let connectionId;
@@ -19,7 +19,7 @@ function observeChat(overrides) {
   const { userServices } = services;
   const liveQuery = createNewestMessagesQuery(userServices, connectionId);
   const { queryKey } = liveQuery;
-  userServices.liveQueries.observe({ ...liveQuery, ...overrides });
+  userServices.liveQueries.observeQuery({ ...liveQuery, ...overrides });
   const getResult = () => userServices.queryClient.getQueryData(queryKey);
   return {
     queryHash: hashKey(queryKey),

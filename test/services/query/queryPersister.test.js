@@ -10,6 +10,7 @@ import { createEncryptedStorage } from "#services/storage/createEncryptedStorage
 
 import { createMemoryKeyStore } from "../../fakes/memoryKeyStore.js";
 import { createMemoryKeyValueStorage } from "../../fakes/memoryKeyValueStorage.js";
+import { createCoreAdapters } from "../../support/app/testDevice.js";
 
 let keyValueStorage;
 let storage;
@@ -27,10 +28,14 @@ beforeEach(() => {
 /** Stores a query for each of `timestamps` with a new persister, and returns that. */
 async function persistQueries(timestamps) {
   const queryClient = createQueryClient();
-  const persister = createQueryPersister({ queryClient, storage });
+  const persister = createQueryPersister({
+    ...createCoreAdapters(),
+    queryClient,
+    storage,
+  });
   for (const updatedAt of timestamps) {
     queryClient.setQueryData([updatedAt], "data", { updatedAt });
-    persister.persist([updatedAt]);
+    persister.writeQuery([updatedAt]);
   }
   await persister.waitForWrites();
   return persister;
@@ -65,6 +70,6 @@ test("keeps a query through a failed read", async () => {
     .fn()
     .mockRejectedValueOnce(new Error("Disk read failed"));
 
-  expect(await persister.retrieve([1])).toBeUndefined();
-  expect(await persister.retrieve([1])).toBe("data");
+  expect(await persister.readQueryData([1])).toBeUndefined();
+  expect(await persister.readQueryData([1])).toBe("data");
 });
