@@ -1,20 +1,25 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
+import { DatePickerSheet } from "#blocks/forms/DatePickerSheet";
 import { PickerField } from "#components/inputs/PickerField";
-import { ModalRetainer } from "#components/sheets/AppModal";
-import { toDeviceDate, toDeviceTime, toInstant } from "#domain/calendar";
-import { useAppServices } from "#hooks/app/useAppServices";
+import {
+  isSameYear,
+  toDeviceDate,
+  toDeviceTime,
+  toInstant,
+} from "#domain/common/calendar";
+import { useClock, useToday } from "#hooks/app/useClock";
 import { useFormatters } from "#hooks/locale/useFormatters";
-import { useTheme } from "#styles/useTheme";
+import { useScaledFlex } from "#styles/useScaledFlex";
 
-function createPickerDate(mode, value) {
-  const now = new Date();
+const WIDTH_WITH_YEAR = 230;
+
+function createPickerDate(mode, value, now) {
   if (!value) {
-    return now;
+    return new Date(now);
   }
   return new Date(
     mode === "date"
@@ -29,7 +34,8 @@ function createLimit(date, time) {
 
 /**
  * A field that opens the date picker. `value` is null, or "YYYY-MM-DD" in
- * `mode` "date" and "HH:mm" in `mode` "time". Other props go to PickerField.
+ * `mode` "date" and "HH:mm" in `mode` "time". In a wrapping Row, `style` comes
+ * from useScaledFlex. Other props go to PickerField.
  */
 export function DateTimeField({
   mode,
@@ -38,25 +44,25 @@ export function DateTimeField({
   onChange,
   minimumDate,
   maximumDate,
+  style,
   ...fieldProps
 }) {
-  const { t, i18n } = useTranslation("common");
-  const { DatePicker } = useAppServices().adapters;
-  const { formatShortDay, formatTime, is12HourClock } = useFormatters();
-  const { isDark } = useTheme();
-  const [pickerDate, setPickerDate] = useState(null);
+  const clock = useClock();
+  const { formatShortDay, formatTime } = useFormatters();
+  const [initialDate, setInitialDate] = useState(null);
   const isDate = mode === "date";
   const formatValue = isDate ? formatShortDay : formatTime;
-  // On iOS, only the locale selects the picker's 12-hour or 24-hour clock.
-  const timeLocale = is12HourClock ? "en-US" : "en-GB";
+  const today = useToday();
+  const isYearShown = isDate && value && !isSameYear(value, today);
+  const styleWithYear = useScaledFlex(WIDTH_WITH_YEAR);
 
   function handlePress() {
     Keyboard.dismiss();
-    setPickerDate(createPickerDate(mode, value));
+    setInitialDate(createPickerDate(mode, value, clock.getTime()));
   }
 
   function handleConfirm(date) {
-    setPickerDate(null);
+    setInitialDate(null);
     onChange(isDate ? toDeviceDate(date) : toDeviceTime(date));
   }
 
@@ -67,25 +73,18 @@ export function DateTimeField({
         icon={isDate ? Calendar : Clock}
         valueText={value && formatValue(value)}
         onPress={handlePress}
+        style={style && isYearShown ? styleWithYear : style}
         {...fieldProps}
       />
-      {pickerDate && <ModalRetainer />}
-      {pickerDate && (
-        <DatePicker
-          modal
-          open
+      {initialDate && (
+        <DatePickerSheet
           mode={mode}
-          date={pickerDate}
+          title={label}
+          initialDate={initialDate}
           minimumDate={createLimit(minimumDate, "00:00")}
           maximumDate={createLimit(maximumDate, "23:59")}
-          locale={isDate ? i18n.language : timeLocale}
-          is24hourSource="device"
-          theme={isDark ? "dark" : "light"}
-          title={label}
-          confirmText={t("done")}
-          cancelText={t("cancel")}
           onConfirm={handleConfirm}
-          onCancel={() => setPickerDate(null)}
+          onClose={() => setInitialDate(null)}
         />
       )}
     </>

@@ -1,10 +1,14 @@
+import { useRef } from "react";
+
+import { useToast } from "#components/feedback/Toast";
 import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
-import { getErrorReason } from "#domain/errors";
-import { useErrorMessage } from "#hooks/locale/useErrorMessage";
+import { getErrorReason } from "#domain/common/errors";
+import { useFormatError } from "#hooks/locale/useErrorMessage";
 
 /**
  * A ConfirmSheet that runs `mutation`, shows its progress and its error, and
- * closes when it succeeds. `messagesByReason` overrides an error's message.
+ * closes when it succeeds. An error after the user has closed it shows as a
+ * toast. `messagesByReason` overrides an error's message.
  */
 export function MutationSheet({
   mutation,
@@ -12,10 +16,25 @@ export function MutationSheet({
   onClose,
   ...sheetProps
 }) {
-  const errorMessage = useErrorMessage(mutation.error);
-  const errorReason = mutation.error && getErrorReason(mutation.error);
+  const showToast = useToast();
+  const formatError = useFormatError();
+  const closeCountRef = useRef(0);
+  const getMessage = (error) =>
+    messagesByReason[getErrorReason(error)] ?? formatError(error);
+
+  function handleConfirm() {
+    const closeCount = closeCountRef.current;
+    mutation
+      .mutateAsync(undefined, { onSuccess: () => onClose() })
+      .catch((error) => {
+        if (closeCountRef.current > closeCount) {
+          showToast({ message: getMessage(error) });
+        }
+      });
+  }
 
   function handleClose() {
+    closeCountRef.current += 1;
     mutation.reset();
     onClose();
   }
@@ -23,10 +42,8 @@ export function MutationSheet({
   return (
     <ConfirmSheet
       isBusy={mutation.isPending}
-      error={messagesByReason[errorReason] ?? errorMessage}
-      onConfirm={() =>
-        mutation.mutate(undefined, { onSuccess: () => onClose() })
-      }
+      error={mutation.error && getMessage(mutation.error)}
+      onConfirm={handleConfirm}
       onClose={handleClose}
       {...sheetProps}
     />

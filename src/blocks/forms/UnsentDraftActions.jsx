@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CopyTextButton } from "#components/buttons/CopyTextButton";
+import { CopyTextButton } from "#blocks/forms/CopyTextButton";
 import { LinkButton } from "#components/buttons/LinkButton";
 import { Row } from "#components/containers/Row";
 import { ConfirmSheet } from "#components/sheets/ConfirmSheet";

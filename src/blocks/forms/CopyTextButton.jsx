@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { useCopyText } from "#blocks/forms/useCopyText";
 import { LinkButton } from "#components/buttons/LinkButton";
-import { useCopyText } from "#components/feedback/useCopyText";
 
 export function CopyTextButton({ text }) {
   const { t } = useTranslation("common");
