@@ -57,6 +57,41 @@ export const darkArtwork = {
   cloudOpacity: 0.14,
 };
 
+/** Home's seascapes, by part of the day. `text` is readable on their sky. */
+export const lightSeascapes = {
+  morning: { text: "#0e202f" },
+  afternoon: {
+    ...lightCovers["getting-help"],
+    sky: ["#a9d6f5", "#e6f4f7"],
+    text: "#0e202f",
+  },
+  evening: {
+    ...lightCovers["low-mood"],
+    sky: ["#d9c2ee", "#fcc9a8"],
+    sun: "#f8a968",
+    text: "#0e202f",
+  },
+  night: {
+    ...lightCovers.sleep,
+    sky: ["#2c3570", "#6f69b2"],
+    waves: ["#4b529d", "#394084", "#272e69"],
+    cloudOpacity: 0.14,
+    text: "#ffffff",
+  },
+};
+
+export const darkSeascapes = {
+  morning: { sky: ["#22305c", "#7a5f78"], text: "#eef2f6" },
+  afternoon: { ...darkCovers["getting-help"], text: "#eef2f6" },
+  evening: {
+    ...darkCovers["low-mood"],
+    sky: ["#2f2552", "#87545f"],
+    sun: "#f6b47c",
+    text: "#eef2f6",
+  },
+  night: { ...darkCovers.sleep, sky: ["#161c42", "#55529a"], text: "#eef2f6" },
+};
+
 export const highContrastArtwork = {
   sky: ["#000000", "#000000"],
   sun: "#ffe600",

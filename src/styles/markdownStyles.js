@@ -24,7 +24,6 @@ export function createMarkdownStyles({ colors, borderWidth }) {
     borderRadius: radii.sm,
     padding: spacing.md,
   };
-  const cell = { flex: 1, padding: spacing.sm };
 
   return {
     body: { ...typography.article, color: colors.text, gap: spacing.lg },
@@ -62,7 +61,6 @@ export function createMarkdownStyles({ colors, borderWidth }) {
       borderBottomWidth: borderWidth,
       flexDirection: "row",
     },
-    th: { ...cell, fontFamily: fontFamilies.semibold },
-    td: cell,
+    th: { fontFamily: fontFamilies.semibold },
   };
 }

@@ -3,9 +3,11 @@ import { mapValues } from "es-toolkit";
 import {
   darkArtwork,
   darkCovers,
+  darkSeascapes,
   highContrastArtwork,
   lightArtwork,
   lightCovers,
+  lightSeascapes,
 } from "#styles/artworkPalettes";
 
 const MOOD_COLORS = ["#aab4e6", "#a9cfe8", "#a8ddd0", "#d5e6a3", "#f9d889"];
@@ -50,6 +52,7 @@ const light = {
   },
   artwork: lightArtwork,
   covers: lightCovers,
+  seascapes: lightSeascapes,
 };
 
 const dark = {
@@ -92,6 +95,7 @@ const dark = {
   },
   artwork: darkArtwork,
   covers: darkCovers,
+  seascapes: darkSeascapes,
 };
 
 const BLACK = "#000000";
@@ -136,6 +140,9 @@ const highContrast = {
   },
   artwork: highContrastArtwork,
   covers: mapValues(lightCovers, () => highContrastArtwork),
+  seascapes: mapValues(lightSeascapes, () => ({
+    text: highContrastArtwork.paper,
+  })),
 };
 
 export const themes = { light, dark, highContrast };

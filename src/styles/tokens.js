@@ -8,6 +8,9 @@ export const MIN_TOUCH_TARGET = 44;
 /** Minimum height of a button or a field, in points. */
 export const CONTROL_HEIGHT = 48;
 
+/** Text in a bar that does not scroll must leave room for the content. */
+export const MAX_BAR_TEXT_SCALE = 1.3;
+
 /** One family per weight: Android ignores `fontWeight` on a loaded font. */
 export const fontFamilies = {
   regular: "Inter_400Regular",

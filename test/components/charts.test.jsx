@@ -1,21 +1,32 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import fc from "fast-check";
 import { I18nextProvider } from "react-i18next";
+import { Text } from "react-native";
 import { Circle, Path } from "react-native-svg";
 
 import { MoodLineChart } from "#components/charts/MoodLineChart";
 import { Sparkline } from "#components/charts/Sparkline";
+import { addDays } from "#domain/common/calendar";
+import { buildMoodSeries } from "#domain/insights/moodSeries";
 import { createI18n } from "#locales/createI18n";
 import { themes } from "#styles/themes";
 
-// react-native-gifted-charts starts timers that an unmount does not cancel.
-jest.useFakeTimers();
+const END_DATE = "2027-02-14";
 
 function renderChart(values, onSelect) {
+  const recordedDays = values
+    .map((meanMood, index) => ({
+      date: addDays(END_DATE, index + 1 - values.length),
+      meanMood,
+    }))
+    .filter(({ meanMood }) => meanMood);
+  const period = { endDate: END_DATE, dayCount: values.length };
+  const series = buildMoodSeries(recordedDays, period, { isWeekly: false });
   render(
     <MoodLineChart
-      values={values}
-      selectedIndex={values.findIndex(Boolean)}
+      series={series}
+      markerIndexes={[]}
+      selectedPoint={series.points[0]}
       onSelect={onSelect}
       axisLabels={[]}
       label="Chart"
@@ -25,6 +36,10 @@ function renderChart(values, onSelect) {
     nativeEvent: { layout: { width: 320 } },
   });
 }
+
+const getPathData = (testId) => screen.queryByTestId(testId)?.props.d ?? "";
+const countCommands = (testId, command) =>
+  getPathData(testId).split(command).length - 1;
 
 function countVisibleSegments() {
   return screen
@@ -47,24 +62,24 @@ test("the chart draws every point, and a line only between adjacent days", () =>
     fc.property(valuesArbitrary, (values) => {
       renderChart(values);
 
-      expect(screen.UNSAFE_getAllByType(Circle)).toHaveLength(
-        values.filter(Boolean).length,
-      );
-      expect(countVisibleSegments()).toBe(
-        values.filter((value, index) => value && values[index + 1]).length,
-      );
+      const segmentCount = values.filter(
+        (value, index) => value && values[index + 1],
+      ).length;
+      expect(countCommands("days", "M")).toBe(values.filter(Boolean).length);
+      expect(countCommands("trend", "C")).toBe(segmentCount);
+      expect(countVisibleSegments()).toBe(segmentCount);
     }),
     { seed: 1, numRuns: 60, examples: [[[3, null, 7]]] },
   );
 });
 
 test("the mood axis is the same for any values", () => {
-  function getFirstPointY(values) {
+  function getFirstPoint(values) {
     renderChart(values);
-    return screen.UNSAFE_getAllByType(Circle)[0].props.cy;
+    return getPathData("days").split("h")[0];
   }
 
-  expect(getFirstPointY([1.5, 1.6])).toBe(getFirstPointY([1.5, 10]));
+  expect(getFirstPoint([1.5, 1.6])).toBe(getFirstPoint([1.5, 10]));
 });
 
 test("a tap on a gap selects the nearest point", () => {
@@ -75,7 +90,9 @@ test("a tap on a gap selects the nearest point", () => {
     nativeEvent: { locationX: 315 },
   });
 
-  expect(handleSelect).toHaveBeenCalledWith(5);
+  expect(handleSelect).toHaveBeenCalledWith(
+    expect.objectContaining({ dayIndex: 5 }),
+  );
 });
 
 describe("Sparkline", () => {
@@ -97,4 +114,13 @@ describe("Sparkline", () => {
       "Mood over 4 days: from 3 to 7.5, most recently 6",
     );
   });
+});
+
+test("the number of texts in the chart does not grow with its days", () => {
+  const [weekCount, quarterCount] = [7, 90].map((dayCount) => {
+    renderChart(Array(dayCount).fill(5));
+    return screen.UNSAFE_getAllByType(Text).length;
+  });
+
+  expect(quarterCount).toBe(weekCount);
 });

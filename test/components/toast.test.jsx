@@ -2,13 +2,13 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { Button } from "#components/buttons/Button";
-import {
-  TOAST_DURATION_MS,
-  ToastProvider,
-  useToast,
-} from "#components/feedback/Toast";
+import { ToastProvider, useToast } from "#components/feedback/Toast";
+import { DEFAULT_TIMEOUTS } from "#constants/timeouts";
 
+import { createTestClock } from "../fakes/testClock.js";
 import { renderComponent } from "./renderComponent";
+
+let clock;
 
 function ToastTrigger({ toast }) {
   const showToast = useToast();
@@ -21,7 +21,7 @@ function pressButton(name) {
 
 function renderToast(toast) {
   renderComponent(
-    <ToastProvider>
+    <ToastProvider clock={clock} timeouts={DEFAULT_TIMEOUTS}>
       <ToastTrigger toast={toast} />
     </ToastProvider>,
   );
@@ -29,15 +29,11 @@ function renderToast(toast) {
 }
 
 function advanceTimers(durationMs) {
-  act(() => jest.advanceTimersByTime(durationMs));
+  act(() => clock.advance(durationMs));
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
+  clock = createTestClock();
 });
 
 test("announces its message to screen readers", () => {
@@ -52,17 +48,17 @@ test("disappears after its duration", () => {
   renderToast({ message: "Saved" });
   expect(screen.getByText("Saved")).toBeVisible();
 
-  advanceTimers(TOAST_DURATION_MS);
+  advanceTimers(DEFAULT_TIMEOUTS.toastMs);
 
   expect(screen.queryByText("Saved")).toBeNull();
 });
 
 test("gives a replacing toast its full duration", () => {
   renderToast({ message: "Saved" });
-  advanceTimers(TOAST_DURATION_MS - 1);
+  advanceTimers(DEFAULT_TIMEOUTS.toastMs - 1);
 
   pressButton("Show");
-  advanceTimers(TOAST_DURATION_MS - 1);
+  advanceTimers(DEFAULT_TIMEOUTS.toastMs - 1);
 
   expect(screen.getByText("Saved")).toBeVisible();
 });
@@ -85,7 +81,6 @@ test("clears its timer on unmount", () => {
   renderToast({ message: "Saved" });
 
   screen.unmount();
-  jest.advanceTimersByTime(0);
 
-  expect(jest.getTimerCount()).toBe(0);
+  expect(clock.listTimerDelays()).toEqual([]);
 });

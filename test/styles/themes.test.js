@@ -41,6 +41,15 @@ describe.each(Object.values(themes))("$name theme", (theme) => {
     ...Object.values(tones).map(({ tint }) => colors[tint]),
   ];
 
+  test.each(Object.entries(theme.seascapes))(
+    "the greeting is readable on the %s sky",
+    (_dayPart, seascape) => {
+      const { text, sky } = { ...theme.artwork, ...seascape };
+
+      expect(getLowestRatio(text, sky)).toBeGreaterThanOrEqual(MIN_TEXT_RATIO);
+    },
+  );
+
   test.each([
     "text",
     "secondaryText",

@@ -10,8 +10,8 @@ import { Row } from "#components/containers/Row";
 import { Avatar } from "#components/labels/Avatar";
 import { AppText } from "#components/texts/AppText";
 import { ROUTES } from "#constants/routes";
-import { useProfile } from "#hooks/profile/useProfile";
-import { spacing } from "#styles/tokens";
+import { useProfile } from "#hooks/account/useProfile";
+import { MAX_BAR_TEXT_SCALE, spacing } from "#styles/tokens";
 
 function SettingsButton() {
   const { t } = useTranslation("layout");
@@ -48,7 +48,12 @@ export function ScreenHeader({ leadingControl, title, hasCrisisLink }) {
       )}
       <View style={styles.title}>
         {title ? (
-          <AppText role="heading" variant="bodyStrong" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            numberOfLines={1}
+          >
             {title}
           </AppText>
         ) : null}

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   KeyboardAvoidingView,
@@ -9,13 +8,13 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DamageNotice } from "#blocks/layout/DamageNotice";
 import { ScreenBackground } from "#blocks/layout/ScreenBackground";
 import { ScreenHeader } from "#blocks/layout/ScreenHeader";
 import { ScreenTitle } from "#blocks/layout/ScreenTitle";
+import { SyncPausedBar } from "#blocks/layout/SyncPausedBar";
 import { Stack } from "#components/containers/Stack";
-import { OfflineBar } from "#components/feedback/OfflineBar";
 import { ROUTES } from "#constants/routes";
-import { useIsOnline } from "#hooks/app/useIsOnline";
 import { spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
@@ -103,11 +102,9 @@ export function ScreenLayout({
   leadingControl,
   ...bodyProps
 }) {
-  const { t } = useTranslation("layout");
   const route = useRoute();
   const isTab = useNavigation().getState().type === "tab";
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const isCrisis = route.name === ROUTES.CRISIS;
   const stackControl = route.name === ROUTES.MAIN ? "none" : "back";
   const Body = isScrollable ? ScrollingBody : FixedBody;
@@ -119,7 +116,8 @@ export function ScreenLayout({
         title={isTitleCompact ? title : null}
         hasCrisisLink={!isCrisis}
       />
-      {!isOnline && !isCrisis && <OfflineBar message={t("offline")} />}
+      {!isCrisis && <SyncPausedBar />}
+      {isTab && <DamageNotice />}
       <Body
         heading={
           title && !isTitleCompact ? (

@@ -27,6 +27,7 @@ export function CallButton({
 
   return (
     <Touchable
+      isCrisisHelp
       aria-label={`${title}, ${phoneNumber}`}
       accessibilityHint={description}
       onPress={onPress}

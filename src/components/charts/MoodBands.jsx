@@ -1,8 +1,9 @@
 import { chunk, range } from "es-toolkit";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "#components/texts/AppText";
-import { MAX_MOOD, MIN_MOOD } from "#domain/registration";
+import { MAX_MOOD, MIN_MOOD } from "#domain/journal/registration";
 import { getMoodColor } from "#styles/themes";
 import { radii } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
@@ -14,7 +15,7 @@ export const MOOD_AXIS_WIDTH = 24;
 const MOOD_PAIRS = chunk(range(MAX_MOOD, MIN_MOOD - 1, -1), 2);
 
 /** A chart's background: the mood axis, and a band in each mood colour. */
-export function MoodBands() {
+export const MoodBands = memo(function MoodBands() {
   const theme = useTheme();
   const opacity = theme.isDark ? 0.08 : 0.18;
 
@@ -43,7 +44,7 @@ export function MoodBands() {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   band: {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Row } from "#components/containers/Row";
 import { MoodFace } from "#components/mood/MoodFace";
 import { AppText } from "#components/texts/AppText";
-import { MAX_MOOD, MIN_MOOD } from "#domain/registration";
+import { MAX_MOOD, MIN_MOOD } from "#domain/journal/registration";
 import { getMoodColor } from "#styles/themes";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";

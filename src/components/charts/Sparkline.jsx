@@ -2,7 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Circle, Path, Svg } from "react-native-svg";
 
-import { buildLinePath, calculateChartPoints } from "#domain/moodChart";
+import {
+  buildLinePath,
+  calculateChartPoints,
+} from "#domain/insights/moodChart";
 import { getTintStyle } from "#styles/themes";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";

@@ -5,7 +5,9 @@ import { useTheme } from "#styles/useTheme";
 
 export const PrivacyCoverContext = createContext(false);
 
-/** Paints over its earlier siblings while PrivacyCoverContext is true. */
+/**
+ * An opaque overlay on its earlier siblings while PrivacyCoverContext is true.
+ */
 export function PrivacyCover() {
   const isCovered = useContext(PrivacyCoverContext);
   const backgroundColor = useTheme().colors.background;

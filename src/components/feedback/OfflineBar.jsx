@@ -8,7 +8,7 @@ import { getTintStyle } from "#styles/themes";
 import { spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
-/** The slim full-width bar under the header while the device is offline. */
+/** The slim full-width bar under the header while the app cannot sync. */
 export function OfflineBar({ message }) {
   const theme = useTheme();
 

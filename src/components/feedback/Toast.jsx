@@ -10,9 +10,7 @@ import { AppText } from "#components/texts/AppText";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
-export const TOAST_DURATION_MS = 4000;
-const ACTION_TOAST_DURATION_MS = 8000;
-// Clears the tab bar, and a footer with one button.
+// In points: above the tab bar, or a footer with one button.
 const BOTTOM_OFFSET = 88;
 
 const ToastContext = createContext(null);
@@ -59,7 +57,7 @@ function Toast({ message, actionLabel, onActionPress }) {
 }
 
 /** Shows one toast at a time above its children; a new one replaces the last. */
-export function ToastProvider({ children }) {
+export function ToastProvider({ clock, timeouts, children }) {
   const areOverlaysVisible = useContext(OverlayVisibilityContext);
   const [toast, setToast] = useState(null);
 
@@ -68,11 +66,10 @@ export function ToastProvider({ children }) {
       return undefined;
     }
     const durationMs = toast.actionLabel
-      ? ACTION_TOAST_DURATION_MS
-      : TOAST_DURATION_MS;
-    const timeoutId = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [toast]);
+      ? timeouts.actionToastMs
+      : timeouts.toastMs;
+    return clock.startTimer(() => setToast(null), durationMs);
+  }, [toast, clock, timeouts]);
 
   function handleActionPress() {
     setToast(null);

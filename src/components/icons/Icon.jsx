@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { useTheme } from "#styles/useTheme";
@@ -6,7 +7,7 @@ import { useTheme } from "#styles/useTheme";
  * A decorative lucide icon. `color` is a key of the theme's colours;
  * `isFilled` fills the outline, as for a set bookmark.
  */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: LucideIcon,
   color = "text",
   size = 20,
@@ -26,4 +27,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

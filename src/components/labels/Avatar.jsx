@@ -8,7 +8,12 @@ import { radii } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
 function getInitials(name) {
-  const words = name.normalize().match(/\S+/g) ?? [];
+  // A name can end in a suffix in brackets, which tells two clients apart.
+  const words =
+    name
+      .normalize()
+      .replace(/ \(\S+\)$/, "")
+      .match(/\S+/g) ?? [];
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   // Destructuring reads a code point, so it keeps a surrogate pair whole.
   return outerWords.map(([initial]) => initial.toUpperCase()).join("");

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "#components/texts/AppText";
-import { radii } from "#styles/tokens";
+import { MAX_BAR_TEXT_SCALE, radii } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -20,6 +20,7 @@ export function CountBadge({ count, accessibilityLabel }) {
         variant="captionStrong"
         color="onPrimary"
         align="center"
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
       >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </AppText>

@@ -1,8 +1,9 @@
 import { noop } from "es-toolkit";
 import { createContext, useContext, useEffect, useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { HideableView } from "#components/containers/HideableView";
 import { PrivacyCover } from "#components/containers/PrivacyCover";
 import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
 
@@ -44,19 +45,14 @@ export function AppModal({ isVisible, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <View
-        aria-hidden={!areOverlaysVisible}
-        collapsable={false}
-        style={areOverlaysVisible ? styles.visible : styles.hidden}
-      >
+      <HideableView isHidden={!areOverlaysVisible} style={styles.content}>
         <RetentionContext value={setIsRetained}>{children}</RetentionContext>
-      </View>
+      </HideableView>
       <PrivacyCover />
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  visible: { flex: 1 },
-  hidden: { display: "none" },
+  content: { flex: 1 },
 });

@@ -1,36 +1,41 @@
-import X from "lucide-react-native/icons/x";
-import { useContext } from "react";
-import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { createContext, useContext, useLayoutEffect, useState } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "#components/buttons/IconButton";
-import { Row } from "#components/containers/Row";
 import { AppModal } from "#components/sheets/AppModal";
 import { SheetAccessoryContext } from "#components/sheets/SheetAccessoryContext";
-import { AppText } from "#components/texts/AppText";
-import { radii, spacing } from "#styles/tokens";
+import { SheetPanel } from "#components/sheets/SheetPanel";
+import { spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
 const MIN_BACKDROP_HEIGHT = 56;
 
-/**
- * A modal sheet whose children scroll, 16 pt apart, above the keyboard. The
- * close button, the backdrop and the system's back action call `onClose`.
- */
-export function BottomSheet({ isVisible, title, onClose, children }) {
-  const { t } = useTranslation("common");
-  const { colors, borderWidth } = useTheme();
+// Inside a sheet, the function that sets the panel shown in its place.
+const NestedPanelContext = createContext(null);
+
+function NestedSheet({ title, onClose, footer, children }) {
+  const setNestedPanel = useContext(NestedPanelContext);
+  useLayoutEffect(() => {
+    setNestedPanel({ title, onClose, footer, children });
+    return () => setNestedPanel(null);
+  }, [setNestedPanel, title, onClose, footer, children]);
+  return null;
+}
+
+function ModalSheet({ isVisible, title, onClose, footer, children }) {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const accessory = useContext(SheetAccessoryContext);
+  const [nestedPanel, setNestedPanel] = useState(null);
+  const handleClose = nestedPanel?.onClose ?? onClose;
 
   return (
-    <AppModal isVisible={isVisible} onClose={onClose}>
+    <AppModal isVisible={isVisible} onClose={handleClose}>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={handleClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardAvoidingView
@@ -41,39 +46,17 @@ export function BottomSheet({ isVisible, title, onClose, children }) {
           { paddingTop: insets.top + MIN_BACKDROP_HEIGHT },
         ]}
       >
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            {
-              backgroundColor: colors.surface,
-              outlineColor: colors.surfaceBorder,
-              outlineWidth: borderWidth,
-            },
-          ]}
+        <SheetPanel
+          title={title}
+          onClose={onClose}
+          footer={footer}
+          isHidden={nestedPanel !== null}
         >
-          <Row align="flex-start" style={styles.header}>
-            <AppText variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon={X}
-              label={t("close")}
-              color="secondaryText"
-              onPress={onClose}
-            />
-          </Row>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
+          <NestedPanelContext value={setNestedPanel}>
             {children}
-          </ScrollView>
-        </View>
+          </NestedPanelContext>
+        </SheetPanel>
+        {nestedPanel && <SheetPanel {...nestedPanel} />}
       </KeyboardAvoidingView>
       <View
         style={[styles.accessory, { top: insets.top, right: insets.right }]}
@@ -84,30 +67,27 @@ export function BottomSheet({ isVisible, title, onClose, children }) {
   );
 }
 
+/**
+ * A modal sheet whose children scroll, 16 pt apart, above the keyboard. The
+ * close button, the backdrop and the system's back action call `onClose`.
+ * `footer` stays in view below the children.
+ * Inside another sheet, it replaces that one's panel: on iOS, a modal that
+ * unmounts while it presents a second one stays on screen.
+ */
+export function BottomSheet({ isVisible, ...panelProps }) {
+  const isNested = useContext(NestedPanelContext) !== null;
+
+  if (isNested) {
+    return isVisible ? <NestedSheet {...panelProps} /> : null;
+  }
+  return <ModalSheet isVisible={isVisible} {...panelProps} />;
+}
+
 const styles = StyleSheet.create({
   container: { alignItems: "center", flex: 1, justifyContent: "flex-end" },
   accessory: {
     marginRight: spacing.lg,
     marginTop: spacing.xs,
     position: "absolute",
-  },
-  sheet: {
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
-    flexShrink: 1,
-    maxWidth: 560,
-    outlineStyle: "solid",
-    width: "100%",
-  },
-  header: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-    paddingTop: spacing.lg,
-  },
-  title: { flex: 1, paddingVertical: 9 },
-  content: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
   },
 });

@@ -7,8 +7,8 @@ import { BottomSheet } from "#components/sheets/BottomSheet";
 import { AppText } from "#components/texts/AppText";
 
 /**
- * Asks before an action; a destructive `message` names what will be lost.
- * The sheet cannot be closed while `isBusy`, so that `error` is always seen.
+ * A confirmation dialog; a destructive `message` names what is deleted. While
+ * `isBusy` it offers Close instead of Cancel, because the request continues.
  */
 export function ConfirmSheet({
   isVisible,
@@ -26,14 +26,8 @@ export function ConfirmSheet({
 }) {
   const { t } = useTranslation("common");
 
-  function handleClose() {
-    if (!isBusy) {
-      onClose();
-    }
-  }
-
   return (
-    <BottomSheet isVisible={isVisible} title={title} onClose={handleClose}>
+    <BottomSheet isVisible={isVisible} title={title} onClose={onClose}>
       {message ? <AppText color="secondaryText">{message}</AppText> : null}
       {children}
       {error ? <Notice tone="danger" message={error} /> : null}
@@ -46,10 +40,9 @@ export function ConfirmSheet({
           onPress={onConfirm}
         />
         <Button
-          label={cancelLabel ?? t("cancel")}
+          label={isBusy ? t("close") : (cancelLabel ?? t("cancel"))}
           variant="text"
-          isDisabled={isBusy}
-          onPress={handleClose}
+          onPress={onClose}
         />
       </Stack>
     </BottomSheet>
