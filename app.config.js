@@ -22,7 +22,7 @@ export function createAppConfig({ rootDirectory, identifier }) {
   return {
     name: "Tidenote",
     slug: "tidenote",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "automatic",
@@ -48,6 +48,9 @@ export function createAppConfig({ rootDirectory, identifier }) {
         `${rootDirectory}/plugins/withAsyncStorageSize.cjs`,
         { sizeMegabytes: 512 },
       ],
+      `${rootDirectory}/plugins/withoutUrlCache.cjs`,
+      // Without scenes, an app built with Xcode 27 crashes at launch on iOS 27.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       [
         "expo-splash-screen",
         {

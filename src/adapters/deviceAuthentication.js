@@ -11,7 +11,10 @@ export const deviceAuthentication = {
     return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
   },
 
-  /** Shows the system's prompt, and resolves with whether the user passed it. */
+  /**
+   * Shows the system prompt, and resolves with whether authentication
+   * succeeded.
+   */
   async authenticate({ promptMessage, cancelLabel }) {
     const { success } = await authenticateAsync({ promptMessage, cancelLabel });
     return success;

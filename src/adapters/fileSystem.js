@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 const APP_CACHE_DIRECTORY = "tidenote";
 
-// Where expo's pickers, image manipulator and printer leave their output.
+// The output directories of expo's pickers, image manipulator and printer.
 const MODULE_CACHE_DIRECTORIES = [
   "DocumentPicker",
   "ImageManipulator",

@@ -32,14 +32,22 @@ async function schedule(id, fireAt, title, target) {
   });
 }
 
+function convertToReminder({ identifier, content: { title, data } }) {
+  return { id: identifier, fireAt: data.fireAt, title, target: data.target };
+}
+
 async function listPending() {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
-  return requests.map(({ identifier, content: { title, data } }) => ({
-    id: identifier,
-    fireAt: data.fireAt,
-    title,
-    target: data.target,
-  }));
+  return requests.map(convertToReminder);
+}
+
+async function listDelivered() {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  const requests = notifications.map(({ request }) => request);
+  // Android also lists the summary with which it groups an app's notifications.
+  return requests
+    .filter(({ content }) => content.data?.target)
+    .map(convertToReminder);
 }
 
 /** Also removes the delivered notifications, and a tap that is not handled yet. */
@@ -104,6 +112,8 @@ export function createNotifier() {
     requestPermission,
     createChannel,
     listPending,
+    listDelivered,
+    dismiss: Notifications.dismissNotificationAsync,
     cancelAll,
     subscribeToTaps,
   };

@@ -20,7 +20,7 @@ jest.mock("expo-notifications/build/setNotificationChannelAsync", () =>
 
 const FIRE_AT = "2099-02-01T08:00:00.000Z";
 const TARGET = { kind: "task", taskId: "walk" };
-// Android hands a request's data over as JSON.
+// Android serializes a request's `data` as JSON.
 const REQUEST = {
   identifier: "walk",
   content: {
@@ -58,6 +58,25 @@ test("lists the pending requests as reminders", async () => {
   expect(await createNotifier().listPending()).toEqual([
     { id: "walk", fireAt: FIRE_AT, title: "Take a walk", target: TARGET },
   ]);
+});
+
+test("lists the delivered reminders, without Android's group summary", async () => {
+  notificationModule.getPresentedNotificationsAsync.mockResolvedValueOnce([
+    { request: { identifier: "summary", content: { title: null } } },
+    { request: REQUEST },
+  ]);
+
+  expect(await createNotifier().listDelivered()).toEqual([
+    { id: "walk", fireAt: FIRE_AT, title: "Take a walk", target: TARGET },
+  ]);
+});
+
+test("dismisses by id", async () => {
+  await createNotifier().dismiss("walk");
+
+  expect(notificationModule.dismissNotificationAsync).toHaveBeenCalledWith(
+    "walk",
+  );
 });
 
 test("cancels by id", async () => {
