@@ -1,6 +1,9 @@
 /** The country code of a country that CRISIS_NUMBERS does not list. */
 export const UNLISTED_COUNTRY = "OTHER";
 
+// Mobile phones treat 112 as an emergency number in every country.
+export const UNLISTED_NUMBERS = { emergency: "112", lines: [] };
+
 // An operator confirms every number before a release: see docs/deployment.md.
 export const CRISIS_NUMBERS = {
   AU: { emergency: "000", lines: [{ name: "Lifeline", phone: "13 11 14" }] },

@@ -7,30 +7,37 @@ import { LinkButton } from "#components/buttons/LinkButton";
 import { Row } from "#components/containers/Row";
 import { useToast } from "#components/feedback/Toast";
 import { OptionSheet } from "#components/sheets/OptionSheet";
-import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
 import { AppText } from "#components/texts/AppText";
-import { CRISIS_NUMBERS, UNLISTED_COUNTRY } from "#constants/crisisLines";
-import { useCrisisSettings } from "#hooks/crisis/useCrisisSettings";
+import { UNLISTED_COUNTRY } from "#constants/crisisLines";
+import { listCrisisCountries } from "#domain/crisis/crisis";
+import { useAppConfig } from "#hooks/app/useAppConfig";
+import { useReportError } from "#hooks/app/useReportError";
+import { useCrisisCountry } from "#hooks/crisis/useCrisisCountry";
+import { useFormatCountry } from "#hooks/crisis/useFormatCountry";
 
 export function CrisisCountryRow() {
+  const reportError = useReportError();
   const { t } = useTranslation("crisis");
-  const { country, saveCountry } = useCrisisSettings();
+  const { country, saveCountry } = useCrisisCountry();
+  const { crisisLines } = useAppConfig().config;
+  const formatCountry = useFormatCountry();
   const showToast = useToast();
   const [isChoosing, setIsChoosing] = useState(false);
 
   const createOption = (code) => ({
     value: code,
-    label: t(`countries.${code}`),
+    label: formatCountry(code),
   });
   const options = [
-    ...sortBy(Object.keys(CRISIS_NUMBERS).map(createOption), ["label"]),
+    ...sortBy(listCrisisCountries(crisisLines).map(createOption), ["label"]),
     createOption(UNLISTED_COUNTRY),
   ];
 
   function handleChange(code) {
-    saveCountry(code).catch(() =>
-      showToast({ message: t("country.saveFailed") }),
-    );
+    saveCountry(code).catch((error) => {
+      reportError("settings.saveCountry", error);
+      showToast({ message: t("country.saveFailed") });
+    });
   }
 
   return (
@@ -39,24 +46,21 @@ export function CrisisCountryRow() {
         <AppText variant="label" color="secondaryText">
           {t("country.label")}
         </AppText>
-        <AppText variant="bodyStrong">{t(`countries.${country}`)}</AppText>
+        <AppText variant="bodyStrong">{formatCountry(country)}</AppText>
       </View>
       <LinkButton
         label={t("country.change")}
         accessibilityLabel={t("country.changeLabel")}
         onPress={() => setIsChoosing(true)}
       />
-      {/* The right numbers must be within reach while the app is locked. */}
-      <OverlayVisibilityContext value={true}>
-        <OptionSheet
-          isVisible={isChoosing}
-          title={t("country.title")}
-          options={options}
-          value={country}
-          onChange={handleChange}
-          onClose={() => setIsChoosing(false)}
-        />
-      </OverlayVisibilityContext>
+      <OptionSheet
+        isVisible={isChoosing}
+        title={t("country.title")}
+        options={options}
+        value={country}
+        onChange={handleChange}
+        onClose={() => setIsChoosing(false)}
+      />
     </Row>
   );
 }

@@ -1,53 +1,36 @@
 import { useTranslation } from "react-i18next";
 
 import { CrisisCountryRow } from "#blocks/crisis/CrisisCountryRow";
+import { InstitutionCrisisLine } from "#blocks/crisis/InstitutionCrisisLine";
+import { NationalNumbers } from "#blocks/crisis/NationalNumbers";
 import { OwnNumberButton } from "#blocks/crisis/OwnNumberButton";
-import { PhoneCallButton } from "#blocks/crisis/PhoneCallButton";
 import { Stack } from "#components/containers/Stack";
-import { Notice } from "#components/feedback/Notice";
+import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
 import { AppText } from "#components/texts/AppText";
-import { CRISIS_NUMBERS } from "#constants/crisisLines";
-import { useCrisisSettings } from "#hooks/crisis/useCrisisSettings";
-
-function NationalNumbers({ numbers }) {
-  const { t } = useTranslation("crisis");
-  return (
-    <>
-      {numbers.lines.map(({ name, phone }) => (
-        <PhoneCallButton
-          key={phone}
-          title={t("call", { name })}
-          description={t("crisisLineDescription")}
-          phoneNumber={phone}
-        />
-      ))}
-      <PhoneCallButton
-        title={t("callEmergency")}
-        description={t("emergencyDescription")}
-        phoneNumber={numbers.emergency}
-        variant="danger"
-      />
-    </>
-  );
-}
+import { UNLISTED_COUNTRY } from "#constants/crisisLines";
+import { useCrisisCountry } from "#hooks/crisis/useCrisisCountry";
+import { useOwnNumber } from "#hooks/crisis/useOwnNumber";
 
 export function CrisisHelp() {
   const { t } = useTranslation("crisis");
-  const numbers = CRISIS_NUMBERS[useCrisisSettings().country];
+  const { offeredCountries } = useCrisisCountry();
+  const { phoneNumber: customNumber } = useOwnNumber("customCrisisPhone");
+  const isCustomLineOffered =
+    Boolean(customNumber) || offeredCountries.includes(UNLISTED_COUNTRY);
 
   return (
     <Stack>
       <AppText>{t("guidance")}</AppText>
-      {numbers ? (
-        <NationalNumbers numbers={numbers} />
-      ) : (
-        <>
-          <Notice message={t("unlisted")} />
-          <OwnNumberButton name="customCrisisPhone" variant="primary" />
-        </>
+      <NationalNumbers countries={offeredCountries} />
+      <InstitutionCrisisLine />
+      {isCustomLineOffered && (
+        <OwnNumberButton name="customCrisisPhone" variant="secondary" />
       )}
       <OwnNumberButton name="gpPhone" variant="secondary" />
-      <CrisisCountryRow />
+      {/* The country must be selectable while the app is locked. */}
+      <OverlayVisibilityContext value={true}>
+        <CrisisCountryRow />
+      </OverlayVisibilityContext>
     </Stack>
   );
 }

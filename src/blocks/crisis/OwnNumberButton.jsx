@@ -7,13 +7,13 @@ import { PhoneNumberSheet } from "#blocks/crisis/PhoneNumberSheet";
 import { Button } from "#components/buttons/Button";
 import { LinkButton } from "#components/buttons/LinkButton";
 import { Stack } from "#components/containers/Stack";
-import { useCrisisSettings } from "#hooks/crisis/useCrisisSettings";
+import { useOwnNumber } from "#hooks/crisis/useOwnNumber";
 import { useIsLocked } from "#hooks/lock/useIsLocked";
 
 /** Calls the user's number `name`, or asks for it unless the app is locked. */
 export function OwnNumberButton({ name, variant }) {
   const { t } = useTranslation("crisis");
-  const phoneNumber = useCrisisSettings()[name];
+  const { phoneNumber } = useOwnNumber(name);
   const isLocked = useIsLocked();
   const [isEditing, setIsEditing] = useState(false);
   const handleEdit = () => setIsEditing(true);

@@ -3,26 +3,52 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CallButton } from "#components/buttons/CallButton";
+import { CallLink } from "#components/buttons/CallLink";
 import { Notice } from "#components/feedback/Notice";
-import { createTelUrl } from "#domain/phoneNumber";
+import { createTelUrl } from "#domain/crisis/phoneNumber";
+import { useReportError } from "#hooks/app/useReportError";
+import { useCrisisCountry } from "#hooks/crisis/useCrisisCountry";
 
-/** A CallButton that dials, and says so if the device cannot. */
-export function PhoneCallButton({ phoneNumber, ...buttonProps }) {
+/**
+ * A CallButton that opens the dialer, or says why it cannot. `countryCode` is
+ * the number's country, by default the user's. `isCompact` renders a CallLink.
+ */
+export function PhoneCallButton({
+  phoneNumber,
+  countryCode,
+  isCompact = false,
+  ...buttonProps
+}) {
+  const reportError = useReportError();
   const { t } = useTranslation("crisis");
-  const [hasFailed, setHasFailed] = useState(false);
+  const { dialingCountry } = useCrisisCountry();
+  const [failedNumber, setFailedNumber] = useState(null);
+  const url = createTelUrl(phoneNumber, countryCode ?? dialingCountry);
+  const Control = isCompact ? CallLink : CallButton;
 
   function handlePress() {
-    openURL(createTelUrl(phoneNumber)).catch(() => setHasFailed(true));
+    if (!url) {
+      setFailedNumber(phoneNumber);
+      return;
+    }
+    openURL(url).catch((error) => {
+      reportError("system.openUrl", error);
+      setFailedNumber(phoneNumber);
+    });
   }
 
   return (
     <>
-      <CallButton
+      <Control
         phoneNumber={phoneNumber}
         onPress={handlePress}
         {...buttonProps}
       />
-      {hasFailed && <Notice message={t("cannotCall", { phoneNumber })} />}
+      {failedNumber === phoneNumber && (
+        <Notice
+          message={url ? t("cannotCall", { phoneNumber }) : t("cannotDial")}
+        />
+      )}
     </>
   );
 }

@@ -4,23 +4,24 @@ import { useTranslation } from "react-i18next";
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
 import { BottomSheet } from "#components/sheets/BottomSheet";
-import { phoneNumberFormSchema } from "#domain/phoneNumber";
-import { useCrisisSettings } from "#hooks/crisis/useCrisisSettings";
+import { createPhoneNumberFormSchema } from "#domain/crisis/phoneNumber";
+import { useCrisisCountry } from "#hooks/crisis/useCrisisCountry";
+import { useOwnNumber } from "#hooks/crisis/useOwnNumber";
 import { useSchemaForm } from "#hooks/forms/useSchemaForm";
 
-/** Edits the user's number `name`: "gpPhone" or "customCrisisPhone". */
+/** Edits the user's number `name`, one of OWN_NUMBER_NAMES. */
 export function PhoneNumberSheet({ name, onClose }) {
   const { t } = useTranslation("crisis");
-  const settings = useCrisisSettings();
-  const save = useMutation({
-    mutationFn: ({ phoneNumber }) =>
-      settings.savePhoneNumber(name, phoneNumber),
+  const { dialingCountry } = useCrisisCountry();
+  const { phoneNumber, savePhoneNumber } = useOwnNumber(name);
+  const saveMutation = useMutation({
+    mutationFn: (values) => savePhoneNumber(values.phoneNumber),
     onSuccess: onClose,
   });
   const form = useSchemaForm({
-    schema: phoneNumberFormSchema,
-    defaultValues: { phoneNumber: settings[name] ?? "" },
-    onSubmit: save.mutate,
+    schema: createPhoneNumberFormSchema(dialingCountry),
+    defaultValues: { phoneNumber: phoneNumber ?? "" },
+    onSubmit: saveMutation.mutate,
   });
 
   return (
@@ -29,11 +30,15 @@ export function PhoneNumberSheet({ name, onClose }) {
         form={form}
         name="phoneNumber"
         label={t("phoneNumber")}
-        hint={settings[name] ? t("numberHint") : undefined}
+        hint={phoneNumber ? t("numberHint") : undefined}
         keyboardType="phone-pad"
         autoFocus
       />
-      <SubmitButton form={form} mutation={save} label={t("common:save")} />
+      <SubmitButton
+        form={form}
+        mutation={saveMutation}
+        label={t("common:save")}
+      />
     </BottomSheet>
   );
 }

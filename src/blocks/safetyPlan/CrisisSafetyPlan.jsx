@@ -4,17 +4,18 @@ import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
-import { PlanLoadState } from "#blocks/safetyPlan/PlanLoadState";
+import { ServicesProvider } from "#blocks/layout/ServicesProvider";
 import { SafetyPlanCard } from "#blocks/safetyPlan/SafetyPlanCard";
 import { Button } from "#components/buttons/Button";
 import { PrivacyCover } from "#components/containers/PrivacyCover";
 import { Stack } from "#components/containers/Stack";
 import { Notice } from "#components/feedback/Notice";
+import { LoadState } from "#components/states/LoadState";
 import { AppText } from "#components/texts/AppText";
 import { SectionHeader } from "#components/texts/SectionHeader";
 import { ROUTES } from "#constants/routes";
-import { UserServicesContext } from "#hooks/app/useUserServices";
-import { useAccountState } from "#hooks/auth/useAccount";
+import { useReportError } from "#hooks/app/useReportError";
+import { useAccountState } from "#hooks/account/useAccount";
 import { useUnlock } from "#hooks/lock/useAppLock";
 import { useIsLocked } from "#hooks/lock/useIsLocked";
 import { useSafetyPlan } from "#hooks/safetyPlan/useSafetyPlan";
@@ -22,13 +23,20 @@ import { useSafetyPlan } from "#hooks/safetyPlan/useSafetyPlan";
 function OwnSafetyPlan() {
   const { t } = useTranslation("safetyPlan");
   const navigation = useNavigation();
-  const { items, status, retry, hasCompletedFirstPull } = useSafetyPlan();
+  const { data: items, status, retry, isComplete } = useSafetyPlan();
   const openEditor = () => navigation.navigate(ROUTES.SAFETY_PLAN);
 
   if (status !== "ready") {
-    return <PlanLoadState status={status} onRetry={retry} />;
+    return (
+      <LoadState
+        isInline
+        status={status}
+        errorMessage={t("errors.notLoaded")}
+        onRetry={retry}
+      />
+    );
   }
-  if (items.length === 0 && !hasCompletedFirstPull) {
+  if (items.length === 0 && !isComplete) {
     return <Notice message={t("notPulled")} />;
   }
   if (items.length === 0) {
@@ -61,24 +69,33 @@ function OwnSafetyPlan() {
 // It opens no prompt by itself, which would cover the call buttons.
 function LockedPlanNotice() {
   const { t } = useTranslation("safetyPlan");
-  const unlock = useUnlock();
+  const unlockMutation = useUnlock();
 
   return (
     <Stack>
       <Notice icon={Lock} message={t("crisis.locked")} />
-      <ErrorNotice error={unlock.error} />
+      <ErrorNotice error={unlockMutation.error} />
       <Button
         label={t("crisis.unlock")}
         variant="secondary"
-        isBusy={unlock.isPending}
-        onPress={() => unlock.mutate()}
+        isBusy={unlockMutation.isPending}
+        onPress={() => unlockMutation.mutate()}
       />
     </Stack>
   );
 }
 
-function renderFailure({ resetErrorBoundary }) {
-  return <PlanLoadState status="error" onRetry={resetErrorBoundary} />;
+function PlanFallback({ resetErrorBoundary }) {
+  const { t } = useTranslation("safetyPlan");
+
+  return (
+    <LoadState
+      isInline
+      status="error"
+      errorMessage={t("errors.notLoaded")}
+      onRetry={resetErrorBoundary}
+    />
+  );
 }
 
 /**
@@ -86,17 +103,24 @@ function renderFailure({ resetErrorBoundary }) {
  * own error boundary keeps the call buttons on screen if the plan fails.
  */
 export function CrisisSafetyPlan() {
-  const { userServices } = useAccountState();
+  const reportError = useReportError();
+  const { userServices, clientServices } = useAccountState();
   const isLocked = useIsLocked();
 
   if (userServices?.role !== "client") {
     return null;
   }
   return (
-    <ErrorBoundary fallbackRender={renderFailure}>
-      <UserServicesContext value={userServices}>
+    <ErrorBoundary
+      FallbackComponent={PlanFallback}
+      onError={(error) => reportError("app.renderBlock", error)}
+    >
+      <ServicesProvider
+        userServices={userServices}
+        clientServices={clientServices}
+      >
         {isLocked ? <LockedPlanNotice /> : <OwnSafetyPlan />}
-      </UserServicesContext>
+      </ServicesProvider>
     </ErrorBoundary>
   );
 }

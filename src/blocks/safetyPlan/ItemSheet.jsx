@@ -8,8 +8,13 @@ import { Button } from "#components/buttons/Button";
 import { Stack } from "#components/containers/Stack";
 import { useToast } from "#components/feedback/Toast";
 import { BottomSheet } from "#components/sheets/BottomSheet";
-import { CONTACTS_SECTION, MAX_ITEM_LENGTH } from "#domain/safetyPlan";
-import { useItemForm, useSaveItem } from "#hooks/safetyPlan/useItemEditor";
+import {
+  CONTACTS_SECTION,
+  MAX_ITEM_LENGTH,
+} from "#domain/safetyPlan/safetyPlan";
+import { useReportError } from "#hooks/app/useReportError";
+import { useItemForm } from "#hooks/safetyPlan/useItemEditor";
+import { useRestoreItem } from "#hooks/safetyPlan/useRestoreItem";
 
 function ItemFields({ form, section }) {
   const { t } = useTranslation("safetyPlan");
@@ -38,27 +43,28 @@ function ItemFields({ form, section }) {
   );
 }
 
-/** Edits the item of `draft`, and asks before it discards a change. */
-export function ItemSheet({ draft, onClose }) {
+/** Edits `item`, and confirms before it discards a change. */
+export function ItemSheet({ item, onClose }) {
+  const reportError = useReportError();
   const { t } = useTranslation("safetyPlan");
-  const { item } = draft;
   const showToast = useToast();
-  const saveItem = useSaveItem();
+  const restoreItem = useRestoreItem();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { form, save, remove, hasChanges } = useItemForm(draft, {
+  const { form, saveMutation, removeMutation, hasChanges } = useItemForm(item, {
     onSaved: onClose,
     onRemoved: handleRemoved,
   });
 
-  function handleRemoved() {
+  function handleRemoved(removal) {
     onClose();
     showToast({
       message: t("item.removed"),
       actionLabel: t("common:undo"),
       onActionPress: () =>
-        saveItem(item).catch(() =>
-          showToast({ message: t("errors.notRestored") }),
-        ),
+        restoreItem(removal).catch((error) => {
+          reportError("storage.restoreRecord", error);
+          showToast({ message: t("errors.notRestored") });
+        }),
     });
   }
 
@@ -86,14 +92,18 @@ export function ItemSheet({ draft, onClose }) {
     >
       <ItemFields form={form} section={item.section} />
       <Stack gap="sm">
-        <ErrorNotice error={remove.error} />
-        <SubmitButton form={form} mutation={save} label={t("common:save")} />
+        <ErrorNotice error={removeMutation.error} />
+        <SubmitButton
+          form={form}
+          mutation={saveMutation}
+          label={t("common:save")}
+        />
         {item.createdAt && (
           <Button
             label={t("common:remove")}
             variant="dangerText"
-            isBusy={remove.isPending}
-            onPress={() => remove.mutate()}
+            isBusy={removeMutation.isPending}
+            onPress={() => removeMutation.mutate()}
           />
         )}
       </Stack>

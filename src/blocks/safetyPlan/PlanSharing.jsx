@@ -51,7 +51,7 @@ function SharingSwitch({ connection: { therapistId, therapistName: name } }) {
 
 export function PlanSharing() {
   const { t } = useTranslation("safetyPlan");
-  const { connection, status } = useActiveConnection();
+  const { data: connection, status } = useActiveConnection();
 
   if (connection) {
     return <SharingSwitch connection={connection} />;

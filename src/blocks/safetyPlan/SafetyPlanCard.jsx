@@ -10,7 +10,7 @@ import { Divider } from "#components/containers/Divider";
 import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { AppText } from "#components/texts/AppText";
-import { groupItemsBySection } from "#domain/safetyPlan";
+import { groupItemsBySection } from "#domain/safetyPlan/safetyPlan";
 
 function PlanItem({ item: { text, phone }, hasCallButton }) {
   const { t } = useTranslation("safetyPlan");

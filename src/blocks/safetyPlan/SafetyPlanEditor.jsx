@@ -1,25 +1,32 @@
 import { useTranslation } from "react-i18next";
 
 import { ItemSheet } from "#blocks/safetyPlan/ItemSheet";
-import { PlanLoadState } from "#blocks/safetyPlan/PlanLoadState";
 import { PlanSharing } from "#blocks/safetyPlan/PlanSharing";
 import { SectionEditor } from "#blocks/safetyPlan/SectionEditor";
 import { Notice } from "#components/feedback/Notice";
-import { groupItemsBySection } from "#domain/safetyPlan";
-import { useItemDraft } from "#hooks/safetyPlan/useItemEditor";
+import { LoadState } from "#components/states/LoadState";
+import { groupItemsBySection } from "#domain/safetyPlan/safetyPlan";
+import { useEditedItem } from "#hooks/safetyPlan/useItemEditor";
 import { useSafetyPlan } from "#hooks/safetyPlan/useSafetyPlan";
 
 export function SafetyPlanEditor() {
   const { t } = useTranslation("safetyPlan");
-  const { items, status, retry, hasCompletedFirstPull } = useSafetyPlan();
-  const { draft, openItem, openNewItem, closeDraft } = useItemDraft();
+  const { data: items, status, retry, isComplete } = useSafetyPlan();
+  const { item, openItem, openNewItem, closeItem } = useEditedItem();
 
   if (status !== "ready") {
-    return <PlanLoadState status={status} onRetry={retry} />;
+    return (
+      <LoadState
+        isInline
+        status={status}
+        errorMessage={t("errors.notLoaded")}
+        onRetry={retry}
+      />
+    );
   }
   return (
     <>
-      {!hasCompletedFirstPull && <Notice message={t("notPulled")} />}
+      {!isComplete && <Notice message={t("notPulled")} />}
       <PlanSharing />
       {groupItemsBySection(items).map((group) => (
         <SectionEditor
@@ -29,7 +36,7 @@ export function SafetyPlanEditor() {
           onAddPress={openNewItem}
         />
       ))}
-      {draft && <ItemSheet draft={draft} onClose={closeDraft} />}
+      {item && <ItemSheet item={item} onClose={closeItem} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import Plus from "lucide-react-native/icons/plus";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,9 +10,13 @@ import { Divider } from "#components/containers/Divider";
 import { Stack } from "#components/containers/Stack";
 import { ListRow } from "#components/lists/ListRow";
 import { AppText } from "#components/texts/AppText";
+import { useDescribeConflict } from "#hooks/conflicts/useDescribeConflict";
 
 export function SectionEditor({ section, items, onItemPress, onAddPress }) {
   const { t } = useTranslation("safetyPlan");
+  const describeConflict = useDescribeConflict();
+  const describeItem = (item) =>
+    compact([item.phone, describeConflict(item)]).join("\n") || null;
 
   return (
     <Card>
@@ -27,7 +32,7 @@ export function SectionEditor({ section, items, onItemPress, onAddPress }) {
                 <Divider />
                 <ListRow
                   label={item.text}
-                  description={item.phone}
+                  description={describeItem(item)}
                   onPress={() => onItemPress(item)}
                 />
               </Fragment>

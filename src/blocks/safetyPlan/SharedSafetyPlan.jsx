@@ -1,18 +1,34 @@
 import { useTranslation } from "react-i18next";
 
-import { PlanLoadState } from "#blocks/safetyPlan/PlanLoadState";
 import { SafetyPlanCard } from "#blocks/safetyPlan/SafetyPlanCard";
 import { Stack } from "#components/containers/Stack";
+import { LoadState } from "#components/states/LoadState";
 import { AppText } from "#components/texts/AppText";
 import { SectionHeader } from "#components/texts/SectionHeader";
-import { useSharedSafetyPlan } from "#hooks/safetyPlan/useSharedSafetyPlan";
+import { useSharedRecords } from "#hooks/clientDetail/useSharedRecords";
+
+const MAX_ITEM_COUNT = 500;
 
 function SharedItems({ clientId }) {
   const { t } = useTranslation("safetyPlan");
-  const { items, status, retry } = useSharedSafetyPlan(clientId);
+  const {
+    data: items,
+    status,
+    retry,
+  } = useSharedRecords("safetyPlanItems", {
+    clientId,
+    maxCount: MAX_ITEM_COUNT,
+  });
 
   if (status !== "ready") {
-    return <PlanLoadState status={status} onRetry={retry} />;
+    return (
+      <LoadState
+        isInline
+        status={status}
+        errorMessage={t("errors.notLoaded")}
+        onRetry={retry}
+      />
+    );
   }
   return (
     <>

@@ -13,7 +13,12 @@ export function CrisisPill({ label, onPress }) {
   const { colors, borderWidth } = useTheme();
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      isCrisisHelp
+      onPress={onPress}
+      style={styles.target}
+    >
       <Row
         style={[
           styles.pill,

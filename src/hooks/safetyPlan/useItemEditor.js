@@ -2,11 +2,12 @@ import { useMutation } from "@tanstack/react-query";
 import { isEqual } from "es-toolkit";
 import { useState } from "react";
 
-import { createId } from "#domain/ids";
-import { itemFormSchema } from "#domain/safetyPlan";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { createId } from "#domain/common/ids";
+import { createItemFormSchema } from "#domain/safetyPlan/safetyPlan";
+import { useClientServices } from "#hooks/app/useClientServices";
 import { useActiveConnection } from "#hooks/connections/useConnections";
-import { useSchemaForm } from "#hooks/forms/useSchemaForm";
+import { useCrisisCountry } from "#hooks/crisis/useCrisisCountry";
+import { useDraftForm } from "#hooks/drafts/useDraftForm";
 import { removeItem, saveItem } from "#services/safetyPlan/safetyPlanWrites";
 
 const DRAFT_KEY = "safetyPlanItem";
@@ -15,55 +16,52 @@ function getFormValues(item) {
   return { text: item.text ?? "", phone: item.phone ?? "" };
 }
 
-/**
- * Returns the open `draft`, `{ item, values }` or null. A draft that the app
- * was closed on opens again.
- */
-export function useItemDraft() {
-  const { drafts } = useUserServices();
-  const [draft, setDraft] = useState(() => drafts.getDraft(DRAFT_KEY));
-  const openItem = (item) => setDraft({ item, values: getFormValues(item) });
+/** Returns the `item` in the editor, or null. An item with a draft starts open. */
+export function useEditedItem() {
+  const { drafts } = useClientServices();
+  const [item, setItem] = useState(
+    () => drafts.getDraft(DRAFT_KEY)?.item ?? null,
+  );
 
-  function closeDraft() {
+  function closeItem() {
     drafts.removeDraft(DRAFT_KEY);
-    setDraft(null);
+    setItem(null);
   }
 
   return {
-    draft,
-    openItem,
-    openNewItem: (section) => openItem({ id: createId(), section }),
-    closeDraft,
+    item,
+    openItem: setItem,
+    openNewItem: (section) => setItem({ id: createId(), section }),
+    closeItem,
   };
 }
 
-/** Returns an async function that saves an item. */
-export function useSaveItem() {
-  const services = useUserServices();
-  const therapistId = useActiveConnection().connection?.therapistId ?? null;
-  return (item) => saveItem(services, item, therapistId);
+/** Returns an async function that saves an item, as an edit of `base` if given. */
+function useSaveItem(base) {
+  const services = useClientServices();
+  const therapistId = useActiveConnection().data?.therapistId ?? null;
+  return (item) => saveItem(services, item, therapistId, { base });
 }
 
-export function useItemForm({ item, values }, { onSaved, onRemoved }) {
-  const services = useUserServices();
-  const save = useMutation({ mutationFn: useSaveItem(), onSuccess: onSaved });
-  const remove = useMutation({
+export function useItemForm(item, { onSaved, onRemoved }) {
+  const services = useClientServices();
+  const { dialingCountry } = useCrisisCountry();
+  const saveMutation = useMutation({
+    mutationFn: useSaveItem(item.createdAt ? item : undefined),
+    onSuccess: onSaved,
+  });
+  const removeMutation = useMutation({
     mutationFn: () => removeItem(services, item),
     onSuccess: onRemoved,
   });
-  const form = useSchemaForm({
-    schema: itemFormSchema,
-    defaultValues: values,
-    listeners: {
-      onChange: ({ formApi }) =>
-        services.drafts.saveDraft(DRAFT_KEY, {
-          item,
-          values: formApi.state.values,
-        }),
-    },
-    onSubmit: (fields) => save.mutate({ ...item, ...fields }),
+  const { form } = useDraftForm({
+    draftKey: DRAFT_KEY,
+    schema: createItemFormSchema(dialingCountry),
+    defaultValues: getFormValues(item),
+    toDraft: (values) => ({ item, values }),
+    onSubmit: (fields) => saveMutation.mutate({ ...item, ...fields }),
   });
   const hasChanges = () => !isEqual(form.state.values, getFormValues(item));
 
-  return { form, save, remove, hasChanges };
+  return { form, saveMutation, removeMutation, hasChanges };
 }

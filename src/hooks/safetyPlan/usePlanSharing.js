@@ -1,29 +1,28 @@
 import { useMutation } from "@tanstack/react-query";
-import { useSyncExternalStore } from "react";
 
-import { getSharingState } from "#domain/safetyPlan";
-import { useIsOnline } from "#hooks/app/useIsOnline";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { getSharingState } from "#domain/safetyPlan/safetyPlan";
+import { useCanSync } from "#hooks/app/useAppConfig";
+import { useClientServices } from "#hooks/app/useClientServices";
+import { usePendingUnshareCount } from "#hooks/consent/usePendingUnshares";
 import { useSafetyPlan } from "#hooks/safetyPlan/useSafetyPlan";
-import {
-  hasPendingUnshares,
-  setPlanTherapist,
-} from "#services/safetyPlan/safetyPlanWrites";
+import { setPlanTherapist } from "#services/safetyPlan/safetyPlanWrites";
 
 /** Returns what `therapistId` can read, and a mutation of `isShared`. */
 export function usePlanSharing(therapistId) {
-  const services = useUserServices();
-  const isOnline = useIsOnline();
-  const { items, unsyncedCount, failedCount, syncError } = useSafetyPlan();
-  const isUnsharePending = useSyncExternalStore(
-    services.collections.safetyPlanItems.subscribe,
-    () => hasPendingUnshares(services),
-  );
+  const services = useClientServices();
+  const canSync = useCanSync();
+  const {
+    data: items,
+    unsyncedCount,
+    failedCount,
+    syncError,
+  } = useSafetyPlan();
+  const isUnsharePending = usePendingUnshareCount("safetyPlanItems") > 0;
   const mutation = useMutation({
     mutationFn: (isShared) =>
       setPlanTherapist(services, isShared ? therapistId : null),
   });
-  const isSyncBlocked = !isOnline || syncError !== null || failedCount > 0;
+  const isSyncBlocked = !canSync || syncError !== null || failedCount > 0;
 
   return {
     ...getSharingState(items, therapistId),

@@ -1,14 +1,15 @@
-import { useUserServices } from "#hooks/app/useUserServices";
-import { useRecords } from "#hooks/collections/useRecords";
+import { useClientServices } from "#hooks/app/useClientServices";
+import { useCollection } from "#hooks/collections/useCollection";
 import { useSyncProgress } from "#hooks/collections/useSyncProgress";
 
 /**
- * Returns the client's own items, from the device. No items means no plan only
- * if `hasCompletedFirstPull`.
+ * Returns the client's own items, from the device, with their sync progress. An
+ * empty array means no plan only if `isComplete`.
  */
 export function useSafetyPlan() {
-  const collection = useUserServices().collections.safetyPlanItems;
-  const { records, status, reload } = useRecords(collection);
-  const syncProgress = useSyncProgress(collection);
-  return { items: records, status, retry: reload, ...syncProgress };
+  const { collections } = useClientServices();
+  return {
+    ...useSyncProgress(collections.safetyPlanItems),
+    ...useCollection("safetyPlanItems"),
+  };
 }

@@ -1,34 +1,15 @@
-import { AppError } from "#domain/errors";
-import { getNewItemTherapistId } from "#domain/safetyPlan";
-import { createUnshareTracker } from "#services/collections/pendingUnshares";
-
-const isShared = (item) => Boolean(item.sharedWithTherapistId);
-
-const unshares = createUnshareTracker({
-  collectionName: "safetyPlanItems",
-  settingName: "sharedPlanRevisions",
-  isShared,
-});
-
-function trackUnshares(services, items) {
-  return unshares.trackRecords(services, items.filter(isShared));
-}
+import { getNewItemTherapistId } from "#domain/safetyPlan/safetyPlan";
 
 async function shareItems(services, items, therapistId) {
   const changedItems = items.filter(
     (item) => item.sharedWithTherapistId !== therapistId,
   );
-  await trackUnshares(services, changedItems);
   await services.collections.safetyPlanItems.saveMany(
     changedItems.map((item) => ({
       ...item,
       sharedWithTherapistId: therapistId,
     })),
   );
-}
-
-export function hasPendingUnshares(services) {
-  return unshares.countPending(services) > 0;
 }
 
 /** Shares every item with `therapistId`, or with nobody if it is null. */
@@ -49,15 +30,9 @@ export async function clearEndedSharing(services) {
     .getRecords()
     .filter((item) => item.sharedWithTherapistId !== activeTherapistId);
   await shareItems(services, staleItems, null);
-  if (hasPendingUnshares(services)) {
-    await services.sync.syncNow();
-  }
-  if (hasPendingUnshares(services)) {
-    throw new AppError("unreachable");
-  }
 }
 
-/** Follows the stored plan, so that neither a stale editor nor Undo shares an item. */
+/** Derives from the stored plan, so that a stale editor shares no item. */
 function getItemTherapistId(collection, item, therapistId) {
   const storedItem = collection.getRecord(item.id);
   if (storedItem) {
@@ -70,22 +45,56 @@ function getItemTherapistId(collection, item, therapistId) {
     : getNewItemTherapistId(collection.getRecords(), therapistId);
 }
 
-/** Saves `item`, whose `revision` is the one that its editor opened. */
-export async function saveItem({ collections, userId }, item, therapistId) {
+/** Saves `item`. `base` is the item as its editor opened it. */
+export async function saveItem(
+  { collections, userId, clock },
+  item,
+  therapistId,
+  { base } = {},
+) {
   const collection = collections.safetyPlanItems;
-  const now = new Date().toISOString();
-  await collection.save({
-    createdAt: now,
-    ...item,
-    ownerId: userId,
-    sharedWithTherapistId: getItemTherapistId(collection, item, therapistId),
-    updatedAt: now,
-  });
+  const now = clock.getInstant();
+  await collection.save(
+    {
+      createdAt: now,
+      ...item,
+      ownerId: userId,
+      sharedWithTherapistId: getItemTherapistId(collection, item, therapistId),
+      conflictOfId: null,
+      updatedAt: now,
+    },
+    { base },
+  );
 }
 
-export async function removeItem(services, item) {
-  await trackUnshares(services, [item]);
-  await services.collections.safetyPlanItems.remove(item.id, {
-    revision: item.revision,
+/** Resolves with the `removal` that restoreItem takes. */
+export async function removeItem({ collections }, item) {
+  const collection = collections.safetyPlanItems;
+  const sharedIds = collection
+    .getRecords()
+    .filter(({ sharedWithTherapistId }) => sharedWithTherapistId)
+    .map(({ id }) => id);
+  const removal = { item: collection.getRecord(item.id) ?? item, sharedIds };
+  await collection.remove(item.id, { revision: item.revision });
+  return removal;
+}
+
+/** The item is shared as before, unless the plan's sharing or the connection has ended since. */
+export async function restoreItem(
+  { collections, profile, clock },
+  { item, sharedIds },
+) {
+  const collection = collections.safetyPlanItems;
+  const { activeTherapistId } = profile.getProfile();
+  const isShared =
+    sharedIds.includes(item.id) &&
+    item.sharedWithTherapistId === activeTherapistId &&
+    sharedIds.every(
+      (id) => collection.getRecord(id)?.sharedWithTherapistId !== null,
+    );
+  await collection.save({
+    ...item,
+    sharedWithTherapistId: isShared ? activeTherapistId : null,
+    updatedAt: clock.getInstant(),
   });
 }

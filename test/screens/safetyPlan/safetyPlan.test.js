@@ -1,37 +1,42 @@
-import { waitFor } from "@testing-library/react-native";
 import { noop } from "es-toolkit";
 import { openURL } from "expo-linking";
 
-import { createClient, createTherapist } from "../../support/accounts.js";
-import { launchApp } from "../../support/launchApp.jsx";
-import { readPlanItems, writePlanItems } from "../../support/safetyPlan.js";
+import { ROUTES } from "#constants/routes";
+
+import { buildSafetyPlanItem } from "../../services/sync/support/records.js";
+import { createClient } from "../../support/account/accounts.js";
+import { OFFLINE_ACCOUNTS } from "../../support/app/offlineAccounts.js";
+import { renderScreen } from "../../support/app/renderScreen.jsx";
+import { allowErrors } from "../../support/app/reportedErrors.js";
+import { addTeardown } from "../../support/common/teardowns.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 import {
-  launchSettings,
-  lockApp,
-  pressLabels,
-} from "../../support/settings.js";
-import { waitUntil } from "../../support/waitUntil.js";
+  readPlanItems,
+  writePlanItems,
+} from "../../support/safetyPlan/safetyPlan.js";
+import { launchRoute } from "../../support/app/launchRoute.js";
+import { lockApp, pressLabels } from "../../support/settings/settings.js";
 
 const SIGN_LABEL = "What do you notice?";
 
-async function createClientWithItem(overrides) {
-  const client = await createClient();
-  await writePlanItems(client, [{ text: "Noor", ...overrides }]);
-  return client;
+function renderWithItem(routeName, overrides) {
+  const item = buildSafetyPlanItem(OFFLINE_ACCOUNTS.client, {
+    text: "Noor",
+    ...overrides,
+  });
+  return renderScreen(routeName, { records: { safetyPlanItems: [item] } });
 }
 
 async function typeWarningSign(text) {
-  const client = await createClient();
-  const app = await launchSettings(client, "Safety plan", "Add a sign");
+  const app = await renderScreen(ROUTES.SAFETY_PLAN);
+  await pressLabels(app, "Add a sign");
   await app.fill(SIGN_LABEL, text);
   return app;
 }
 
 test("a contact added offline can be called from Crisis after a restart", async () => {
-  const app = await launchApp({ account: await createClient() });
-  await app.press("Need help now?");
+  const app = await renderScreen(ROUTES.CRISIS);
   await pressLabels(app, "Make a safety plan", "Add a person");
-  app.setOnline(false);
   await app.fill("Name", "Noor");
   await app.fill("Phone number (optional)", "06 1234 5678");
   await app.press("Save");
@@ -46,8 +51,10 @@ test("a contact added offline can be called from Crisis after a restart", async 
 });
 
 test("syncs an edit", async () => {
-  const client = await createClientWithItem();
-  const app = await launchSettings(client, "Safety plan", "Noor");
+  const client = await createClient();
+  await writePlanItems(client, [{ text: "Noor" }]);
+  const app = await launchRoute(client, ROUTES.SAFETY_PLAN);
+  await pressLabels(app, "Noor");
 
   await app.fill("Name", "Noor, my sister");
   await app.press("Save");
@@ -60,9 +67,9 @@ test("syncs an edit", async () => {
 });
 
 test("restores a removed item with Undo", async () => {
-  const client = await createClientWithItem();
-  const app = await launchSettings(client, "Safety plan", "Noor", "Remove");
-  await waitFor(() => expect(app.queryByLabelText("Noor")).toBeNull());
+  const app = await renderWithItem(ROUTES.SAFETY_PLAN);
+  await pressLabels(app, "Noor", "Remove");
+  await waitUntil(() => expect(app.queryAllByLabelText("Noor").length).toBe(0));
 
   await pressLabels(app, "Undo");
 
@@ -91,7 +98,7 @@ test("reopens typed text after a restart", async () => {
   await waitUntil(() => expect([...values.keys()].join()).toMatch("drafts"));
 
   const restartedApp = await app.restart();
-  await pressLabels(restartedApp, "Settings", "Safety plan");
+  await restartedApp.navigate(ROUTES.SAFETY_PLAN);
 
   expect(await restartedApp.findByDisplayValue("I go quiet")).toBeVisible();
 });
@@ -112,7 +119,7 @@ describe("when the app locks on the Crisis screen", () => {
   let app;
 
   beforeEach(async () => {
-    app = await launchApp({ account: await createClientWithItem() });
+    app = await renderWithItem(ROUTES.HOME);
     await app.press("Turn on app lock");
     await app.findByText("App lock is on");
     await app.press("Need help now?");
@@ -135,21 +142,19 @@ describe("when the app locks on the Crisis screen", () => {
 });
 
 test("keeps the call buttons if the plan fails to render", async () => {
+  allowErrors("app.renderBlock");
   const errorSpy = jest.spyOn(console, "error").mockImplementation(noop);
-  const account = await createClientWithItem({ phone: { malformed: true } });
-  const app = await launchApp({ account });
+  addTeardown(() => errorSpy.mockRestore());
+  const app = await renderWithItem(ROUTES.HOME, { phone: { malformed: true } });
 
   await app.press("Need help now?");
 
   await app.findByText("The safety plan could not be loaded.");
   expect(app.getByText("113")).toBeVisible();
-  errorSpy.mockRestore();
 });
 
 test("offers a therapist no plan on Crisis", async () => {
-  const app = await launchApp({ account: await createTherapist() });
-
-  await app.press("Need help now?");
+  const app = await renderScreen(ROUTES.CRISIS, { role: "therapist" });
 
   await app.findByText("113");
   expect(app.queryByText(/safety plan/i)).toBeNull();

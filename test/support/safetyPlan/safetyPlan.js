@@ -1,6 +1,6 @@
-import { buildSafetyPlanItem } from "../services/sync/support/records.js";
-import { readCollection } from "./adminFirestore.js";
-import { writeSyncedRecords } from "./syncedRecords.js";
+import { buildSafetyPlanItem } from "../../services/sync/support/records.js";
+import { readCollection } from "../firebase/adminFirestore.js";
+import { writeSyncedRecords } from "../firebase/syncedRecords.js";
 
 export function writePlanItems(client, overridesList) {
   const items = overridesList.map((overrides) =>

@@ -1,13 +1,13 @@
 import { sortBy } from "es-toolkit";
 import { z } from "zod";
 
-import { optionalPhoneNumberSchema } from "#domain/phoneNumber";
-import { createTextSchema } from "#domain/text";
+import { createPhoneNumberSchema } from "#domain/crisis/phoneNumber";
+import { createTextSchema } from "#domain/common/text";
 
 export const CONTACTS_SECTION = "contacts";
 export const MAX_ITEM_LENGTH = 500;
 
-const SECTIONS = [
+export const SECTIONS = [
   "warningSigns",
   "copingStrategies",
   CONTACTS_SECTION,
@@ -15,13 +15,15 @@ const SECTIONS = [
   "reasonsToLive",
 ];
 
-export const itemFormSchema = z.object({
-  text: createTextSchema(MAX_ITEM_LENGTH, "safetyPlan:errors.tooLong").refine(
-    (text) => text !== "",
-    "safetyPlan:errors.empty",
-  ),
-  phone: optionalPhoneNumberSchema,
-});
+export function createItemFormSchema(countryCode) {
+  return z.object({
+    text: createTextSchema(MAX_ITEM_LENGTH, "safetyPlan:errors.tooLong").refine(
+      (text) => text !== "",
+      "safetyPlan:errors.empty",
+    ),
+    phone: createPhoneNumberSchema(countryCode),
+  });
+}
 
 /** Returns `{ section, items }` for every section, each oldest item first. */
 export function groupItemsBySection(items) {
