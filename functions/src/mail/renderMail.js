@@ -1,7 +1,7 @@
 import { en } from "./templates/en.js";
 import { nl } from "./templates/nl.js";
 
-const TEMPLATES_BY_LANGUAGE = { en, nl };
+export const TEMPLATES_BY_LANGUAGE = { en, nl };
 
 /** Returns `{ subject, text }`. Templates put users' text in the body only. */
 export function renderMail(templateName, language, values) {

@@ -12,6 +12,7 @@ import {
 } from "../config/params.js";
 
 const IMPLICIT_TLS_PORT = 465;
+const MIN_PERMANENT_RESPONSE_CODE = 500;
 const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
 
 function createSmtpTransport() {
@@ -29,7 +30,8 @@ function createSmtpTransport() {
 }
 
 /**
- * Sends a plain-text mail, and returns whether the SMTP server accepted it.
+ * Sends a plain-text mail, and returns `{ isSent, isRetryable }`. Every failure
+ * is retryable except a permanent rejection of the recipient.
  * The calling function must list SMTP_PASSWORD in its `secrets`.
  */
 export async function sendMail({ to, replyTo, subject, text }) {
@@ -41,10 +43,12 @@ export async function sendMail({ to, replyTo, subject, text }) {
       subject,
       text,
     });
-    return true;
+    return { isSent: true, isRetryable: false };
   } catch ({ code, command, responseCode }) {
     // The error's message can quote the recipient, so it is not logged.
     logger.error("SMTP delivery failed", { code, command, responseCode });
-    return false;
+    const isRecipientRejected =
+      command === "RCPT TO" && responseCode >= MIN_PERMANENT_RESPONSE_CODE;
+    return { isSent: false, isRetryable: !isRecipientRejected };
   }
 }

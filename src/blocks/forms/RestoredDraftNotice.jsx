@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "#components/feedback/Notice";
 import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
 
-/** Says that a form holds earlier, unsaved input, and asks before `onDiscard`. */
+/** Shows that a form was restored from a draft. Confirms before `onDiscard`. */
 export function RestoredDraftNotice({ onDiscard }) {
   const { t } = useTranslation("layout");
   const [isConfirming, setIsConfirming] = useState(false);

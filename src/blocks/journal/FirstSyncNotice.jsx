@@ -6,29 +6,31 @@ import { Stack } from "#components/containers/Stack";
 import { Notice } from "#components/feedback/Notice";
 import { ProgressBar } from "#components/feedback/ProgressBar";
 import { AppText } from "#components/texts/AppText";
-import { useIsOnline } from "#hooks/app/useIsOnline";
+import { useCollection } from "#hooks/collections/useCollection";
 import { useJournalSync } from "#hooks/journal/useJournalSync";
 
-/** Says why the journal is incomplete, until this device has pulled it once. */
+/** Shows the status of the journal's first pull, until it completes. */
 export function FirstSyncNotice() {
   const { t } = useTranslation("journal");
-  const isOnline = useIsOnline();
-  const { hasCompletedFirstPull, pullProgress, syncError, syncNow } =
-    useJournalSync();
+  const { status, retry } = useCollection("registrations").firstPull;
+  const { pullProgress } = useJournalSync();
 
-  if (hasCompletedFirstPull) {
+  if (status === "ready") {
     return null;
   }
-  if (!isOnline) {
+  if (status === "outdated") {
+    return <Notice icon={CloudOff} message={t("common:outdatedMessage")} />;
+  }
+  if (status === "offline") {
     return <Notice icon={CloudOff} message={t("firstSync.offline")} />;
   }
-  if (syncError && !pullProgress) {
+  if (status === "error") {
     return (
       <Notice
         tone="danger"
         message={t("firstSync.error")}
         actionLabel={t("common:retry")}
-        onActionPress={syncNow}
+        onActionPress={retry}
       />
     );
   }

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "#components/feedback/Notice";
 import { useActiveConnection } from "#hooks/connections/useConnections";
-import { usePendingUnshareCount } from "#hooks/journal/useRegistrationWrites";
+import { usePendingUnshareCount } from "#hooks/consent/usePendingUnshares";
 
 /** Shows until the server has each deletion and each change to private. */
 export function PendingUnshareNotice() {
   const { t } = useTranslation("journal");
-  const { connection } = useActiveConnection();
-  const count = usePendingUnshareCount();
+  const { data: connection } = useActiveConnection();
+  const count = usePendingUnshareCount("registrations");
 
   if (!connection || count === 0) {
     return null;

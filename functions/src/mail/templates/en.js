@@ -25,8 +25,20 @@ export const en = {
       "You can turn these e-mails off in the app, under Settings.",
     ],
   }),
-  helpTicket: ({ id, email, subject, message }) => ({
+  notice: () => ({
+    subject: "Something is waiting for you in Tidenote",
+    paragraphs: [
+      "There is an update for you. Open Tidenote to see it.",
+      "You can turn these e-mails off in the app, under Settings.",
+    ],
+  }),
+  helpTicket: ({ id, email, subject, message, errorLog }) => ({
     subject: `Tidenote help ticket ${id}`,
-    paragraphs: [`From: ${email}`, `Subject: ${subject}`, message],
+    paragraphs: [
+      `From: ${email}`,
+      `Subject: ${subject}`,
+      message,
+      ...(errorLog ? [`Error codes:\n${errorLog}`] : []),
+    ],
   }),
 };

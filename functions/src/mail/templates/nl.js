@@ -25,8 +25,20 @@ export const nl = {
       "Je kunt deze e-mails uitzetten in de app, bij Instellingen.",
     ],
   }),
-  helpTicket: ({ id, email, subject, message }) => ({
+  notice: () => ({
+    subject: "Er staat iets voor je klaar in Tidenote",
+    paragraphs: [
+      "Er is een nieuwe melding voor je. Open Tidenote om die te bekijken.",
+      "Je kunt deze e-mails uitzetten in de app, bij Instellingen.",
+    ],
+  }),
+  helpTicket: ({ id, email, subject, message, errorLog }) => ({
     subject: `Tidenote-helpdeskvraag ${id}`,
-    paragraphs: [`Van: ${email}`, `Onderwerp: ${subject}`, message],
+    paragraphs: [
+      `Van: ${email}`,
+      `Onderwerp: ${subject}`,
+      message,
+      ...(errorLog ? [`Foutcodes:\n${errorLog}`] : []),
+    ],
   }),
 };
