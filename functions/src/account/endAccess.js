@@ -1,14 +1,15 @@
 import { getFirestore } from "firebase-admin/firestore";
 
 import { closeUserConnections } from "../connections/closeConnection.js";
-import { deleteAuthAccount } from "../users/authAccounts.js";
+import { deleteAuthAccount } from "./authAccounts.js";
 
-/** Ends a deleted user's connections and sign-in, which frees their address. */
-export async function endAccess({ id, role }) {
+/** Closes a deleted user's connections, and deletes their Auth account. */
+export async function endAccess({ id, role, deletedBy }) {
   await closeUserConnections(getFirestore(), {
     userId: id,
     role,
     endedBy: role,
+    actorId: deletedBy,
   });
   await deleteAuthAccount(id);
 }

@@ -3,6 +3,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { queryConnections } from "../connections/queryConnections.js";
 import { deleteDocumentTree } from "../database/deleteDocuments.js";
 import { forEachDocument } from "../database/forEachDocument.js";
+import { getAccountTombstoneRef } from "./deletedAccounts.js";
 import { endAccess } from "./endAccess.js";
 
 function deleteDocuments(query) {
@@ -13,16 +14,23 @@ function deleteDocumentTrees(query) {
   return forEachDocument(query, ({ ref }) => deleteDocumentTree(ref));
 }
 
-// Only the client can read an ended treatment, so all of it goes with them.
+// Deletes every session and connection with this `clientId`: after a
+// connection ends, only its client can read them. Therapists' private notes on
+// the client are deleted too.
 async function purgeClientData(firestore, client) {
   await deleteDocumentTrees(
     firestore.collection("sessions").where("clientId", "==", client.id),
   );
-  // The topics of a cancelled session have no parent that a query could find.
+  // Release 1.0.0 deleted a cancelled session, which could orphan its topics.
   await deleteDocuments(
     firestore
       .collectionGroup("agendaTopics")
       .where("authorId", "==", client.id),
+  );
+  await deleteDocuments(
+    firestore
+      .collectionGroup("privateNotes")
+      .where("clientId", "==", client.id),
   );
   await deleteDocumentTrees(queryConnections(firestore, client));
 }
@@ -40,18 +48,19 @@ async function purgeTherapistData(firestore, therapist) {
         ref.collection("attachments").where("ownerId", "==", therapist.id),
       );
       await ref.collection("readReceipts").doc(therapist.id).delete();
-      await ref.update({ therapistEmail: null });
+      await ref.update({ therapistEmail: null, unreadCounts: {} });
     },
   );
   await firestore.doc(`therapistProfiles/${therapist.id}`).delete();
 }
 
 /**
- * Removes the data of a user who has `deletedAt`. Every step can be repeated,
- * and the user document goes last, so that it marks an unfinished purge.
+ * Deletes the data of a user who has `deletedAt`. Idempotent. The user document
+ * is deleted last, so it marks an interrupted purge.
  */
 export async function purgeAccount(user) {
   const firestore = getFirestore();
+  await getAccountTombstoneRef(user.id).set({});
   await endAccess(user);
   if (user.role === "client") {
     await purgeClientData(firestore, user);
@@ -60,6 +69,12 @@ export async function purgeAccount(user) {
   }
   await deleteDocuments(
     firestore.collection("helpTickets").where("userId", "==", user.id),
+  );
+  await deleteDocuments(
+    firestore
+      .collection("connections")
+      .where("status", "==", "pending")
+      .where("invitedEmail", "==", user.email),
   );
   await deleteDocumentTree(firestore.doc(`users/${user.id}`));
 }

@@ -15,7 +15,7 @@ export const purgeAccountOnDeletion = onDocumentUpdated(
   },
 );
 
-/** Finishes every purge that was cut short. */
+/** Retries every interrupted purge. */
 export const purgeDeletedAccounts = onSchedule(DAILY_SCHEDULE, () => {
   const deletedUsers = getFirestore()
     .collection("users")

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 
-// Without the look-alikes 0, O, 1, I and L.
+// Excludes the ambiguous characters 0, O, 1, I and L.
 const UNAMBIGUOUS_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 
 /** Returns `length` characters of `alphabet` from a cryptographic source. */

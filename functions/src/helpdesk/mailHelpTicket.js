@@ -1,21 +1,23 @@
-import { getFirestore } from "firebase-admin/firestore";
+import { FieldValue, getFirestore } from "firebase-admin/firestore";
 import { onDocumentCreated } from "firebase-functions/firestore";
 
 import { HELPDESK_EMAIL, SMTP_PASSWORD } from "../config/params.js";
 import { renderMail } from "../mail/renderMail.js";
 import { sendNotificationMail } from "../mail/sendNotificationMail.js";
 
-/** A ticket whose mail is not sent still shows in the back office. */
+/** A ticket whose mail is not sent gets `isMailUnsent`, and still shows in the back office. */
 export const mailHelpTicket = onDocumentCreated(
-  { document: "helpTickets/{ticketId}", secrets: [SMTP_PASSWORD] },
+  { document: "helpTickets/{ticketId}", retry: true, secrets: [SMTP_PASSWORD] },
   async (event) => {
-    const ticket = event.data.data();
-    const author = await getFirestore().doc(`users/${ticket.userId}`).get();
-    if (!author.exists) {
+    const ticketRef = event.data.ref;
+    const ticket = (await ticketRef.get()).data();
+    const author =
+      ticket && (await getFirestore().doc(`users/${ticket.userId}`).get());
+    if (!author?.exists) {
       return;
     }
     const { email, preferences } = author.data();
-    await sendNotificationMail(
+    const isSent = await sendNotificationMail(
       "mailHelpTicket",
       { subject: author.id },
       {
@@ -23,6 +25,10 @@ export const mailHelpTicket = onDocumentCreated(
         replyTo: email,
         ...renderMail("helpTicket", preferences.language, { ...ticket, email }),
       },
+      () => ticketRef.update({ isMailUnsent: true }),
     );
+    if (isSent && ticket.isMailUnsent) {
+      await ticketRef.update({ isMailUnsent: FieldValue.delete() });
+    }
   },
 );

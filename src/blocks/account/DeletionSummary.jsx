@@ -8,7 +8,7 @@ import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { Icon } from "#components/icons/Icon";
 import { AppText } from "#components/texts/AppText";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 
 function ItemList({ title, items, icon, color }) {
   return (
@@ -30,8 +30,8 @@ function ItemList({ title, items, icon, color }) {
 
 /** Names what deleting the account removes and keeps, for the user's role. */
 export function DeletionSummary() {
-  const { t } = useTranslation("settings");
-  const { role } = useUserServices();
+  const { t } = useTranslation("account");
+  const { role } = useCurrentUser();
   const items = t(`deletion.items.${role}`, { returnObjects: true });
 
   return (

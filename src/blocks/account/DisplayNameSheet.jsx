@@ -4,20 +4,23 @@ import { useTranslation } from "react-i18next";
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
 import { BottomSheet } from "#components/sheets/BottomSheet";
-import { clientFormSchema } from "#domain/account";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { clientFormSchema } from "#domain/account/account";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 import { useSchemaForm } from "#hooks/forms/useSchemaForm";
-import { useProfile } from "#hooks/profile/useProfile";
+import { useProfile } from "#hooks/account/useProfile";
 
 export function DisplayNameSheet({ onClose }) {
   const { t } = useTranslation("settings");
-  const { role } = useUserServices();
+  const { role } = useCurrentUser();
   const [{ displayName }, updateProfile] = useProfile();
-  const save = useMutation({ mutationFn: updateProfile, onSuccess: onClose });
+  const saveMutation = useMutation({
+    mutationFn: updateProfile,
+    onSuccess: onClose,
+  });
   const form = useSchemaForm({
     schema: clientFormSchema,
     defaultValues: { displayName },
-    onSubmit: save.mutate,
+    onSubmit: saveMutation.mutate,
   });
 
   return (
@@ -25,7 +28,7 @@ export function DisplayNameSheet({ onClose }) {
       <FormTextField
         form={form}
         name="displayName"
-        label={t("auth:onboarding.name")}
+        label={t("account:onboarding.name")}
         hint={t(`profile.nameHints.${role}`)}
         autoCapitalize="words"
         autoComplete="name"
@@ -33,7 +36,11 @@ export function DisplayNameSheet({ onClose }) {
         onSubmitEditing={() => form.handleSubmit()}
         autoFocus
       />
-      <SubmitButton form={form} mutation={save} label={t("common:save")} />
+      <SubmitButton
+        form={form}
+        mutation={saveMutation}
+        label={t("common:save")}
+      />
     </BottomSheet>
   );
 }

@@ -2,11 +2,12 @@ import Mail from "lucide-react-native/icons/mail";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CodeField } from "#blocks/auth/CodeField";
-import { NewPasswordField } from "#blocks/auth/NewPasswordField";
+import { CodeField } from "#blocks/account/CodeField";
+import { NewPasswordField } from "#blocks/account/NewPasswordField";
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
+import { AuthenticatorCodeField } from "#blocks/secondFactor/AuthenticatorCodeField";
 import { Button } from "#components/buttons/Button";
 import { Card } from "#components/containers/Card";
 import { Stack } from "#components/containers/Stack";
@@ -14,26 +15,30 @@ import { PasswordField } from "#components/inputs/PasswordField";
 import { SegmentedControl } from "#components/inputs/SegmentedControl";
 import { AppText } from "#components/texts/AppText";
 import { LiveText } from "#components/texts/LiveText";
-import { IDENTITY_PROOF_SCHEMAS, newPasswordSchema } from "#domain/account";
-import { useRequestCode } from "#hooks/auth/useAccount";
-import { useHasPassword } from "#hooks/auth/useSecurity";
+import {
+  IDENTITY_PROOF_SCHEMAS,
+  newPasswordFormSchema,
+  secondFactorFormSchema,
+} from "#domain/account/account";
+import { useRequestCode } from "#hooks/account/useAccount";
+import { useHasPassword } from "#hooks/account/useSecurity";
 import { useSchemaForm } from "#hooks/forms/useSchemaForm";
-import { useProfile } from "#hooks/profile/useProfile";
+import { useProfile } from "#hooks/account/useProfile";
 
 function CodeFields({ form }) {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation("account");
   const [{ email }] = useProfile();
   const { mutate, isPending, isSuccess, error } = useRequestCode();
 
   return (
     <>
       <LiveText variant="bodySmall" color="secondaryText">
-        {t(isSuccess ? "auth:code.sent" : "identity.codeMessage", { email })}
+        {t(isSuccess ? "code.sent" : "identity.codeMessage", { email })}
       </LiveText>
       <ErrorNotice error={error} />
       <Button
         icon={Mail}
-        label={t(isSuccess ? "auth:code.resend" : "auth:code.send")}
+        label={t(isSuccess ? "code.resend" : "code.send")}
         variant="secondary"
         isBusy={isPending}
         onPress={() => mutate({ email })}
@@ -44,13 +49,19 @@ function CodeFields({ form }) {
 }
 
 function MethodForm({ method, hasNewPassword, mutation, ...buttonProps }) {
-  const { t } = useTranslation("settings");
-  const schema = IDENTITY_PROOF_SCHEMAS[method];
+  const { t } = useTranslation("account");
+  const [{ isSecondFactorRequired }] = useProfile();
   const form = useSchemaForm({
-    schema: hasNewPassword
-      ? schema.extend({ newPassword: newPasswordSchema })
-      : schema,
-    defaultValues: { currentPassword: "", code: "", newPassword: "" },
+    schema: IDENTITY_PROOF_SCHEMAS[method].extend({
+      ...(hasNewPassword && newPasswordFormSchema.shape),
+      ...(isSecondFactorRequired && secondFactorFormSchema.shape),
+    }),
+    defaultValues: {
+      currentPassword: "",
+      code: "",
+      newPassword: "",
+      authenticatorCode: "",
+    },
     onSubmit: (values) => mutation.mutate(values),
   });
 
@@ -68,6 +79,7 @@ function MethodForm({ method, hasNewPassword, mutation, ...buttonProps }) {
         />
       )}
       {hasNewPassword && <NewPasswordField form={form} name="newPassword" />}
+      {isSecondFactorRequired && <AuthenticatorCodeField form={form} />}
       <SubmitButton form={form} mutation={mutation} {...buttonProps} />
     </>
   );
@@ -78,7 +90,7 @@ function MethodForm({ method, hasNewPassword, mutation, ...buttonProps }) {
  * with a `newPassword` if `hasNewPassword`. Other props go to the submit button.
  */
 export function IdentityProofForm(formProps) {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation("account");
   const hasPassword = useHasPassword();
   const [method, setMethod] = useState(hasPassword ? "password" : "code");
   const options = Object.keys(IDENTITY_PROOF_SCHEMAS).map((value) => ({

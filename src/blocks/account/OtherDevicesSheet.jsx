@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { useToast } from "#components/feedback/Toast";
-import { useSecurityMutation } from "#hooks/auth/useSecurity";
+import { useSecurityMutation } from "#hooks/account/useSecurity";
 
 export function OtherDevicesSheet({ onClose }) {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation("account");
   const showToast = useToast();
-  const signOut = useSecurityMutation("signOutOtherDevices", {
+  const signOutMutation = useSecurityMutation("signOutOtherDevices", {
     onSuccess: () => showToast({ message: t("otherDevices.done") }),
   });
 
@@ -17,7 +17,7 @@ export function OtherDevicesSheet({ onClose }) {
       title={t("otherDevices.title")}
       message={t("otherDevices.message")}
       confirmLabel={t("otherDevices.confirm")}
-      mutation={signOut}
+      mutation={signOutMutation}
 
       onClose={onClose}
     />

@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
-import { MAX_TICKET_MESSAGE_LENGTH } from "#domain/helpTicket";
+import { ErrorLogField } from "#blocks/helpdesk/ErrorLogField";
+import { MAX_TICKET_MESSAGE_LENGTH } from "#domain/helpdesk/helpTicket";
 import { useHelpTicketForm } from "#hooks/helpdesk/useHelpdesk";
 
 export function HelpTicketForm({ onSent }) {
-  const { t } = useTranslation("settings");
-  const { form, submit } = useHelpTicketForm({ onSent });
+  const { t } = useTranslation("helpdesk");
+  const { form, submitMutation, errorLog } = useHelpTicketForm({ onSent });
   const messageRef = useRef(null);
 
   return (
@@ -17,7 +18,7 @@ export function HelpTicketForm({ onSent }) {
       <FormTextField
         form={form}
         name="subject"
-        label={t("helpdesk.subject")}
+        label={t("subject")}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => messageRef.current.focus()}
@@ -26,16 +27,17 @@ export function HelpTicketForm({ onSent }) {
         form={form}
         name="message"
         ref={messageRef}
-        label={t("helpdesk.message")}
-        hint={t("helpdesk.messageHint")}
+        label={t("message")}
+        hint={t("messageHint")}
         characterLimit={MAX_TICKET_MESSAGE_LENGTH}
         multiline
       />
+      {errorLog ? <ErrorLogField form={form} errorLog={errorLog} /> : null}
       <SubmitButton
         form={form}
-        mutation={submit}
+        mutation={submitMutation}
         icon={Send}
-        label={t("helpdesk.send")}
+        label={t("send")}
       />
     </>
   );

@@ -5,7 +5,7 @@ import { Card } from "#components/containers/Card";
 import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { Badge } from "#components/labels/Badge";
-import { InlineLoadState } from "#components/states/InlineLoadState";
+import { LoadState } from "#components/states/LoadState";
 import { AppText } from "#components/texts/AppText";
 import { useHelpTickets } from "#hooks/helpdesk/useHelpdesk";
 import { useFormatters } from "#hooks/locale/useFormatters";
@@ -13,7 +13,7 @@ import { useFormatters } from "#hooks/locale/useFormatters";
 const COLLAPSED_LINE_COUNT = 3;
 
 function HelpTicketCard({ ticket }) {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation("helpdesk");
   const { formatInstant } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -25,7 +25,7 @@ function HelpTicketCard({ ticket }) {
             {formatInstant(ticket.createdAt)}
           </AppText>
           <Badge
-            label={t(`helpdesk.statuses.${ticket.status}`)}
+            label={t(`statuses.${ticket.status}`)}
             tone={ticket.status === "open" ? "primary" : "neutral"}
           />
         </Row>
@@ -37,27 +37,31 @@ function HelpTicketCard({ ticket }) {
         >
           {ticket.message}
         </AppText>
+        {ticket.isMailUnsent && ticket.status === "open" && (
+          <AppText variant="caption">{t("mailUnsent")}</AppText>
+        )}
       </Stack>
     </Card>
   );
 }
 
 export function HelpTicketList() {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation("helpdesk");
   const { data: tickets, status, retry } = useHelpTickets();
 
   if (status !== "ready") {
     return (
-      <InlineLoadState
+      <LoadState
+        isInline
         status={status}
-        offlineMessage={t("helpdesk.offline")}
-        errorMessage={t("helpdesk.loadFailed")}
+        offlineMessage={t("offline")}
+        errorMessage={t("loadFailed")}
         onRetry={retry}
       />
     );
   }
   if (tickets.length === 0) {
-    return <AppText color="secondaryText">{t("helpdesk.empty")}</AppText>;
+    return <AppText color="secondaryText">{t("empty")}</AppText>;
   }
   return (
     <Stack>

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { LockView } from "#blocks/lock/LockView";
+import { HideableView } from "#components/containers/HideableView";
 import { PrivacyCover } from "#components/containers/PrivacyCover";
 import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
 import { useIsLocked } from "#hooks/lock/useIsLocked";
@@ -11,20 +12,15 @@ export function LockGate({ children }) {
 
   return (
     <OverlayVisibilityContext value={!isLocked}>
-      <View
-        aria-hidden={isLocked}
-        collapsable={false}
-        style={isLocked ? styles.hidden : styles.visible}
-      >
+      <HideableView isHidden={isLocked} style={styles.screen}>
         {children}
         <PrivacyCover />
-      </View>
+      </HideableView>
       {isLocked && <LockView />}
     </OverlayVisibilityContext>
   );
 }
 
 const styles = StyleSheet.create({
-  visible: { flex: 1 },
-  hidden: { display: "none" },
+  screen: { flex: 1 },
 });

@@ -11,16 +11,16 @@ import { EmptyState } from "#components/states/EmptyState";
 import { useAutomaticPrompt, useUnlock } from "#hooks/lock/useAppLock";
 
 export function LockView() {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation("lock");
   const showToast = useToast();
-  const unlock = useUnlock({
+  const unlockMutation = useUnlock({
     onSuccess(result) {
       if (result === "unavailable") {
         showToast({ message: t("errors:reasons.no-passcode") });
       }
     },
   });
-  useAutomaticPrompt(unlock);
+  useAutomaticPrompt(unlockMutation);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -30,16 +30,16 @@ export function LockView() {
     <ScreenLayout leadingControl="none">
       <EmptyState
         illustration="journal"
-        title={t("lock.title")}
-        message={t("lock.message")}
+        title={t("title")}
+        message={t("message")}
         style={styles.message}
       />
-      <ErrorNotice error={unlock.error} />
+      <ErrorNotice error={unlockMutation.error} />
       <Button
         icon={LockOpen}
-        label={t("lock.unlock")}
-        isBusy={unlock.isPending}
-        onPress={() => unlock.mutate()}
+        label={t("unlock")}
+        isBusy={unlockMutation.isPending}
+        onPress={() => unlockMutation.mutate()}
       />
     </ScreenLayout>
   );

@@ -1,7 +1,7 @@
 import { PrivacyCoverContext } from "#components/containers/PrivacyCover";
 import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
 import { useIsAppActive } from "#hooks/app/useIsAppActive";
-import { useAccountState } from "#hooks/auth/useAccount";
+import { useAccountState } from "#hooks/account/useAccount";
 import { useAppSwitcherProtection } from "#hooks/lock/useAppSwitcherProtection";
 import { useIsLocked } from "#hooks/lock/useIsLocked";
 

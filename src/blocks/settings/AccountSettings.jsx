@@ -15,12 +15,12 @@ export function AccountSettings() {
     <ListGroup title={t("account")}>
       <SheetRow
         icon={LogOut}
-        label={t("signOut.label")}
+        label={t("account:signOut.label")}
         renderSheet={(onClose) => <SignOutSheet onClose={onClose} />}
       />
       <RouteRow
         icon={Trash}
-        label={t("deletion.title")}
+        label={t("account:deletion.title")}
         isDestructive
         routeName={ROUTES.DELETE_ACCOUNT}
       />

@@ -7,14 +7,14 @@ import { ErrorNotice } from "#blocks/forms/ErrorNotice";
 import { SheetRow } from "#blocks/settings/SheetRow";
 import { ListGroup } from "#components/lists/ListGroup";
 import { OptionSheet } from "#components/sheets/OptionSheet";
-import { LANGUAGES } from "#domain/language";
+import { LANGUAGES } from "#domain/common/language";
+import { useProfile } from "#hooks/account/useProfile";
 import { useDeviceSettings } from "#hooks/app/useSettings";
 import { themes } from "#styles/themes";
 
-/** Sets the device setting `name` to "system" or one of `values`. */
-function ChoiceRow({ name, icon, values, onChange }) {
+/** Sets the setting `name` to "system" or one of `values`. */
+function ChoiceRow({ name, icon, values, selectedValue = "system", onChange }) {
   const { t } = useTranslation("settings");
-  const [settings] = useDeviceSettings();
   const label = t(`appearance.labels.${name}`);
   const getOptionLabel = (value) => t(`appearance.options.${value}`);
   const options = ["system", ...values].map((value) => ({
@@ -26,14 +26,14 @@ function ChoiceRow({ name, icon, values, onChange }) {
     <SheetRow
       icon={icon}
       label={label}
-      value={getOptionLabel(settings[name])}
+      value={getOptionLabel(selectedValue)}
       renderSheet={(onClose) => (
         <OptionSheet
           isVisible
           title={label}
           options={options}
-          value={settings[name]}
-          onChange={(value) => onChange({ [name]: value })}
+          value={selectedValue}
+          onChange={onChange}
           onClose={onClose}
         />
       )}
@@ -43,8 +43,10 @@ function ChoiceRow({ name, icon, values, onChange }) {
 
 export function AppearanceSettings() {
   const { t } = useTranslation("settings");
-  const [, updateSettings] = useDeviceSettings();
-  const save = useMutation({ mutationFn: updateSettings });
+  const [{ themeName }, updateSettings] = useDeviceSettings();
+  const [{ appLanguage }, updateProfile] = useProfile();
+  const themeMutation = useMutation({ mutationFn: updateSettings });
+  const languageMutation = useMutation({ mutationFn: updateProfile });
 
   return (
     <>
@@ -53,16 +55,18 @@ export function AppearanceSettings() {
           name="themeName"
           icon={SunMoon}
           values={Object.keys(themes)}
-          onChange={save.mutate}
+          selectedValue={themeName}
+          onChange={(value) => themeMutation.mutate({ themeName: value })}
         />
         <ChoiceRow
           name="language"
           icon={Languages}
           values={LANGUAGES}
-          onChange={save.mutate}
+          selectedValue={appLanguage}
+          onChange={(value) => languageMutation.mutate({ appLanguage: value })}
         />
       </ListGroup>
-      <ErrorNotice error={save.error} />
+      <ErrorNotice error={themeMutation.error ?? languageMutation.error} />
     </>
   );
 }

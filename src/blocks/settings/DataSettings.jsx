@@ -1,9 +1,10 @@
 import FileText from "lucide-react-native/icons/file-text";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import Lock from "lucide-react-native/icons/lock";
 import Upload from "lucide-react-native/icons/upload";
 import { useTranslation } from "react-i18next";
 
-import { JsonExportRow } from "#blocks/settings/JsonExportRow";
+import { JsonExportRow } from "#blocks/transfer/JsonExportRow";
 import { RouteRow } from "#blocks/settings/RouteRow";
 import { SyncStatusRow } from "#blocks/settings/SyncStatusRow";
 import { CsvExportRow } from "#blocks/transfer/CsvExportRow";
@@ -44,6 +45,12 @@ export function TherapistDataSettings() {
 
   return (
     <ListGroup title={t("data.title")} footer={t("data.therapistFooter")}>
+      <SyncStatusRow isHiddenWhenEmpty />
+      <RouteRow
+        icon={Lock}
+        label={t("privateNotes:former.open")}
+        routeName={ROUTES.FORMER_CLIENTS}
+      />
       <JsonExportRow />
     </ListGroup>
   );

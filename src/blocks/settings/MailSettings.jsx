@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
 import { SwitchRow } from "#components/inputs/SwitchRow";
 import { ListGroup } from "#components/lists/ListGroup";
-import { useProfile } from "#hooks/profile/useProfile";
+import { useProfile } from "#hooks/account/useProfile";
 
 export function MailSettings() {
   const { t } = useTranslation("settings");
   const [profile, updateProfile] = useProfile();
-  const save = useMutation({ mutationFn: updateProfile });
+  const saveMutation = useMutation({ mutationFn: updateProfile });
 
   return (
     <>
@@ -20,10 +20,12 @@ export function MailSettings() {
           label={t("mail.unread")}
           description={t("mail.unreadDescription")}
           value={profile.isUnreadMailEnabled}
-          onChange={(isOn) => save.mutate({ isUnreadMailEnabled: isOn })}
+          onChange={(isOn) =>
+            saveMutation.mutate({ isUnreadMailEnabled: isOn })
+          }
         />
       </ListGroup>
-      <ErrorNotice error={save.error} />
+      <ErrorNotice error={saveMutation.error} />
     </>
   );
 }

@@ -6,13 +6,13 @@ import { Button } from "#components/buttons/Button";
 import { ROUTES } from "#constants/routes";
 
 export function PrivacyNoticeButton({ variant = "text" }) {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation("privacyNotice");
   const navigation = useNavigation();
 
   return (
     <Button
       icon={ShieldCheck}
-      label={t("privacyNotice.title")}
+      label={t("title")}
       variant={variant}
       onPress={() => navigation.navigate(ROUTES.PRIVACY_NOTICE)}
     />

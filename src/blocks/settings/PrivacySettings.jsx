@@ -19,7 +19,7 @@ import {
 export function PrivacySettings() {
   const { t } = useTranslation("settings");
   const [{ isAppLockEnabled }] = useUserSettings();
-  const setAppLockEnabled = useSetAppLockEnabled();
+  const appLockMutation = useSetAppLockEnabled();
   const isPasscodeMissing = useIsPasscodeMissing();
 
   return (
@@ -27,27 +27,27 @@ export function PrivacySettings() {
       <ListGroup title={t("privacy")}>
         <SwitchRow
           icon={Lock}
-          label={t("lock.label")}
+          label={t("lock:label")}
           description={
-            isPasscodeMissing ? t("lock.noPasscode") : t("lock.description")
+            isPasscodeMissing ? t("lock:noPasscode") : t("lock:description")
           }
           value={isAppLockEnabled}
-          isDisabled={setAppLockEnabled.isPending}
-          onChange={setAppLockEnabled.mutate}
+          isDisabled={appLockMutation.isPending}
+          onChange={appLockMutation.mutate}
         />
         <RouteRow
           icon={KeyRound}
-          label={t("auth:password")}
+          label={t("account:password")}
           routeName={ROUTES.PASSWORD}
         />
         <SheetRow
           icon={Smartphone}
-          label={t("otherDevices.label")}
-          description={t("otherDevices.description")}
+          label={t("account:otherDevices.label")}
+          description={t("account:otherDevices.description")}
           renderSheet={(onClose) => <OtherDevicesSheet onClose={onClose} />}
         />
       </ListGroup>
-      <ErrorNotice error={setAppLockEnabled.error} />
+      <ErrorNotice error={appLockMutation.error} />
     </>
   );
 }

@@ -8,13 +8,13 @@ import { PhoneNumberSheet } from "#blocks/crisis/PhoneNumberSheet";
 import { SheetRow } from "#blocks/settings/SheetRow";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ListRow } from "#components/lists/ListRow";
-import { useCrisisSettings } from "#hooks/crisis/useCrisisSettings";
-import { useProfile } from "#hooks/profile/useProfile";
+import { useOwnNumber } from "#hooks/crisis/useOwnNumber";
+import { useProfile } from "#hooks/account/useProfile";
 
 export function ProfileSettings() {
   const { t } = useTranslation("settings");
   const [{ displayName, email }] = useProfile();
-  const { gpPhone } = useCrisisSettings();
+  const { phoneNumber: gpPhone } = useOwnNumber("gpPhone");
 
   return (
     <ListGroup title={t("profile.title")}>
@@ -24,7 +24,7 @@ export function ProfileSettings() {
         description={displayName}
         renderSheet={(onClose) => <DisplayNameSheet onClose={onClose} />}
       />
-      <ListRow icon={AtSign} label={t("auth:email")} description={email} />
+      <ListRow icon={AtSign} label={t("account:email")} description={email} />
       <SheetRow
         icon={Stethoscope}
         label={t("profile.gp")}

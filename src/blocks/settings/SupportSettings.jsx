@@ -13,8 +13,8 @@ export function SupportSettings() {
     <ListGroup title={t("support")}>
       <RouteRow
         icon={MessageSquareText}
-        label={t("helpdesk.title")}
-        description={t("helpdesk.description")}
+        label={t("helpdesk:title")}
+        description={t("helpdesk:description")}
         routeName={ROUTES.HELPDESK}
       />
       <RouteRow

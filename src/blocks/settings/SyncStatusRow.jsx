@@ -12,17 +12,21 @@ const ICONS_BY_STATUS = {
   syncing: RefreshCw,
   failed: CloudAlert,
   offline: CloudOff,
+  outdated: CloudOff,
 };
 
-export function SyncStatusRow() {
+export function SyncStatusRow({ isHiddenWhenEmpty = false }) {
   const { t } = useTranslation("settings");
-  const { status, unsyncedCount, syncNow } = useSyncStatus();
+  const { status, pendingCount, syncNow } = useSyncStatus();
 
+  if (isHiddenWhenEmpty && pendingCount === 0) {
+    return null;
+  }
   return (
     <ListRow
       icon={ICONS_BY_STATUS[status]}
       label={t(`sync.statuses.${status}`)}
-      description={t("sync.unsynced", { count: unsyncedCount })}
+      description={t("sync.unsynced", { count: pendingCount })}
       onPress={status === "failed" ? syncNow : undefined}
     />
   );

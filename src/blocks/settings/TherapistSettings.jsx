@@ -44,7 +44,7 @@ function ConnectionRow({ connection, status, retry }) {
 
 export function TherapistSettings() {
   const { t } = useTranslation("settings");
-  const { connection, ...queryState } = useActiveConnection();
+  const { data: connection, ...queryState } = useActiveConnection();
   const [connectionToEnd, setConnectionToEnd] = useState(null);
 
   return (

@@ -9,8 +9,8 @@ import { useIsAppActive } from "#hooks/app/useIsAppActive";
 import { useUserServices } from "#hooks/app/useUserServices";
 
 function usePromptTexts() {
-  const { t } = useTranslation("settings");
-  return { promptMessage: t("lock.prompt"), cancelLabel: t("common:cancel") };
+  const { t } = useTranslation("lock");
+  return { promptMessage: t("prompt"), cancelLabel: t("common:cancel") };
 }
 
 export function useUnlock({ onSuccess } = {}) {
@@ -46,7 +46,7 @@ export function useSetAppLockEnabled({ onSuccess } = {}) {
   });
 }
 
-/** Checks again each time the app returns, such as from the system's settings. */
+/** Refetches each time the app returns to the foreground. */
 export function useIsPasscodeMissing() {
   const { deviceAuthentication } = useAppServices().adapters;
   const { data: isEnrolled } = useQuery({

@@ -21,7 +21,7 @@ const PROTECTIONS_BY_PLATFORM = {
   },
 };
 
-/** Has the system hide the app's content in the app switcher, while `isEnabled`. */
+/** Enables the system's app switcher protection while `isEnabled`. */
 export function useAppSwitcherProtection(isEnabled) {
   useEffect(() => {
     const protection = isEnabled ? PROTECTIONS_BY_PLATFORM[Platform.OS] : null;

@@ -1,7 +1,7 @@
 import { createStore, useStore } from "zustand";
 
 import { useUserServices } from "#hooks/app/useUserServices";
-import { useAccountState } from "#hooks/auth/useAccount";
+import { useAccountState } from "#hooks/account/useAccount";
 
 const SIGNED_OUT_STORE = createStore(() => ({ isLocked: false }));
 

@@ -1,41 +1,46 @@
 import { useMutation } from "@tanstack/react-query";
-import { sumBy } from "es-toolkit";
+import { useSyncExternalStore } from "react";
 
+import { useAppConfig } from "#hooks/app/useAppConfig";
 import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
-import { useSyncProgress } from "#hooks/collections/useSyncProgress";
 
-function getStatus(states, isOnline) {
+function getStatusName(
+  { pendingCount, hasFailed, isPulling },
+  { isOnline, isUpdateRequired },
+) {
+  if (isUpdateRequired) {
+    return "outdated";
+  }
   if (!isOnline) {
     return "offline";
   }
-  if (states.some((state) => state.syncError || state.failedCount > 0)) {
+  if (hasFailed) {
     return "failed";
   }
-  const isSyncing = states.some(
-    (state) =>
-      state.unsyncedCount > 0 ||
-      state.pullProgress ||
-      !state.hasCompletedFirstPull,
-  );
-  return isSyncing ? "syncing" : "synced";
+  return pendingCount > 0 || isPulling ? "syncing" : "synced";
 }
 
-/** Sums up a client's own collections: "synced", "syncing", "failed" or "offline". */
+/**
+ * Returns the queues' combined `status`: "synced", "syncing", "failed",
+ * "offline", or "outdated" below the minimum app version.
+ */
 export function useSyncStatus() {
-  const { collections, sync } = useUserServices();
-  const states = [
-    useSyncProgress(collections.registrations),
-    useSyncProgress(collections.tasks),
-    useSyncProgress(collections.bookmarks),
-    useSyncProgress(collections.safetyPlanItems),
-  ];
+  const { subscribe, getStatus, syncNow } = useUserServices().queues;
   const isOnline = useIsOnline();
-  const { mutate, isPending } = useMutation({ mutationFn: sync.syncNow });
+  const { isUpdateRequired } = useAppConfig();
+  const status = useSyncExternalStore(subscribe, () =>
+    getStatusName(getStatus(), { isOnline, isUpdateRequired }),
+  );
+  const pendingCount = useSyncExternalStore(
+    subscribe,
+    () => getStatus().pendingCount,
+  );
+  const { mutate, isPending } = useMutation({ mutationFn: syncNow });
 
   return {
-    status: isPending ? "syncing" : getStatus(states, isOnline),
-    unsyncedCount: sumBy(states, (state) => state.unsyncedCount),
+    status: isPending ? "syncing" : status,
+    pendingCount,
     syncNow: () => mutate(),
   };
 }

@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Stethoscope from "lucide-react-native/icons/stethoscope";
 import { useTranslation } from "react-i18next";
@@ -7,21 +6,23 @@ import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { PrivacyNoticeButton } from "#blocks/settings/PrivacyNoticeButton";
 import { TextSection } from "#blocks/settings/TextSection";
 import { WaveIllustration } from "#components/illustrations/WaveIllustration";
+import { useAppServices } from "#hooks/app/useAppServices";
 
 export function AboutScreen() {
   const { t } = useTranslation("settings");
+  const { appVersion } = useAppServices().adapters;
 
   return (
     <ScreenLayout
       title={t("about.title")}
-      subtitle={t("about.version", { version: Constants.expoConfig.version })}
+      subtitle={t("about.version", { version: appVersion })}
     >
       <WaveIllustration height={140} />
       <PrivacyNoticeButton variant="secondary" />
       <TextSection
         icon={Stethoscope}
         title={t("about.medicalTitle")}
-        paragraphs={[t("about.medical"), t("auth:welcome.safetyNotice")]}
+        paragraphs={[t("about.medical"), t("account:welcome.safetyNotice")]}
       />
       <TextSection
         icon={BookOpen}

@@ -8,6 +8,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { OperatorCard } from "#blocks/settings/OperatorCard";
 import { TextSection } from "#blocks/settings/TextSection";
 
 const ICONS_BY_SECTION = {
@@ -21,18 +22,16 @@ const ICONS_BY_SECTION = {
 };
 
 export function PrivacyNoticeScreen() {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation("privacyNotice");
 
   return (
-    <ScreenLayout
-      title={t("privacyNotice.title")}
-      subtitle={t("privacyNotice.subtitle")}
-    >
+    <ScreenLayout title={t("title")} subtitle={t("subtitle")}>
+      <OperatorCard />
       {Object.entries(ICONS_BY_SECTION).map(([name, icon]) => (
         <TextSection
           key={name}
           icon={icon}
-          {...t(`privacyNotice.sections.${name}`, { returnObjects: true })}
+          {...t(`sections.${name}`, { returnObjects: true })}
         />
       ))}
     </ScreenLayout>

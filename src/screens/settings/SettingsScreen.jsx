@@ -13,11 +13,11 @@ import { PrivacySettings } from "#blocks/settings/PrivacySettings";
 import { ProfileSettings } from "#blocks/settings/ProfileSettings";
 import { SupportSettings } from "#blocks/settings/SupportSettings";
 import { TherapistSettings } from "#blocks/settings/TherapistSettings";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 
 export function SettingsScreen() {
   const { t } = useTranslation("layout");
-  const isClient = useUserServices().role === "client";
+  const isClient = useCurrentUser().role === "client";
 
   return (
     <ScreenLayout title={t("settings")}>

@@ -2,11 +2,11 @@ import { pick } from "es-toolkit";
 import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
 
-import { isLockDue } from "#domain/appLock";
-import { AppError } from "#domain/errors";
+import { isLockDue } from "#domain/lock/appLock";
+import { AppError } from "#domain/common/errors";
 
-function readClocks() {
-  return { wallMs: Date.now(), monotonicMs: performance.now() };
+function readClocks(clock) {
+  return { wallMs: clock.getTime(), monotonicMs: clock.getMonotonicTime() };
 }
 
 /**
@@ -14,7 +14,7 @@ function readClocks() {
  * from locking until the first attempt to unlock, so a cancelled prompt does
  * not reopen. `promptTexts` is `{ promptMessage, cancelLabel }`.
  */
-export function createAppLock({ settings, deviceAuthentication }) {
+export function createAppLock({ settings, deviceAuthentication, clock }) {
   const store = createStore(() => ({ isLocked: false, isPromptDue: false }));
   let backgroundStart = null;
   let subscription = null;
@@ -26,7 +26,7 @@ export function createAppLock({ settings, deviceAuthentication }) {
   }
 
   function handleAppStateChange(appState) {
-    const now = readClocks();
+    const now = readClocks(clock);
     if (appState === "background") {
       backgroundStart ??= now;
     } else if (appState === "active" && backgroundStart) {
@@ -39,7 +39,7 @@ export function createAppLock({ settings, deviceAuthentication }) {
     }
   }
 
-  async function authenticate(promptTexts) {
+  async function authenticateUser(promptTexts) {
     if (!(await deviceAuthentication.isEnrolled())) {
       return "unavailable";
     }
@@ -47,7 +47,7 @@ export function createAppLock({ settings, deviceAuthentication }) {
       return "refused";
     }
     // Android's passcode screen puts the app in the background.
-    backgroundStart &&= readClocks();
+    backgroundStart &&= readClocks(clock);
     return "confirmed";
   }
 
@@ -57,7 +57,7 @@ export function createAppLock({ settings, deviceAuthentication }) {
    */
   async function unlock(promptTexts) {
     store.setState({ isPromptDue: false });
-    const result = await authenticate(promptTexts);
+    const result = await authenticateUser(promptTexts);
     if (result !== "refused") {
       store.setState({ isLocked: false });
     }
@@ -65,7 +65,7 @@ export function createAppLock({ settings, deviceAuthentication }) {
   }
 
   /** After a failed write, `settings` must not show a lock that a restart would lose. */
-  async function storeChoice(isAppLockEnabled) {
+  async function saveLockSetting(isAppLockEnabled) {
     const changes = { isAppLockEnabled, hasAnsweredAppLockOffer: true };
     const previousValues = pick(settings.getValues(), Object.keys(changes));
     try {
@@ -78,14 +78,14 @@ export function createAppLock({ settings, deviceAuthentication }) {
 
   /** Resolves with whether the user confirmed the change at the prompt. */
   async function setEnabled(isAppLockEnabled, promptTexts) {
-    const result = await authenticate(promptTexts);
+    const result = await authenticateUser(promptTexts);
     if (result === "unavailable" && isAppLockEnabled) {
       throw new AppError("no-passcode");
     }
     if (result === "refused") {
       return false;
     }
-    await storeChoice(isAppLockEnabled);
+    await saveLockSetting(isAppLockEnabled);
     return true;
   }
 

@@ -1,28 +1,38 @@
+import { ROUTES } from "#constants/routes";
+
 import {
   createClient,
   createConnectedUsers,
   createEmail,
-} from "../../support/accounts.js";
-import { readDocument } from "../../support/adminFirestore.js";
-import { listStoredKeys } from "../../support/appServices.js";
-import { openChat, sendText } from "../../support/chatScreen.js";
-import { createSignedInClient } from "../../support/firebaseClient.js";
-import {
-  addRegistration,
-  launchJournal,
-  readRegistrations,
-  startRegistration,
-} from "../../support/journal.js";
-import { launchApp } from "../../support/launchApp.jsx";
-import { waitForSignInCode } from "../../support/mailInbox.js";
-import { launchSettings, pressLabels } from "../../support/settings.js";
+} from "../../support/account/accounts.js";
 import {
   findHomeGreeting,
   requestSignInCode,
   signInWithPassword,
   submitSignInCode,
-} from "../../support/signIn.js";
-import { waitUntil } from "../../support/waitUntil.js";
+} from "../../support/account/signIn.js";
+import {
+  listStoredKeys,
+  startServices,
+} from "../../support/app/appServices.js";
+import { launchApp } from "../../support/app/launchApp.jsx";
+import { openChat, sendText } from "../../support/chat/chatScreen.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
+import { readDocument } from "../../support/firebase/adminFirestore.js";
+import { createSignedInClient } from "../../support/firebase/firebaseClient.js";
+import { waitForSignInCode } from "../../support/firebase/mailInbox.js";
+import {
+  launchJournal,
+  readRegistrations,
+  startRegistration,
+  storeRegistration,
+  writeRegistrations,
+} from "../../support/journal/journal.js";
+import { launchRoute } from "../../support/app/launchRoute.js";
+import {
+  launchSettings,
+  pressLabels,
+} from "../../support/settings/settings.js";
 
 const NEW_PASSWORD = "seven calm herons";
 
@@ -77,14 +87,14 @@ test("the next user of a phone gets no entry, draft, picture or reminder", async
 });
 
 test("sign-out says what has not synced, and keeps it for the next sign-in", async () => {
-  const { client } = await createConnectedUsers();
-  const app = await openChat(await launchApp({ account: client }));
+  const { client, connectionId } = await createConnectedUsers();
+  const app = await launchRoute(client, ROUTES.CHAT, { connectionId });
+  await app.findByLabelText("Message");
   app.setOnline(false);
   await sendText(app, "Unsent");
   await app.fill("Message", "Half a thought");
   await pressLabels(app, "Back");
-  await app.openTab("Home");
-  await addRegistration(app, { text: "On the train" });
+  await storeRegistration(app, { text: "On the train" });
 
   await pressLabels(app, "Settings", "Sign out");
   await app.findByText("Not synced yet: 1 change, 1 unsent message, 1 draft");
@@ -104,9 +114,12 @@ test("sign-out says what has not synced, and keeps it for the next sign-in", asy
 });
 
 test("signing out other devices ends a lost phone's access, and not this one's", async () => {
-  const { app: lostPhone, client } = await launchJournal({
-    registrations: [{}],
-  });
+  const client = await createClient();
+  await writeRegistrations(client, [{}]);
+  const lostPhone = await startServices({ account: client });
+  const { registrations } = lostPhone.clientServices.collections;
+  await waitUntil(() => expect(registrations.getRecords()).toHaveLength(1));
+
   const app = await launchSettings(
     client,
     "Sign out other devices",
@@ -114,10 +127,10 @@ test("signing out other devices ends a lost phone's access, and not this one's",
   );
 
   await app.findByText("Your other devices are signed out");
-  await lostPhone.findByText(/You were signed out/);
+  await lostPhone.waitForStatus("signedOut");
+  expect(lostPhone.account.store.getState().forcedOutUserId).toBe(client.id);
   expect(listStoredKeys(lostPhone.adapters, client)).toEqual([]);
-  await pressLabels(app, "Back");
-  await addRegistration(app, { text: "Still here" });
+  await storeRegistration(app, { text: "Still here" });
   await waitUntil(async () =>
     expect(await readRegistrations(client)).toHaveLength(2),
   );
@@ -158,7 +171,7 @@ test("deleting a client's account purges the server and wipes the phone", async 
   const client = await createClient();
   const app = await launchWithLocalData(client);
   await pressLabels(app, "Delete account");
-  await app.findByText(/^Your journal, tasks, safety plan/);
+  await app.findByText(/^Your journal, .+ safety plan/);
 
   await app.fill("Current password", client.password);
   await pressLabels(app, "Delete my account for good");
@@ -173,12 +186,8 @@ test("deleting a client's account purges the server and wipes the phone", async 
 
 test("a therapist deletes their account with a code, which ends their connections", async () => {
   const { therapist, connectionId } = await createConnectedUsers();
-  const app = await launchSettings(
-    therapist,
-    "Delete account",
-    "E-mailed code",
-    "E-mail me a code",
-  );
+  const app = await launchRoute(therapist, ROUTES.DELETE_ACCOUNT);
+  await pressLabels(app, "E-mailed code", "E-mail me a code");
   await app.findByText(/^Clients keep their journal/);
 
   await app.fill("6-digit code", await waitForSignInCode(therapist.email));
@@ -193,7 +202,7 @@ test("a therapist deletes their account with a code, which ends their connection
 
 test("a wrong password deletes nothing", async () => {
   const client = await createClient();
-  const app = await launchSettings(client, "Delete account");
+  const app = await launchRoute(client, ROUTES.DELETE_ACCOUNT);
 
   await app.fill("Current password", "not my password");
   await pressLabels(app, "Delete my account for good");

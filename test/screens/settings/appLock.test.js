@@ -4,39 +4,70 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from "expo-screen-capture";
-import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
+import { ROUTES } from "#constants/routes";
 import { useAppSwitcherProtection } from "#hooks/lock/useAppSwitcherProtection";
 
-import { createClient, createTherapist } from "../../support/accounts.js";
-import { updateDocument } from "../../support/adminFirestore.js";
-import { interceptCallable } from "../../support/appServices.js";
-import { setAppState } from "../../support/appState.js";
-import { startRegistration, TEXT_LABEL } from "../../support/journal.js";
-import { launchApp } from "../../support/launchApp.jsx";
+import { findHomeGreeting } from "../../support/account/signIn.js";
+import { setAppState } from "../../support/app/appState.js";
+import { renderScreen } from "../../support/app/renderScreen.jsx";
+import { addTeardown } from "../../support/common/teardowns.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 import {
-  launchSettings,
+  startRegistration,
+  TEXT_LABEL,
+} from "../../support/journal/journal.js";
+import {
   lockApp,
   pressLabels,
+  renderSettings,
   unlockApp,
-} from "../../support/settings.js";
-import { findHomeGreeting } from "../../support/signIn.js";
-import { addTeardown } from "../../support/teardowns.js";
-import { createTestDevice } from "../../support/testDevice.js";
-import { waitUntil } from "../../support/waitUntil.js";
+} from "../../support/settings/settings.js";
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
+const HOUR_MS = 60 * 60_000;
 
-async function launchWithLock() {
-  const app = await launchApp({ account: await createClient() });
+function listAncestorStyles({ parent }) {
+  return parent
+    ? [
+        StyleSheet.flatten(parent.props.style),
+        ...listAncestorStyles(parent),
+      ].filter(Boolean)
+    : [];
+}
+
+async function renderWithLock(options) {
+  const app = await renderScreen(ROUTES.HOME, options);
   await pressLabels(app, "Turn on app lock");
   await app.findByText("App lock is on");
   return app;
 }
 
+/** Restarts an app whose lock is on, and cancels the first prompt. */
+async function restartLocked() {
+  const firstApp = await renderWithLock();
+  const answerPrompt = jest.fn(() => false);
+  firstApp.adapters.deviceAuthentication.answerPrompt = answerPrompt;
+  const app = await firstApp.restart();
+  await waitUntil(() => expect(answerPrompt).toHaveBeenCalled());
+  await app.findByRole("button", { name: "Unlock", busy: false });
+  return { app, answerPrompt };
+}
+
+async function openCrisisWhileLocked() {
+  const app = await renderScreen(ROUTES.CLIENTS, {
+    role: "therapist",
+    profile: { gpPhone: "0201234567" },
+  });
+  await app.findByLabelText("Settings");
+  await lockApp(app);
+  await pressLabels(app, "Need help now?");
+  return app;
+}
+
 test("a client who declines the offer is not asked again, and not locked", async () => {
-  const app = await launchApp({ account: await createClient() });
+  const app = await renderScreen(ROUTES.HOME);
   await pressLabels(app, "No thanks");
 
   const restartedApp = await app.restart();
@@ -47,7 +78,7 @@ test("a client who declines the offer is not asked again, and not locked", async
 });
 
 test("keeps the offer, with an error, if the lock cannot be stored", async () => {
-  const app = await launchApp({ account: await createClient() });
+  const app = await renderScreen(ROUTES.HOME);
   app.adapters.keyValueStorage.beforeWrite = (key) => {
     if (key.endsWith(":settings")) {
       throw new Error("Storage is full");
@@ -60,24 +91,26 @@ test("keeps the offer, with an error, if the lock cannot be stored", async () =>
   expect(app.getByText("Lock your journal?")).toBeVisible();
 });
 
-test("locks at launch, prompts once, and offers only Unlock and crisis help", async () => {
-  const firstApp = await launchWithLock();
-  const answerPrompt = jest.fn(() => false);
-  firstApp.adapters.deviceAuthentication.answerPrompt = answerPrompt;
+describe("at launch", () => {
+  test("the lock offers only Unlock and crisis help", async () => {
+    const { app } = await restartLocked();
 
-  const app = await firstApp.restart();
+    expect(app.getAllByRole("button").length).toBe(2);
+    expect(app.queryByText(/Robin/)).toBeNull();
+  });
 
-  await waitUntil(() => expect(answerPrompt).toHaveBeenCalled());
-  await app.findByRole("button", { name: "Unlock", busy: false });
-  expect(app.getAllByRole("button").length).toBe(2);
-  expect(app.queryByText(/Robin/)).toBeNull();
-  await unlockApp(app);
-  expect(await findHomeGreeting(app)).toBeVisible();
-  expect(answerPrompt).toHaveBeenCalledTimes(1);
+  test("a cancelled prompt is repeated only by Unlock", async () => {
+    const { app, answerPrompt } = await restartLocked();
+
+    await unlockApp(app);
+
+    expect(await findHomeGreeting(app)).toBeVisible();
+    expect(answerPrompt).toHaveBeenCalledTimes(1);
+  });
 });
 
 test("hides an open draft after a minute in the background, and keeps it", async () => {
-  const app = await launchWithLock();
+  const app = await renderWithLock();
   await startRegistration(app, { text: "Half a thought" });
 
   await lockApp(app);
@@ -89,16 +122,38 @@ test("hides an open draft after a minute in the background, and keeps it", async
   );
 });
 
-test("removes a toast while locked", async () => {
-  const app = await launchWithLock();
+test("a locked screen stays in the native tree, and takes no touch", async () => {
+  const app = await renderScreen(ROUTES.CLIENTS, { role: "therapist" });
+  const button = await app.findByLabelText("Settings");
 
   await lockApp(app);
 
-  expect(app.queryByText("App lock is on", INCLUDE_HIDDEN)).toBeNull();
+  // Fabric leaves a `display: "none"` subtree out, with any modal in it.
+  const styles = listAncestorStyles(button);
+  expect(styles).not.toContainEqual(
+    expect.objectContaining({ display: "none" }),
+  );
+  expect(styles).toContainEqual(
+    expect.objectContaining({ opacity: 0, pointerEvents: "none" }),
+  );
+});
+
+test("removes a toast only while locked", async () => {
+  const app = await renderWithLock({
+    prepareDevice({ timeouts }) {
+      timeouts.toastMs = HOUR_MS;
+    },
+  });
+
+  await lockApp(app);
+  expect(app.queryAllByText("App lock is on", INCLUDE_HIDDEN).length).toBe(0);
+
+  await unlockApp(app);
+  expect(await app.findByText("App lock is on")).toBeVisible();
 });
 
 test("removes an open sheet while locked, and restores its text", async () => {
-  const app = await launchSettings(await createTherapist(), "Name");
+  const app = await renderSettings(["Name"], { role: "therapist" });
   await app.fill("Your name", "Sam de");
 
   await lockApp(app);
@@ -108,35 +163,41 @@ test("removes an open sheet while locked, and restores its text", async () => {
   expect(await app.findByLabelText("Your name")).toHaveDisplayValue("Sam de");
 });
 
-test("crisis help works while locked, and the user's numbers cannot be edited", async () => {
-  const therapist = await createTherapist();
-  await updateDocument(`users/${therapist.id}`, { gpPhone: "0201234567" });
-  const app = await launchApp({ account: therapist });
-  await lockApp(app);
+describe("crisis help while locked", () => {
+  test("calls the user's own number", async () => {
+    const app = await openCrisisWhileLocked();
 
-  await pressLabels(
-    app,
-    "Need help now?",
-    "Change country",
-    "Another country",
-    /^Call your general practitioner/,
-  );
+    await pressLabels(app, /^Call your general practitioner/);
 
-  expect(
-    await app.findByText(/We have no numbers for your country/),
-  ).toBeVisible();
-  expect(openURL).toHaveBeenCalledWith("tel:0201234567");
-  expect(app.queryByLabelText("Change general practitioner")).toBeNull();
-  expect(app.queryByLabelText("Add a local crisis line")).toBeNull();
-  await pressLabels(app, "Back");
-  expect(await app.findByText("Tidenote is locked")).toBeVisible();
+    expect(openURL).toHaveBeenCalledWith("tel:0201234567");
+  });
+
+  test("lets the country change, but none of the user's numbers", async () => {
+    const app = await openCrisisWhileLocked();
+
+    await pressLabels(app, "Change country", "Another country");
+
+    await app.findByText(/We have no crisis line for your country/);
+    expect(app.queryByLabelText("Change general practitioner")).toBeNull();
+    expect(app.queryByLabelText("Add a local crisis line")).toBeNull();
+  });
+
+  test("returns to the lock", async () => {
+    const app = await openCrisisWhileLocked();
+
+    await pressLabels(app, "Back");
+
+    expect(await app.findByText("Tidenote is locked")).toBeVisible();
+  });
 });
 
 test("a phone without a passcode opens, and says that the lock does not work", async () => {
-  const device = createTestDevice();
-  device.adapters.deviceAuthentication.hasPasscode = false;
-
-  const app = await launchApp({ account: await createTherapist(), device });
+  const app = await renderScreen(ROUTES.CLIENTS, {
+    role: "therapist",
+    prepareDevice({ deviceAuthentication }) {
+      deviceAuthentication.hasPasscode = false;
+    },
+  });
 
   await app.findByText(/This phone has no passcode/);
   await pressLabels(app, "Settings");
@@ -145,29 +206,8 @@ test("a phone without a passcode opens, and says that the lock does not work", a
   ).toBeVisible();
 });
 
-test("an export that finishes while locked waits for the user", async () => {
-  const app = await launchSettings(await createTherapist(), "Export as JSON");
-  const { fileSystem } = app.adapters;
-  interceptCallable("exportUserData", (sendRequest) =>
-    lockApp(app).then(sendRequest),
-  );
-
-  await pressLabels(app, "Create export");
-  await waitUntil(() =>
-    JSON.parse(
-      new TextDecoder().decode(fileSystem.readFile(fileSystem.listUris()[0])),
-    ),
-  );
-  await unlockApp(app);
-
-  await app.findByText(/Your export is ready/);
-  expect(shareAsync).not.toHaveBeenCalled();
-  await pressLabels(app, "Save or share the file");
-  await waitUntil(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-});
-
 test("without the lock, the app switcher gets a covered screen and sheet", async () => {
-  const app = await launchSettings(await createClient(), "Name");
+  const app = await renderSettings(["Name"]);
   await app.findByLabelText("Your name");
   const countCovers = () => app.queryAllByTestId("privacy-cover").length;
 

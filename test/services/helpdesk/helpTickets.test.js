@@ -1,9 +1,9 @@
-import { createId } from "#domain/ids";
+import { createId } from "#domain/common/ids";
 import { submitHelpTicket } from "#services/helpdesk/helpTickets";
 
-import { createClient } from "../../support/accounts.js";
-import { readDocument } from "../../support/adminFirestore.js";
-import { startServices } from "../../support/appServices.js";
+import { createClient } from "../../support/account/accounts.js";
+import { readDocument } from "../../support/firebase/adminFirestore.js";
+import { startServices } from "../../support/app/appServices.js";
 
 test("a retry after a lost reply succeeds and changes nothing", async () => {
   const { userServices } = await startServices({

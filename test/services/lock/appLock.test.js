@@ -1,9 +1,12 @@
-import { LOCK_TIMEOUT_MS } from "#domain/appLock";
+import { LOCK_TIMEOUT_MS } from "#domain/lock/appLock";
 import { createAppLock } from "#services/lock/createAppLock";
 
 import { createScriptedDeviceAuthentication } from "../../../dev/standIns/scriptedDeviceAuthentication.js";
-import { setAppState } from "../../support/appState.js";
-import { addTeardown } from "../../support/teardowns.js";
+import { createTestClock } from "../../fakes/testClock.js";
+import { setAppState } from "../../support/app/appState.js";
+import { addTeardown } from "../../support/common/teardowns.js";
+
+let clock;
 
 function startAppLock(values = { isAppLockEnabled: true }) {
   const deviceAuthentication = createScriptedDeviceAuthentication();
@@ -11,20 +14,22 @@ function startAppLock(values = { isAppLockEnabled: true }) {
     getValues: () => values,
     update: async (changes) => Object.assign(values, changes),
   };
-  const appLock = createAppLock({ settings, deviceAuthentication });
+  const appLock = createAppLock({ settings, deviceAuthentication, clock });
   appLock.start();
   addTeardown(appLock.stop);
   const isLocked = () => appLock.store.getState().isLocked;
   return { appLock, deviceAuthentication, values, isLocked };
 }
 
-function stayInBackground(durationMs) {
+function simulateBackgroundTime(durationMs) {
   setAppState("background");
-  jest.advanceTimersByTime(durationMs);
+  clock.advance(durationMs);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeEach(() => {
+  clock = createTestClock();
+  clock.set("2027-02-15T10:00:00Z");
+});
 
 test.each([
   [LOCK_TIMEOUT_MS - 1, true, false],
@@ -35,7 +40,7 @@ test.each([
   (durationMs, isAppLockEnabled, expected) => {
     const { isLocked } = startAppLock({ isAppLockEnabled });
 
-    stayInBackground(durationMs);
+    simulateBackgroundTime(durationMs);
     setAppState("active");
 
     expect(isLocked()).toBe(expected);
@@ -45,9 +50,9 @@ test.each([
 test("keeps counting through a visit to the app switcher", () => {
   const { isLocked } = startAppLock();
 
-  stayInBackground(LOCK_TIMEOUT_MS);
+  simulateBackgroundTime(LOCK_TIMEOUT_MS);
   setAppState("inactive");
-  stayInBackground(1000);
+  simulateBackgroundTime(1000);
   setAppState("active");
 
   expect(isLocked()).toBe(true);
@@ -55,10 +60,10 @@ test("keeps counting through a visit to the app switcher", () => {
 
 test("locks although the clock was set back", () => {
   const { isLocked } = startAppLock();
-  const startMs = Date.now();
+  const startMs = clock.getTime();
 
-  stayInBackground(LOCK_TIMEOUT_MS);
-  jest.setSystemTime(startMs);
+  simulateBackgroundTime(LOCK_TIMEOUT_MS);
+  clock.set(startMs);
   setAppState("active");
 
   expect(isLocked()).toBe(true);
@@ -68,7 +73,7 @@ test("does not lock again after a slow passcode screen", async () => {
   const { appLock, deviceAuthentication, isLocked } = startAppLock();
   appLock.lock();
   deviceAuthentication.answerPrompt = () => {
-    stayInBackground(LOCK_TIMEOUT_MS);
+    simulateBackgroundTime(LOCK_TIMEOUT_MS);
     return true;
   };
 
@@ -82,7 +87,7 @@ test("does not reopen a slow passcode screen that was cancelled", async () => {
   const { appLock, deviceAuthentication } = startAppLock();
   appLock.lock();
   deviceAuthentication.answerPrompt = () => {
-    stayInBackground(LOCK_TIMEOUT_MS);
+    simulateBackgroundTime(LOCK_TIMEOUT_MS);
     return false;
   };
 
@@ -104,7 +109,16 @@ test("stays on when the prompt to turn it off is cancelled", async () => {
   expect(values.isAppLockEnabled).toBe(true);
 });
 
-test("without a passcode, it turns off but not on", async () => {
+test("can be disabled without a passcode", async () => {
+  const { appLock, deviceAuthentication, values } = startAppLock();
+  deviceAuthentication.hasPasscode = false;
+
+  await appLock.setEnabled(false);
+
+  expect(values.isAppLockEnabled).toBe(false);
+});
+
+test("cannot be enabled without a passcode", async () => {
   const { appLock, deviceAuthentication, values } = startAppLock();
   deviceAuthentication.hasPasscode = false;
 

@@ -1,0 +1,5 @@
+export function queryTherapistProfiles(firestore, institutionId) {
+  return firestore
+    .collection("therapistProfiles")
+    .where("institutionId", "==", institutionId);
+}
