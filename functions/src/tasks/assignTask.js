@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 
+import { omit } from "es-toolkit/object";
 import { getFirestore } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { defineUserCallable } from "../callables/defineCallable.js";
 import { createCallableError } from "../callables/errors.js";
 import { documentIdSchema } from "../callables/schemas.js";
+import { getNoticeRef, writeNotice } from "../notices/notices.js";
 import { openSyncedCollection } from "../sync/openSyncedCollection.js";
 import { assignedTaskSchema } from "./assignedTaskSchema.js";
 import { requireClientTasks } from "./requireClientTasks.js";
@@ -15,7 +17,7 @@ const schema = z.object({
   task: assignedTaskSchema,
 });
 
-/** A repeat with the same `task.id` succeeds, and keeps the client's progress. */
+/** Idempotent for one `task.id`: a retry keeps the client's progress. */
 export const assignTask = defineUserCallable(
   { role: "therapist", schema },
   async ({ user, input: { clientId, task } }) => {
@@ -43,8 +45,17 @@ export const assignTask = defineUserCallable(
         completedAt: null,
         steps: task.steps.map((step) => ({ ...step, done: false })),
         isHidden: false,
+        pastSchedules: [],
+        assignment: omit(task, ["id"]),
+        removedBy: null,
+        removedAt: null,
         updatedAt: new Date().toISOString(),
       });
+      writeNotice(
+        transaction,
+        getNoticeRef(getFirestore(), clientId, "task", taskId),
+        { kind: "taskAssigned", taskId },
+      );
     });
     return { taskId };
   },

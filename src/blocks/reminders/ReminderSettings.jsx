@@ -14,16 +14,16 @@ import { NotificationPermissionNotice } from "#blocks/reminders/NotificationPerm
 import { Stack } from "#components/containers/Stack";
 import { SwitchRow } from "#components/inputs/SwitchRow";
 import { ListGroup } from "#components/lists/ListGroup";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 import { useReminderSettings } from "#hooks/reminders/useReminderSettings";
 import { spacing } from "#styles/tokens";
 
-const DEFAULT_JOURNAL_TIME = "20:00";
+export const DEFAULT_JOURNAL_TIME = "20:00";
 
 /** The switches for the kinds of reminder that the user's role has. */
 export function ReminderSettings() {
   const { t } = useTranslation("reminders");
-  const isClient = useUserServices().role === "client";
+  const isClient = useCurrentUser().role === "client";
   const { settings, setSetting, error } = useReminderSettings();
   const setJournalTime = (time) => setSetting("journalReminderTime", time);
 

@@ -1,90 +1,91 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import PencilLine from "lucide-react-native/icons/pencil-line";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { StepDisclosure } from "#blocks/tasks/StepDisclosure";
+import { ExerciseResults } from "#blocks/attempts/ExerciseResults";
+import { AssignedSteps } from "#blocks/tasks/AssignedSteps";
+import { DayStrip } from "#blocks/tasks/DayStrip";
+import { KIND_ICONS } from "#blocks/tasks/kindIcons";
+import { TaskDetail } from "#blocks/tasks/TaskDetail";
 import { TaskSummary } from "#blocks/tasks/TaskSummary";
-import { LinkButton } from "#components/buttons/LinkButton";
 import { Card } from "#components/containers/Card";
 import { Row } from "#components/containers/Row";
-import { Icon } from "#components/icons/Icon";
+import { Stack } from "#components/containers/Stack";
 import { Badge } from "#components/labels/Badge";
 import { AppText } from "#components/texts/AppText";
-import { toDeviceDate } from "#domain/calendar";
-import { getGroupName } from "#domain/taskGroups";
-import { useFormatters } from "#hooks/locale/useFormatters";
-import { spacing } from "#styles/tokens";
+import { isRoutine } from "#domain/tasks/schedule";
+import { getGroupName } from "#domain/tasks/taskGroups";
+import { getKindName, hasTickableSteps } from "#domain/tasks/taskKinds";
+import { listOccurrences } from "#domain/tasks/taskSeries";
+import { useToday } from "#hooks/app/useClock";
+import { useHomeworkLabels } from "#hooks/tasks/useHomeworkLabels";
 
-const GROUP_TONES = { overdue: "accent", today: "primary", done: "success" };
+const GROUP_TONES = { overdue: "accent", done: "success" };
 
-function StepStatus({ step: { text, done } }) {
+function StatusBadge({ item }) {
   const { t } = useTranslation("tasks");
+  const groupName = getGroupName(item, useToday());
 
+  if (item.removedBy) {
+    return (
+      <Badge tone="neutral" label={t(`homework.removedBy.${item.removedBy}`)} />
+    );
+  }
+  // An active routine has no badge, because its `status` covers only one date.
+  if (isRoutine(item) && groupName !== "ended") {
+    return null;
+  }
   return (
-    <Row
-      accessible
-      aria-label={
-        done
-          ? t("assigned.doneStep", { text })
-          : t("assigned.openStep", { text })
-      }
-      align="flex-start"
-      style={styles.step}
-    >
-      <Icon
-        icon={done ? CircleCheck : Circle}
-        color={done ? "success" : "inputBorder"}
-      />
-      <AppText variant="bodySmall" style={styles.stepText}>
-        {text}
-      </AppText>
-    </Row>
+    <Badge
+      label={t(`groups.${groupName}`)}
+      tone={GROUP_TONES[groupName] ?? "neutral"}
+    />
   );
 }
 
-/** The therapist's read-only view of one result of `summarizeSeries`. */
-export function AssignedTaskCard({ task, today, onWithdrawPress }) {
+/** The therapist's view of one result of summarizeHomework, above `children`. */
+export function AssignedTaskCard({ progress, onReplyPress, children }) {
   const { t } = useTranslation("tasks");
-  const { formatDate } = useFormatters();
-  const groupName = getGroupName(task, today);
+  const { describeProgress, listChanges } = useHomeworkLabels();
+  const { series, item, dueCount } = progress;
+  const kindName = getKindName(item);
 
   return (
-    <Card style={styles.card}>
-      <Row justify="space-between">
-        <Badge
-          label={t(`groups.${groupName}`)}
-          tone={GROUP_TONES[groupName] ?? "neutral"}
-        />
-        {task.status === "open" && (
-          <LinkButton
-            label={t("withdrawal.button")}
-            accessibilityLabel={t("withdrawal.label", { title: task.title })}
-            onPress={onWithdrawPress}
-            style={styles.withdrawButton}
-          />
+    <Card>
+      <Stack>
+        <Stack gap="xs">
+          <Row justify="space-between" wrap>
+            <Badge
+              icon={KIND_ICONS[kindName]}
+              label={t(`kinds.${kindName}.name`)}
+            />
+            <StatusBadge item={item} />
+          </Row>
+          <TaskSummary item={item} />
+          {listChanges(progress).map((text) => (
+            <TaskDetail
+              key={text}
+              icon={PencilLine}
+              text={text}
+              color="accent"
+            />
+          ))}
+        </Stack>
+        {isRoutine(item) && dueCount > 0 && (
+          <Stack gap="sm">
+            <AppText variant="labelStrong">
+              {describeProgress(progress)}
+            </AppText>
+            <DayStrip series={series} />
+          </Stack>
         )}
-      </Row>
-      <TaskSummary task={task} />
-      {task.repeat !== "none" && task.lastCompletedAt && (
-        <AppText variant="bodySmall" color="success">
-          {t("assigned.completions", {
-            count: task.completionCount,
-            date: formatDate(toDeviceDate(task.lastCompletedAt)),
-          })}
-        </AppText>
-      )}
-      <StepDisclosure
-        task={task}
-        renderStep={(step) => <StepStatus key={step.id} step={step} />}
-      />
+        {hasTickableSteps(item) && <AssignedSteps item={item} />}
+        <ExerciseResults
+          task={series.task}
+          occurrences={listOccurrences(series)}
+          onReplyPress={onReplyPress}
+        />
+        {children}
+      </Stack>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
-  withdrawButton: { marginVertical: -spacing.md },
-  step: { paddingVertical: spacing.xs },
-  stepText: { flex: 1 },
-});

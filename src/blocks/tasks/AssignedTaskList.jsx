@@ -1,31 +1,48 @@
 import { useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AssignedTaskActions } from "#blocks/tasks/AssignedTaskActions";
 import { AssignedTaskCard } from "#blocks/tasks/AssignedTaskCard";
-import { TaskLoadState } from "#blocks/tasks/TaskLoadState";
-import { WithdrawTaskSheet } from "#blocks/tasks/WithdrawTaskSheet";
 import { Button } from "#components/buttons/Button";
 import { Stack } from "#components/containers/Stack";
+import { Notice } from "#components/feedback/Notice";
 import { EmptyState } from "#components/states/EmptyState";
+import { LoadState } from "#components/states/LoadState";
 import { AppText } from "#components/texts/AppText";
 import { ROUTES } from "#constants/routes";
-import { summarizeSeries } from "#domain/taskGroups";
-import { useToday } from "#hooks/app/useClock";
-import { useAssignedTasks } from "#hooks/tasks/useAssignedTasks";
-
-const PAGE_SIZE = 20;
+import { addDays } from "#domain/common/calendar";
+import { HOMEWORK_DAY_COUNT, summarizeHomework } from "#domain/tasks/homework";
+import { getRecentRange } from "#domain/tasks/schedule";
+import { useCurrentMinute, useToday } from "#hooks/app/useClock";
+import { useOpenChatWithReference } from "#hooks/chat/useReferenceDraft";
+import { useFormatters } from "#hooks/locale/useFormatters";
+import { usePaging } from "#hooks/query/usePaging";
+import { useAssignedSeries } from "#hooks/tasks/useAssignedTasks";
 
 /** What the therapist assigned to the client of `connection`. Its parent scrolls. */
-export function AssignedTaskList({ connection }) {
+export function AssignedTaskList({ connection, isPreview }) {
   const { t } = useTranslation("tasks");
   const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const openChat = useOpenChatWithReference();
   const today = useToday();
-  const { tasks, status, retry } = useAssignedTasks(connection.clientId);
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
-  const [taskToWithdraw, setTaskToWithdraw] = useState(null);
-  const series = summarizeSeries(tasks, today);
+  const now = useCurrentMinute();
+  const { pageCount, isFirstPage, loadMore } = usePaging();
+  const { data, status, retry, hasMoreOpenTasks, historyStartDate } =
+    useAssignedSeries({
+      clientId: connection.clientId,
+      startDate: addDays(today, 1 - HOMEWORK_DAY_COUNT * pageCount),
+      pageCount,
+    });
+  const range = getRecentRange(today);
+  const homework = summarizeHomework(data, { range, now });
+  const isReady = status === "ready";
+  const isTruncated = hasMoreOpenTasks || historyStartDate > range.startDate;
+
+  function handleReplyPress({ id, occurrenceId }) {
+    openChat(connection.id, { type: "attempt", id, occurrenceId });
+  }
 
   function openEditor() {
     navigation.navigate(ROUTES.ASSIGN_TASK, { connectionId: connection.id });
@@ -33,40 +50,58 @@ export function AssignedTaskList({ connection }) {
 
   return (
     <Stack>
-      <Button label={t("assign.title")} icon={Plus} onPress={openEditor} />
-      {status !== "ready" && <TaskLoadState status={status} onRetry={retry} />}
-      {series.slice(0, shownCount).map((task) => (
-        <AssignedTaskCard
-          key={task.seriesId}
-          task={task}
-          today={today}
-          onWithdrawPress={() => setTaskToWithdraw(task)}
+      {!isPreview && (
+        <Button label={t("assign.title")} icon={Plus} onPress={openEditor} />
+      )}
+      {isReady && isTruncated && (
+        <Notice
+          message={t("assigned.incomplete")}
+          actionLabel={t("assigned.loadMore")}
+          onActionPress={loadMore}
         />
-      ))}
-      {series.length > shownCount && (
+      )}
+      {(isReady || !isFirstPage) &&
+        homework.map((progress) => (
+          <AssignedTaskCard
+            key={progress.item.seriesId}
+            progress={progress}
+            onReplyPress={isPreview ? undefined : handleReplyPress}
+          >
+            {!isPreview && (
+              <AssignedTaskActions
+                task={progress.series.task}
+                connectionId={connection.id}
+              />
+            )}
+          </AssignedTaskCard>
+        ))}
+      <LoadState
+        isInline
+        status={status}
+        offlineMessage={t("errors.offline")}
+        errorMessage={t("errors.notLoaded")}
+        rowCount={3}
+        onRetry={retry}
+      >
+        {homework.length === 0 ? (
+          <EmptyState
+            illustration="tasks"
+            title={t("assigned.empty")}
+            message={t("assigned.privacy")}
+          />
+        ) : (
+          <AppText variant="caption" color="secondaryText" align="center">
+            {t("assigned.privacy")}
+          </AppText>
+        )}
         <Button
-          label={t("assigned.showMore")}
+          label={t("assigned.showEarlier", {
+            date: formatDate(historyStartDate),
+          })}
           variant="text"
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          onPress={loadMore}
         />
-      )}
-      {status === "ready" && series.length === 0 ? (
-        <EmptyState
-          illustration="tasks"
-          title={t("assigned.empty")}
-          message={t("assigned.privacy")}
-        />
-      ) : (
-        <AppText variant="caption" color="secondaryText" align="center">
-          {t("assigned.privacy")}
-        </AppText>
-      )}
-      {taskToWithdraw && (
-        <WithdrawTaskSheet
-          task={taskToWithdraw}
-          onClose={() => setTaskToWithdraw(null)}
-        />
-      )}
+      </LoadState>
     </Stack>
   );
 }

@@ -11,36 +11,33 @@ import { Icon } from "#components/icons/Icon";
 import { IconTile } from "#components/icons/IconTile";
 import { ListGroup, useListRowStyle } from "#components/lists/ListGroup";
 import { LabelWithDescription } from "#components/texts/LabelWithDescription";
-import { createId } from "#domain/ids";
-import { isOpenTask } from "#domain/task";
+import { createId } from "#domain/common/ids";
+import { CLIENT_STARTER_NAMES, STARTERS } from "#domain/tasks/starters";
+import { isOpenTask } from "#domain/tasks/task";
 import { useFormatters } from "#hooks/locale/useFormatters";
 
-const STARTER_ROUTINES = [
-  { name: "morning", icon: Sunrise, dueTime: "08:00" },
-  { name: "walk", icon: Footprints, dueTime: "13:00" },
-  { name: "windDown", icon: Moon, dueTime: "21:30" },
-];
+const STARTER_ICONS = { morning: Sunrise, walk: Footprints, windDown: Moon };
 
-function StarterRoutineRow({ routine }) {
+function StarterRoutineRow({ name }) {
   const { t } = useTranslation("tasks");
   const { formatTime } = useFormatters();
   const rowStyle = useListRowStyle();
   const addRoutine = useAddStarterRoutine();
   // One id for the row, so that a double tap adds one task.
   const [taskId] = useState(createId);
-  const title = t(`starters.${routine.name}.title`);
+  const title = t(`starters.${name}.title`);
   const schedule = t("starters.schedule", {
-    time: formatTime(routine.dueTime),
+    time: formatTime(STARTERS[name].dueTime),
   });
 
   return (
     <Touchable
       aria-label={t("starters.add", { title })}
       accessibilityHint={schedule}
-      onPress={() => addRoutine(taskId, routine)}
+      onPress={() => addRoutine(taskId, name)}
       style={rowStyle}
     >
-      <IconTile icon={routine.icon} />
+      <IconTile icon={STARTER_ICONS[name]} />
       <LabelWithDescription label={title} description={schedule} />
       <Icon icon={Plus} color="primary" />
     </Touchable>
@@ -50,18 +47,18 @@ function StarterRoutineRow({ routine }) {
 /** Offers the starter routines that are not among the open `tasks`. */
 export function StarterRoutines({ tasks }) {
   const { t } = useTranslation("tasks");
-  const routines = STARTER_ROUTINES.filter(({ name }) => {
+  const names = CLIENT_STARTER_NAMES.filter((name) => {
     const title = t(`starters.${name}.title`);
     return !tasks.some((task) => task.title === title && isOpenTask(task));
   });
 
-  if (routines.length === 0) {
+  if (names.length === 0) {
     return null;
   }
   return (
     <ListGroup title={t("starters.title")} footer={t("starters.footer")}>
-      {routines.map((routine) => (
-        <StarterRoutineRow key={routine.name} routine={routine} />
+      {names.map((name) => (
+        <StarterRoutineRow key={name} name={name} />
       ))}
     </ListGroup>
   );

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { StepProgress } from "#blocks/tasks/StepProgress";
 import { Touchable } from "#components/buttons/Touchable";
 import { Icon } from "#components/icons/Icon";
-import { countDoneSteps } from "#domain/task";
+import { countDoneSteps } from "#domain/tasks/task";
 
 /** The progress of `task`, which expands to `renderStep(step)` for each step. */
 export function StepDisclosure({

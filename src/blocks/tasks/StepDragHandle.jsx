@@ -10,7 +10,7 @@ import { CONTROL_HEIGHT, MIN_TOUCH_TARGET, spacing } from "#styles/tokens";
 const INDEX_CHANGES = { moveUp: -1, moveDown: 1 };
 
 /** Moves the step at `index` by `gesture`, or by a screen reader's actions. */
-export function StepDragHandle({ gesture, index, stepCount, onMove }) {
+export function StepDragHandle({ label, gesture, index, stepCount, onMove }) {
   const { t } = useTranslation("tasks");
   const actions = compact([
     index > 0 && { name: "moveUp", label: t("editor.moveUp") },
@@ -22,7 +22,7 @@ export function StepDragHandle({ gesture, index, stepCount, onMove }) {
       <View
         accessible
         role="button"
-        aria-label={t("editor.reorderStep", { number: index + 1 })}
+        aria-label={label}
         accessibilityActions={actions}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
           onMove(index, index + INDEX_CHANGES[actionName])

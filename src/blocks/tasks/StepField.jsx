@@ -5,6 +5,7 @@ import Animated, { useReducedMotion } from "react-native-reanimated";
 
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { StepDragHandle } from "#blocks/tasks/StepDragHandle";
+import { WrappingTextField } from "#blocks/tasks/WrappingTextField";
 import { IconButton } from "#components/buttons/IconButton";
 import { useRowDrag } from "#hooks/tasks/useRowDrag";
 import { spacing } from "#styles/tokens";
@@ -18,6 +19,7 @@ export function StepField({
   dragController,
   stepIds,
   index,
+  wording,
   onMove,
   onRemove,
   ...inputProps
@@ -48,6 +50,7 @@ export function StepField({
       style={[styles.row, positionStyle]}
     >
       <StepDragHandle
+        label={t(`editor.${wording}.reorder`, { number })}
         gesture={gesture}
         index={index}
         stepCount={stepIds.length}
@@ -56,12 +59,13 @@ export function StepField({
       <FormTextField
         form={form}
         name={`steps[${index}].text`}
-        aria-label={t("editor.step", { number })}
-        placeholder={t("editor.step", { number })}
+        Input={WrappingTextField}
+        aria-label={t(`editor.${wording}.item`, { number })}
+        placeholder={t(`editor.${wording}.item`, { number })}
         accessory={
           <IconButton
             icon={X}
-            label={t("editor.removeStep", { number })}
+            label={t(`editor.${wording}.remove`, { number })}
             color="secondaryText"
             onPress={onRemove}
           />

@@ -1,4 +1,5 @@
-import { useField } from "@tanstack/react-form";
+import { useField, useStore } from "@tanstack/react-form";
+import { isEqual } from "es-toolkit";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,15 +8,26 @@ import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { StepField } from "#blocks/tasks/StepField";
 import { Button } from "#components/buttons/Button";
 import { Field } from "#components/inputs/Field";
-import { createId } from "#domain/ids";
-import { MAX_STEP_COUNT } from "#domain/task";
+import { createId } from "#domain/common/ids";
+import { MAX_STEP_COUNT } from "#domain/tasks/task";
 
-/** The editable, reorderable steps of `form`. A keystroke renders only its input. */
-export function StepFields({ form, dragController }) {
+/**
+ * The editable, reorderable steps of `form`. A keystroke renders only its input.
+ * `wording` is "steps" or "rungs".
+ */
+export function StepFields({ form, dragController, wording }) {
   const { t } = useTranslation("tasks");
   const field = useField({ form, name: "steps", mode: "array" });
   const [addedStepId, setAddedStepId] = useState(null);
-  const stepIds = field.state.value.map((step) => step.id);
+  const stepIds = useStore(
+    form.store,
+    ({ values }) => values.steps.map((step) => step.id),
+    isEqual,
+  );
+  const errorKey = useStore(
+    form.store,
+    ({ fieldMeta }) => fieldMeta.steps?.errors[0]?.message,
+  );
   const isFull = stepIds.length >= MAX_STEP_COUNT;
 
   function insertStep(index) {
@@ -41,11 +53,12 @@ export function StepFields({ form, dragController }) {
 
   return (
     <Field
-      label={t("editor.steps")}
+      label={t(`editor.${wording}.label`)}
+      error={errorKey && t(errorKey)}
       hint={
         isFull
           ? t("editor.stepLimit", { limit: MAX_STEP_COUNT })
-          : t("editor.stepsHint")
+          : t(`editor.${wording}.hint`)
       }
     >
       <View>
@@ -56,6 +69,7 @@ export function StepFields({ form, dragController }) {
             dragController={dragController}
             stepIds={stepIds}
             index={index}
+            wording={wording}
             onMove={handleMove}
             onRemove={() => field.removeValue(index)}
             autoFocus={id === addedStepId}
@@ -65,7 +79,7 @@ export function StepFields({ form, dragController }) {
           />
         ))}
         <Button
-          label={t("editor.addStep")}
+          label={t(`editor.${wording}.add`)}
           icon={Plus}
           variant="secondary"
           isDisabled={isFull}

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Row } from "#components/containers/Row";
 import { ProgressBar } from "#components/feedback/ProgressBar";
 import { AppText } from "#components/texts/AppText";
-import { countDoneSteps } from "#domain/task";
+import { countDoneSteps } from "#domain/tasks/task";
 
 /** A bar and a count of the ticked steps of `task`, followed by `children`. */
 export function StepProgress({ task, children }) {

@@ -4,46 +4,48 @@ import { FlatList, StyleSheet } from "react-native";
 
 import { StarterRoutines } from "#blocks/tasks/StarterRoutines";
 import { TaskCard } from "#blocks/tasks/TaskCard";
-import { TaskLoadState } from "#blocks/tasks/TaskLoadState";
 import { useTaskActions } from "#blocks/tasks/useTaskActions";
+import { LoadState } from "#components/states/LoadState";
 import { SectionHeader } from "#components/texts/SectionHeader";
-import { groupTasks } from "#domain/taskGroups";
-import { useToday } from "#hooks/app/useClock";
-import { useTasks } from "#hooks/tasks/useTasks";
+import { groupTaskItems } from "#domain/tasks/taskGroups";
+import { useCurrentMinute } from "#hooks/app/useClock";
+import { useTaskSeriesList } from "#hooks/tasks/useTasks";
 import { spacing } from "#styles/tokens";
 
 const RECENT_DONE_COUNT = 3;
 const EXPANDED_GROUPS = ["overdue", "today", "undated"];
 const MAX_EXPANDED_STEP_COUNT = 8;
 
-function createRows(groups, isHistoryShown) {
-  return groups.flatMap(({ name: groupName, tasks }) => {
-    const hasHistory = groupName === "done" && tasks.length > RECENT_DONE_COUNT;
-    const shownTasks =
-      hasHistory && !isHistoryShown ? tasks.slice(0, RECENT_DONE_COUNT) : tasks;
-    return [
-      { key: groupName, groupName, hasHistory },
-      ...shownTasks.map((task) => ({ key: task.id, groupName, task })),
-    ];
-  });
+function createRows(seriesList, { now, isHistoryShown }) {
+  const doneLimit = isHistoryShown ? Infinity : RECENT_DONE_COUNT;
+  return groupTaskItems(seriesList, { now, doneLimit }).flatMap(
+    ({ name: groupName, items, totalCount }) => [
+      {
+        key: groupName,
+        groupName,
+        hasHistory: groupName === "done" && totalCount > RECENT_DONE_COUNT,
+      },
+      ...items.map((item) => ({ key: item.key, groupName, taskItem: item })),
+    ],
+  );
 }
 
 /** The client's tasks by group, below `header`; `empty` if there are none. */
 export function TaskList({ header, empty }) {
   const { t } = useTranslation("tasks");
-  const { tasks, status, retry } = useTasks();
+  const { data: seriesList, status, retry } = useTaskSeriesList();
   const actions = useTaskActions();
-  const today = useToday();
+  const now = useCurrentMinute();
   const [isHistoryShown, setIsHistoryShown] = useState(false);
   const isReady = status === "ready";
   const rows = useMemo(
-    () => (isReady ? createRows(groupTasks(tasks, today), isHistoryShown) : []),
-    [isReady, tasks, today, isHistoryShown],
+    () => createRows(seriesList, { now, isHistoryShown }),
+    [seriesList, now, isHistoryShown],
   );
   const historyLabel = isHistoryShown ? t("showRecent") : t("showAll");
 
-  function renderRow({ item: { task, groupName, hasHistory } }) {
-    if (!task) {
+  function renderRow({ item: { taskItem, groupName, hasHistory } }) {
+    if (!taskItem) {
       return (
         <SectionHeader
           title={t(`groups.${groupName}`)}
@@ -55,11 +57,11 @@ export function TaskList({ header, empty }) {
     }
     return (
       <TaskCard
-        task={task}
+        item={taskItem}
         actions={actions}
         isInitiallyExpanded={
           EXPANDED_GROUPS.includes(groupName) &&
-          task.steps.length <= MAX_EXPANDED_STEP_COUNT
+          taskItem.steps.length <= MAX_EXPANDED_STEP_COUNT
         }
         style={styles.card}
       />
@@ -74,9 +76,24 @@ export function TaskList({ header, empty }) {
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        isReady ? empty : <TaskLoadState status={status} onRetry={retry} />
+        isReady ? (
+          empty
+        ) : (
+          <LoadState
+            isInline
+            status={status}
+            offlineMessage={t("errors.offline")}
+            errorMessage={t("errors.notLoaded")}
+            rowCount={3}
+            onRetry={retry}
+          />
+        )
       }
-      ListFooterComponent={isReady ? <StarterRoutines tasks={tasks} /> : null}
+      ListFooterComponent={
+        isReady ? (
+          <StarterRoutines tasks={seriesList.map(({ task }) => task)} />
+        ) : null
+      }
       ListFooterComponentStyle={styles.footer}
     />
   );

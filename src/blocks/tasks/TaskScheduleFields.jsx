@@ -1,34 +1,93 @@
+import { useStore } from "@tanstack/react-form";
+import BellOff from "lucide-react-native/icons/bell-off";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { DateTimeField } from "#blocks/forms/DateTimeField";
+import { WeekdayField } from "#blocks/tasks/WeekdayField";
 import { Row } from "#components/containers/Row";
+import { Notice } from "#components/feedback/Notice";
 import { Field } from "#components/inputs/Field";
 import { SegmentedControl } from "#components/inputs/SegmentedControl";
-import { toDeviceDate } from "#domain/calendar";
-import { DEFAULT_REMINDER_TIME } from "#domain/recurrence";
-import { REPEAT_OPTIONS } from "#domain/task";
+import {
+  DEFAULT_REMINDER_TIME,
+  getFirstDueDate,
+  hasMissedReminder,
+  REPEAT_OPTIONS,
+} from "#domain/tasks/schedule";
+import { getTaskKind } from "#domain/tasks/taskKinds";
+import { useCurrentMinute, useToday } from "#hooks/app/useClock";
 import { useFormatters } from "#hooks/locale/useFormatters";
+import { useScaledFlex } from "#styles/useScaledFlex";
 
-/** The date, time and repeat of a task. Setting a time or a repeat sets a date. */
+/** Binds a clearable DateTimeField to the field `name` of `form`. */
+function FormDateTimeField({ form, name, onChange, ...fieldProps }) {
+  const { t } = useTranslation("tasks");
+
+  return (
+    <form.Field name={name}>
+      {({ state: { value, meta }, handleChange }) => (
+        <DateTimeField
+          placeholder={t("editor.notSet")}
+          value={value}
+          error={meta.errors[0] && t(meta.errors[0].message)}
+          onChange={onChange ?? handleChange}
+          onClear={() => handleChange(null)}
+          {...fieldProps}
+        />
+      )}
+    </form.Field>
+  );
+}
+
+/**
+ * The schedule of a task. Until the user picks a date, `dueDate` derives from
+ * `dueTime`.
+ */
 export function TaskScheduleFields({ form }) {
   const { t } = useTranslation("tasks");
   const { formatTime } = useFormatters();
+  const dateStyle = useScaledFlex(184);
+  const timeStyle = useScaledFlex(150, 4);
+  const now = useCurrentMinute();
+  const today = useToday();
+  const [isDateDerived, setIsDateDerived] = useState(false);
+  const repeat = useStore(form.store, ({ values }) => values.repeat);
+  const { repeatOptions = REPEAT_OPTIONS } = useStore(
+    form.store,
+    ({ values }) => getTaskKind(values),
+  );
+  const isReminderMissed = useStore(form.store, ({ values }) =>
+    hasMissedReminder(values, now),
+  );
+  const isRepeating = repeat !== "none";
 
-  function setMissingDate() {
-    form.setFieldValue("dueDate", (date) => date ?? toDeviceDate(new Date()));
+  function deriveDate(dueTime) {
+    if (isDateDerived || form.getFieldValue("dueDate") === null) {
+      setIsDateDerived(true);
+      form.setFieldValue("dueDate", getFirstDueDate(dueTime, now));
+    }
+  }
+
+  function handleDateChange(date) {
+    setIsDateDerived(false);
+    form.setFieldValue("dueDate", date);
   }
 
   function handleTimeChange(time) {
-    setMissingDate();
+    deriveDate(time);
     form.setFieldValue("dueTime", time);
   }
 
-  function handleRepeatChange(repeat) {
-    if (repeat !== "none") {
-      setMissingDate();
+  function handleRepeatChange(newRepeat) {
+    if (newRepeat !== "none") {
+      deriveDate(form.getFieldValue("dueTime"));
+    } else if (isRepeating && form.getFieldValue("dueDate") < today) {
+      // A routine's `dueDate` is its start, which would make a one-off task
+      // overdue.
+      form.setFieldValue("dueDate", today);
     }
-    form.setFieldValue("repeat", repeat);
+    form.setFieldValue("repeat", newRepeat);
   }
 
   return (
@@ -39,55 +98,50 @@ export function TaskScheduleFields({ form }) {
         })}
       >
         <Row align="flex-start" wrap>
-          <form.Field name="dueDate">
-            {({ state: { value, meta }, handleChange }) => (
-              <DateTimeField
-                mode="date"
-                label={t("editor.date")}
-                placeholder={t("editor.notSet")}
-                value={value}
-                error={meta.errors[0] && t(meta.errors[0].message)}
-                onChange={handleChange}
-                onClear={() => handleChange(null)}
-                style={styles.date}
-              />
-            )}
-          </form.Field>
-          <form.Field name="dueTime">
-            {({ state, handleChange }) => (
-              <DateTimeField
-                mode="time"
-                label={t("editor.time")}
-                placeholder={t("editor.notSet")}
-                value={state.value}
-                onChange={handleTimeChange}
-                onClear={() => handleChange(null)}
-                style={styles.time}
-              />
-            )}
-          </form.Field>
+          <FormDateTimeField
+            form={form}
+            name="dueDate"
+            mode="date"
+            label={isRepeating ? t("editor.startDate") : t("editor.date")}
+            onChange={handleDateChange}
+            style={dateStyle}
+          />
+          <FormDateTimeField
+            form={form}
+            name="dueTime"
+            mode="time"
+            label={t("editor.time")}
+            onChange={handleTimeChange}
+            style={timeStyle}
+          />
         </Row>
       </Field>
-      <form.Field name="repeat">
-        {({ state }) => (
-          <Field label={t("editor.repeat")}>
-            <SegmentedControl
-              label={t("editor.repeat")}
-              options={REPEAT_OPTIONS.map((value) => ({
-                value,
-                label: t(`repeats.${value}`),
-              }))}
-              value={state.value}
-              onChange={handleRepeatChange}
-            />
-          </Field>
-        )}
-      </form.Field>
+      {isReminderMissed && (
+        <Notice
+          icon={BellOff}
+          message={isRepeating ? t("editor.passedToday") : t("editor.passed")}
+        />
+      )}
+      <Field label={t("editor.repeat")}>
+        <SegmentedControl
+          label={t("editor.repeat")}
+          options={repeatOptions.map((value) => ({
+            value,
+            label: t(`repeats.${value}`),
+          }))}
+          value={repeat}
+          onChange={handleRepeatChange}
+        />
+      </Field>
+      {repeat === "daily" && <WeekdayField form={form} />}
+      {isRepeating && (
+        <FormDateTimeField
+          form={form}
+          name="endDate"
+          mode="date"
+          label={t("editor.endDate")}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexBasis: 184, flexGrow: 1 },
-  time: { flexBasis: 150, flexGrow: 4 },
-});

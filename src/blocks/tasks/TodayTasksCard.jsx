@@ -4,8 +4,7 @@ import { Fragment, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { StepProgress } from "#blocks/tasks/StepProgress";
-import { TaskLoadState } from "#blocks/tasks/TaskLoadState";
+import { TaskDetail } from "#blocks/tasks/TaskDetail";
 import { TaskRow } from "#blocks/tasks/TaskRow";
 import { useTaskActions } from "#blocks/tasks/useTaskActions";
 import { LinkButton } from "#components/buttons/LinkButton";
@@ -13,31 +12,41 @@ import { Card } from "#components/containers/Card";
 import { Divider } from "#components/containers/Divider";
 import { Row } from "#components/containers/Row";
 import { IconTile } from "#components/icons/IconTile";
+import { LoadState } from "#components/states/LoadState";
 import { LabelWithDescription } from "#components/texts/LabelWithDescription";
 import { SectionHeader } from "#components/texts/SectionHeader";
 import { ROUTES } from "#constants/routes";
-import { selectTodayTasks } from "#domain/taskGroups";
-import { useToday } from "#hooks/app/useClock";
-import { useTasks } from "#hooks/tasks/useTasks";
+import { countDoneSteps } from "#domain/tasks/task";
+import { selectTodayItems } from "#domain/tasks/taskGroups";
+import { useCurrentMinute } from "#hooks/app/useClock";
+import { useTaskSeriesList } from "#hooks/tasks/useTasks";
 import { spacing } from "#styles/tokens";
 
 const TASK_LIMIT = 4;
 
-/** Today's and overdue tasks, for Home. One that is ticked stays for the day. */
+/** The tasks that are due, for Home. One that is ticked stays for the day. */
 export function TodayTasksCard() {
   const { t } = useTranslation("tasks");
   const navigation = useNavigation();
-  const { tasks: allTasks, status, retry } = useTasks();
+  const { data: seriesList, status, retry } = useTaskSeriesList();
   const actions = useTaskActions();
-  const today = useToday();
-  const { tasks, remainingCount } = useMemo(
-    () => selectTodayTasks(allTasks, { today, limit: TASK_LIMIT }),
-    [allTasks, today],
+  const now = useCurrentMinute();
+  const { items, remainingCount } = useMemo(
+    () => selectTodayItems(seriesList, { now, limit: TASK_LIMIT }),
+    [seriesList, now],
   );
   const openTasks = () => navigation.navigate(ROUTES.TASKS);
 
   if (status !== "ready") {
-    return <TaskLoadState status={status} onRetry={retry} rowCount={1} />;
+    return (
+      <LoadState
+        isInline
+        status={status}
+        offlineMessage={t("errors.offline")}
+        errorMessage={t("errors.notLoaded")}
+        onRetry={retry}
+      />
+    );
   }
   return (
     <Card style={styles.card}>
@@ -46,7 +55,7 @@ export function TodayTasksCard() {
         actionLabel={t("today.openAll")}
         onActionPress={openTasks}
       />
-      {tasks.length === 0 && (
+      {items.length === 0 && (
         <Row gap="md" style={styles.empty}>
           <IconTile icon={ListChecks} />
           <LabelWithDescription
@@ -55,11 +64,19 @@ export function TodayTasksCard() {
           />
         </Row>
       )}
-      {tasks.map((task, index) => (
-        <Fragment key={task.id}>
+      {items.map((item, index) => (
+        <Fragment key={item.seriesId}>
           {index > 0 && <Divider />}
-          <TaskRow task={task} actions={actions} routeName={ROUTES.TASK}>
-            {task.steps.length > 0 && <StepProgress task={task} />}
+          <TaskRow item={item} actions={actions} isCompact>
+            {item.status === "open" && countDoneSteps(item) > 0 && (
+              <TaskDetail
+                icon={ListChecks}
+                text={t("stepProgress", {
+                  doneCount: countDoneSteps(item),
+                  count: item.steps.length,
+                })}
+              />
+            )}
           </TaskRow>
         </Fragment>
       ))}

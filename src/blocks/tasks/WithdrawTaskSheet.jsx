@@ -8,8 +8,8 @@ import { useUnassignTask } from "#hooks/tasks/useAssignedTasks";
 export function WithdrawTaskSheet({ task, onClose }) {
   const { t } = useTranslation("tasks");
   const showToast = useToast();
-  const withdrawal = useUnassignTask(task);
-  const errorMessage = useErrorMessage(withdrawal.error);
+  const unassignMutation = useUnassignTask(task);
+  const errorMessage = useErrorMessage(unassignMutation.error);
 
   function handleSuccess() {
     showToast({ message: t("withdrawal.done") });
@@ -23,10 +23,10 @@ export function WithdrawTaskSheet({ task, onClose }) {
       message={t("withdrawal.message", { title: task.title })}
       confirmLabel={t("withdrawal.confirm")}
       isDestructive
-      isBusy={withdrawal.isPending}
+      isBusy={unassignMutation.isPending}
       error={errorMessage}
       onConfirm={() =>
-        withdrawal.mutate(undefined, { onSuccess: handleSuccess })
+        unassignMutation.mutate(undefined, { onSuccess: handleSuccess })
       }
       onClose={onClose}
     />

@@ -1,41 +1,36 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { useTapGuard } from "#components/buttons/TapGuard";
 import { useToast } from "#components/feedback/Toast";
 import { ROUTES } from "#constants/routes";
-import { toDeviceDate } from "#domain/calendar";
-import { createId } from "#domain/ids";
+import { useReportError } from "#hooks/app/useReportError";
+import { useStarterValues } from "#hooks/tasks/useStarterValues";
 import { useSaveTask } from "#hooks/tasks/useTasks";
 
-/** Returns a function that adds a starter routine as a daily task from today. */
+/** Returns a function that adds the starter `name` as the task `taskId`. */
 export function useAddStarterRoutine() {
+  const reportError = useReportError();
   const { t } = useTranslation("tasks");
   const navigation = useNavigation();
   const showToast = useToast();
-  const save = useSaveTask();
+  const { blockTaps } = useTapGuard();
+  const createStarterValues = useStarterValues();
+  const saveMutation = useSaveTask();
 
-  function createValues({ name, dueTime }) {
-    const stepTexts = t(`starters.${name}.steps`, { returnObjects: true });
-    return {
-      title: t(`starters.${name}.title`),
-      dueDate: toDeviceDate(new Date()),
-      dueTime,
-      repeat: "daily",
-      steps: stepTexts.map((text) => ({ id: createId(), text })),
-    };
-  }
-
-  return async function addRoutine(taskId, routine) {
-    const edited = createValues(routine);
+  return async function addRoutine(taskId, name) {
+    blockTaps();
+    const edited = createStarterValues(name);
     try {
-      await save.mutateAsync({ newTaskId: taskId, edited });
+      await saveMutation.mutateAsync({ newTaskId: taskId, edited });
       showToast({
         message: t("starters.added"),
         actionLabel: t("common:edit"),
         onActionPress: () =>
           navigation.navigate(ROUTES.TASK_EDITOR, { taskId }),
       });
-    } catch {
+    } catch (error) {
+      reportError("tasks.addRoutine", error);
       showToast({ message: t("errors.notSaved") });
     }
   };

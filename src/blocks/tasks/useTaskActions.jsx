@@ -1,68 +1,63 @@
-import { useMemo, useRef } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useTapGuard } from "#components/buttons/TapGuard";
 import { useToast } from "#components/feedback/Toast";
-import { isOpenTask } from "#domain/task";
+import { setStepStatus } from "#domain/tasks/taskProgress";
+import { useReportError } from "#hooks/app/useReportError";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { useTaskService } from "#hooks/tasks/useTasks";
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 /**
- * Returns the stable actions of a list of tasks. A completion offers Undo, and
- * a failed write is reported in a toast.
+ * Returns the stable actions on TaskItems. A completion offers Undo, and a
+ * failed write is reported in a toast.
  */
 export function useTaskActions() {
+  const reportError = useReportError();
   const { t } = useTranslation("tasks");
   const service = useTaskService();
   const showToast = useToast();
+  const { blockTaps } = useTapGuard();
   const { formatShortDay } = useFormatters();
-  const lastTapRef = useRef({ taskId: null, time: 0 });
 
   return useMemo(() => {
-    const showError = () => showToast({ message: t("errors.notSaved") });
-
-    function getCompletionMessage(nextInstance) {
-      return nextInstance && isOpenTask(nextInstance)
-        ? t("completedWithNext", { day: formatShortDay(nextInstance.dueDate) })
-        : t("completed");
+    function showError(error) {
+      reportError("tasks.update", error);
+      showToast({ message: t("errors.notSaved") });
     }
 
-    async function applyTick(setDone, isDone) {
-      const { nextInstance, isCompletion } = await setDone(isDone);
+    async function applyCompletion(setDone, isDone) {
+      const { nextDate, isCompletion } = await setDone(isDone);
       if (isCompletion) {
         showToast({
-          message: getCompletionMessage(nextInstance),
+          message: nextDate
+            ? t("completedWithNext", { day: formatShortDay(nextDate) })
+            : t("completed"),
           actionLabel: t("common:undo"),
           onActionPress: () => setDone(false).catch(showError),
         });
       }
     }
 
-    function setTaskDone(taskId, isDone) {
-      const time = Date.now();
-      const lastTap = lastTapRef.current;
-      // The first tap of a double tap moves another task under the second.
-      if (
-        taskId !== lastTap.taskId &&
-        Math.abs(time - lastTap.time) < DOUBLE_TAP_INTERVAL_MS
-      ) {
-        return;
-      }
-      lastTapRef.current = { taskId, time };
-      const setDone = (value) => service.setTaskDone(taskId, value);
-      applyTick(setDone, isDone).catch(showError);
+    function setTaskDone(item, isDone) {
+      blockTaps();
+      const setDone = (value) => service.setTaskDone(item, value);
+      applyCompletion(setDone, isDone).catch(showError);
     }
 
-    function setStepDone(taskId, stepId, isDone) {
-      const setDone = (value) => service.setStepDone(taskId, stepId, value);
-      applyTick(setDone, isDone).catch(showError);
+    function setStepDone(item, stepId, isDone) {
+      // Only a new status moves the row, so other steps can be ticked quickly.
+      if (setStepStatus(item, stepId, isDone).status !== item.status) {
+        blockTaps();
+      }
+      const setDone = (value) => service.setStepDone(item, stepId, value);
+      applyCompletion(setDone, isDone).catch(showError);
     }
 
     return {
       setTaskDone,
       setStepDone,
-      retrySync: (taskId) => service.retrySync(taskId).catch(showError),
+      retrySync: ({ seriesId }) => service.retrySync(seriesId).catch(showError),
     };
-  }, [service, showToast, t, formatShortDay]);
+  }, [service, blockTaps, reportError, showToast, t, formatShortDay]);
 }

@@ -4,12 +4,13 @@ import { Gesture } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { useClock } from "#hooks/app/useClock";
 import {
   createDragController,
   getRowOffset,
-} from "#services/tasks/createDragController";
+} from "#hooks/tasks/createDragController";
 
-// Less than a scroll view's threshold, so that the handle wins the touch.
+// Below a scroll view's threshold, so that the pan gesture activates first.
 const ACTIVATION_DISTANCE = 2;
 const AUTO_SCROLL_EDGE_FRACTION = 0.22;
 
@@ -21,7 +22,8 @@ function getScrollDirection(windowFraction) {
 }
 
 export function useDragController() {
-  const [controller] = useState(createDragController);
+  const clock = useClock();
+  const [controller] = useState(() => createDragController(clock));
   useEffect(() => controller.endDrag, [controller]);
   return controller;
 }

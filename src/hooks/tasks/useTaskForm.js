@@ -1,82 +1,49 @@
-import { isEqual, noop } from "es-toolkit";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
-import { createId } from "#domain/ids";
-import {
-  EMPTY_TASK_VALUES,
-  getTaskValues,
-  taskValuesSchema,
-} from "#domain/task";
-import { mergeTaskValues } from "#domain/taskEdits";
-import { useUserServices } from "#hooks/app/useUserServices";
-import { useSchemaForm } from "#hooks/forms/useSchemaForm";
-
-/** Calls `onChange(values)` when the values change, and not for other state. */
-function subscribeToValues(form, onChange) {
-  let previousValues = form.store.state.values;
-  const subscription = form.store.subscribe(({ values }) => {
-    if (values !== previousValues) {
-      previousValues = values;
-      onChange(values);
-    }
-  });
-  return () => subscription.unsubscribe();
-}
+import { getErrorReason } from "#domain/common/errors";
+import { EMPTY_TASK_VALUES, taskValuesSchema } from "#domain/tasks/task";
+import { mergeTaskValues } from "#domain/tasks/taskEdits";
+import { useReportError } from "#hooks/app/useReportError";
+import { useDraftForm } from "#hooks/drafts/useDraftForm";
 
 /**
- * Returns the form for `task`, or for a new task, and keeps its changes as the
- * draft `draftKey`. A submit passes `{ base, edited, newTaskId }` to `mutation`,
- * and after its success removes the draft and calls `onSaved`.
+ * Returns the form that starts with `initialValues`, and keeps its changes as the
+ * draft `draftKey` if `isDraftStored`. A submit passes
+ * `{ base, edited, newTaskId }` to `mutation`, and after its success removes the
+ * draft and calls `onSaved`.
  */
-export function useTaskForm({ draftKey, task, mutation, onSaved }) {
-  const { drafts } = useUserServices();
-  const [base] = useState(task ? getTaskValues(task) : EMPTY_TASK_VALUES);
-  const [restoredValues, setRestoredValues] = useState(() => {
-    const edits = drafts.getDraft(draftKey)?.edits;
-    return edits ? mergeTaskValues({ ...edits, current: base }) : null;
-  });
-  const removeDraft = () => drafts.removeDraft(draftKey);
-
-  function handleSubmit(edited) {
-    const newTaskId = drafts.getDraft(draftKey)?.newTaskId ?? createId();
-    // Unlike `onSuccess`, the promise also settles after the editor has closed.
-    mutation
-      .mutateAsync({ base, edited, newTaskId }, { onSuccess: onSaved })
-      .then(removeDraft, noop);
-  }
-
-  const form = useSchemaForm({
+export function useTaskForm({
+  draftKey,
+  isDraftStored = true,
+  initialValues,
+  mutation,
+  onSaved,
+}) {
+  const reportError = useReportError();
+  const [base] = useState({ ...EMPTY_TASK_VALUES, ...initialValues });
+  const { form, isDraftRestored, closeDraft, discardDraft } = useDraftForm({
+    draftKey,
     schema: taskValuesSchema,
-    defaultValues: restoredValues ?? base,
+    defaultValues: base,
+    toDraft: (values) => (isDraftStored ? { values, baseValues: base } : null),
+    toValues: ({ values, baseValues }) =>
+      mergeTaskValues({ base: baseValues, edited: values, current: base }),
     onSubmit: handleSubmit,
   });
 
-  useEffect(
-    () =>
-      subscribeToValues(form, (edited) => {
-        if (isEqual(edited, base)) {
-          drafts.removeDraft(draftKey);
-        } else {
-          // A retry repeats the id, so it adds no second task. Changed values
-          // need a new one, because `assignTask` never overwrites.
-          const draft = { newTaskId: createId(), edits: { base, edited } };
-          drafts.saveDraft(draftKey, draft);
-        }
-      }),
-    [form, drafts, draftKey, base],
-  );
-
-  function discardDraft() {
-    removeDraft();
-    setRestoredValues(null);
-    form.reset(base);
+  // The form explains an error that has a reason, such as "offline".
+  function handleError(error) {
+    if (getErrorReason(error) === "unknown") {
+      reportError("tasks.save", error);
+    }
   }
 
-  return {
-    form,
-    mutation,
-    isDraftRestored: restoredValues !== null,
-    discardDraft,
-    removeDraft,
-  };
+  function handleSubmit(edited, newTaskId) {
+    // Unlike `onSuccess`, the promise also settles after the editor has closed.
+    mutation
+      .mutateAsync({ base, edited, newTaskId }, { onSuccess: onSaved })
+      .then(closeDraft, handleError);
+  }
+
+  return { form, mutation, isDraftRestored, closeDraft, discardDraft };
 }

@@ -1,67 +1,71 @@
 import { useMutation } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import { useIsOnline } from "#hooks/app/useIsOnline";
-import { useUserServices } from "#hooks/app/useUserServices";
-import { useRecord } from "#hooks/collections/useRecord";
-import { useRecords } from "#hooks/collections/useRecords";
+import { findSeries } from "#domain/tasks/taskSeries";
+import { useCanSync } from "#hooks/app/useAppConfig";
+import { useClientServices } from "#hooks/app/useClientServices";
+import { useCollection } from "#hooks/collections/useCollection";
 import { useConnections } from "#hooks/connections/useConnections";
+import { combineLoadStates } from "#hooks/query/combineLoadStates";
 import { useRequestReminderPermission } from "#hooks/reminders/useReminderPermission";
 
-function getFirstPullStatus({ isOnline, syncError }) {
-  if (!isOnline) {
-    return "offline";
-  }
-  return syncError ? "error" : "loading";
+const NO_SERIES = [];
+
+export function useTaskService() {
+  return useClientServices().tasks;
 }
 
 /**
- * Returns the client's tasks, unsorted and with the hidden ones. `status` is
- * "loading", "ready", "error" or "offline". An empty list is "ready" only after
- * the first pull.
+ * Returns the client's tasks as unsorted series, with the removed ones. `status`
+ * is "loading", "ready", "error" or "offline". An empty list is "ready" only
+ * after the first pull.
  */
-export function useTasks() {
-  const { collections, sync } = useUserServices();
-  const { records, status, reload } = useRecords(collections.tasks);
-  const { hasCompletedFirstPull, syncError } = useStore(
-    collections.tasks.syncStore,
-  );
-  const isOnline = useIsOnline();
-  const needsFirstPull =
-    status === "ready" && records.length === 0 && !hasCompletedFirstPull;
+export function useTaskSeriesList() {
+  const service = useTaskService();
+  const tasks = useCollection("tasks");
+  const occurrences = useCollection("taskOccurrences");
+  const loadState = combineLoadStates([tasks, occurrences]);
+  const isLoaded = loadState.status === "ready";
+  const data = isLoaded ? service.getSeriesList() : NO_SERIES;
 
   return {
-    tasks: records,
-    status: needsFirstPull
-      ? getFirstPullStatus({ isOnline, syncError })
-      : status,
-    retry: needsFirstPull ? sync.syncNow : reload,
+    data,
+    ...(isLoaded && data.length === 0 ? tasks.firstPull : loadState),
+    isComplete: tasks.isComplete && occurrences.isComplete,
   };
 }
 
-export function useTask(taskId) {
-  const { collections } = useUserServices();
-  const { record, status, reload } = useRecord(collections.tasks, taskId);
-  return { task: record?.isHidden ? null : record, status, retry: reload };
+export function useTaskSeries(taskId) {
+  const { data: seriesList, status, retry } = useTaskSeriesList();
+  return { data: findSeries(seriesList, taskId), status, retry };
 }
 
-export function useTaskService() {
-  return useUserServices().tasks;
+/** Returns whether a change to a task stays on this device for now. */
+export function useIsTaskSyncDelayed() {
+  const { tasks, taskOccurrences } = useClientServices().collections;
+  const hasSyncError = ({ syncError }) => Boolean(syncError);
+  const hasTaskError = useStore(tasks.syncStore, hasSyncError);
+  const hasOccurrenceError = useStore(taskOccurrences.syncStore, hasSyncError);
+  return !useCanSync() || hasTaskError || hasOccurrenceError;
 }
 
 /**
  * Returns the mutation that saves an editor. Without `taskId`, or if that task
- * was deleted meanwhile, it adds a task of the user's own.
+ * was removed meanwhile, it adds a task of the user's own.
  */
 export function useSaveTask(taskId) {
   const service = useTaskService();
-  const { task } = useTask(taskId);
   const requestPermission = useRequestReminderPermission("task");
+
+  function saveTask({ newTaskId, ...edits }) {
+    const series = findSeries(service.getSeriesList(), taskId);
+    return series && !series.task.isHidden
+      ? service.editTask(taskId, edits)
+      : service.addTask(newTaskId, edits.edited);
+  }
+
   return useMutation({
-    mutationFn: ({ newTaskId, ...edits }) =>
-      task
-        ? service.editTask(taskId, edits)
-        : service.addTask(newTaskId, edits.edited),
+    mutationFn: saveTask,
     onSuccess: (_result, { edited }) => {
       if (edited.dueDate) {
         requestPermission();
@@ -72,7 +76,7 @@ export function useSaveTask(taskId) {
 
 /** Returns the `name` of the therapist who assigned `task`, and `isConnected`. */
 export function useAssigner({ assignedBy }) {
-  const connections = useConnections().connections.filter(
+  const connections = useConnections().data.filter(
     (connection) => connection.therapistId === assignedBy,
   );
   const connection =

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -5,49 +6,64 @@ import { AssignerNotice } from "#blocks/tasks/AssignerNotice";
 import { DeleteTaskButton } from "#blocks/tasks/DeleteTaskButton";
 import { TaskEditor } from "#blocks/tasks/TaskEditor";
 import { useToast } from "#components/feedback/Toast";
+import { getTaskValues } from "#domain/tasks/task";
 import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
 import { useTaskForm } from "#hooks/tasks/useTaskForm";
-import { useSaveTask, useTask } from "#hooks/tasks/useTasks";
+import { useSaveTask, useTaskSeries } from "#hooks/tasks/useTasks";
 
-function ClientTaskEditor({ taskId }) {
+function ClientTaskEditor({ draftKey, taskId, initialValues }) {
   const { t } = useTranslation("tasks");
   const closeScreen = useCloseScreen();
   const showToast = useToast();
-  const [openedTask] = useState(useTask(taskId).task);
-
-  function closeEditor(message) {
-    showToast({ message });
-    closeScreen();
-  }
-
+  const [openedSeries] = useState(useTaskSeries(taskId).data);
+  const task = openedSeries?.task;
   const taskForm = useTaskForm({
-    draftKey: `task/${taskId ?? "new"}`,
-    task: openedTask,
+    draftKey,
+    initialValues: task ? getTaskValues(task) : initialValues,
     mutation: useSaveTask(taskId),
-    onSaved: () => closeEditor(t("editor.saved")),
+    onSaved: () => {
+      showToast({ message: t("editor.saved") });
+      closeScreen();
+    },
   });
-
-  function handleDeleted() {
-    taskForm.removeDraft();
-    closeEditor(t("deletion.done"));
-  }
 
   return (
     <TaskEditor
-      title={openedTask ? t("editTask") : t("newTask")}
+      title={task ? t("editTask") : t("newTask")}
       taskForm={taskForm}
       submitLabel={t("common:save")}
-      notice={openedTask?.assignedBy && <AssignerNotice task={openedTask} />}
+      isAssignmentLocked={Boolean(task?.assignedBy)}
+      header={task?.assignedBy && <AssignerNotice task={task} />}
     >
-      {openedTask && (
-        <DeleteTaskButton task={openedTask} onDeleted={handleDeleted} />
+      {task && (
+        <DeleteTaskButton
+          series={openedSeries}
+          onDeleted={taskForm.closeDraft}
+        />
       )}
     </TaskEditor>
   );
 }
 
-/** Edits the loaded task `route.params.taskId`, or a new task. */
+/**
+ * Edits the loaded task `route.params.taskId`, or a new task. That starts with
+ * `route.params.initialValues`, such as `{ kind: "fearLadder" }`.
+ */
 export function TaskEditorScreen({ route }) {
-  const taskId = route.params?.taskId;
-  return <ClientTaskEditor key={taskId} taskId={taskId} />;
+  const { taskId, initialValues } = route.params ?? {};
+  const draftKey = compact([
+    "task",
+    taskId ?? "new",
+    initialValues?.kind,
+    initialValues?.resourceId,
+  ]).join("/");
+
+  return (
+    <ClientTaskEditor
+      key={draftKey}
+      draftKey={draftKey}
+      taskId={taskId}
+      initialValues={initialValues}
+    />
+  );
 }

@@ -1,67 +1,39 @@
-import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
-import { TaskCard } from "#blocks/tasks/TaskCard";
-import { TaskLoadState } from "#blocks/tasks/TaskLoadState";
-import { useTaskActions } from "#blocks/tasks/useTaskActions";
-import { Button } from "#components/buttons/Button";
-import { LinkButton } from "#components/buttons/LinkButton";
+import { TaskPage } from "#blocks/tasks/TaskPage";
 import { EmptyState } from "#components/states/EmptyState";
+import { LoadState } from "#components/states/LoadState";
 import { ROUTES } from "#constants/routes";
-import { useTask } from "#hooks/tasks/useTasks";
+import { isVisibleToOwner } from "#domain/tasks/taskSeries";
+import { useTaskSeries } from "#hooks/tasks/useTasks";
 
-/** One task with its steps, as Home and a reminder open it. */
+/** The page of the task `route.params.taskId`, as a row or a reminder opens it. */
 export function TaskScreen({ navigation, route }) {
   const { t } = useTranslation("tasks");
-  const { taskId } = route.params;
-  const { task, status, retry } = useTask(taskId);
-  const actions = useTaskActions();
+  const { data: series, status, retry } = useTaskSeries(route.params.taskId);
 
-  if (!task) {
-    return (
-      <ScreenLayout title={t("task")}>
-        {status === "ready" ? (
-          <EmptyState
-            illustration="tasks"
-            title={t("errors.notFound")}
-            actionLabel={t("today.openAll")}
-            onActionPress={() =>
-              navigation.popTo(ROUTES.MAIN, { screen: ROUTES.TASKS })
-            }
-          />
-        ) : (
-          <TaskLoadState status={status} onRetry={retry} rowCount={1} />
-        )}
-      </ScreenLayout>
-    );
+  if (series && isVisibleToOwner(series)) {
+    return <TaskPage key={series.task.seriesId} series={series} />;
   }
   return (
-    <ScreenLayout
-      title={t("task")}
-      titleAction={
-        <LinkButton
-          label={t("common:edit")}
-          onPress={() => navigation.navigate(ROUTES.TASK_EDITOR, { taskId })}
-          style={styles.editButton}
+    <ScreenLayout title={t("task")}>
+      <LoadState
+        isInline
+        status={status}
+        offlineMessage={t("errors.offline")}
+        errorMessage={t("errors.notLoaded")}
+        onRetry={retry}
+      >
+        <EmptyState
+          illustration="tasks"
+          title={t("errors.notFound")}
+          actionLabel={t("today.openAll")}
+          onActionPress={() =>
+            navigation.popTo(ROUTES.MAIN, { screen: ROUTES.TASKS })
+          }
         />
-      }
-      footer={
-        task.status === "open" && (
-          <Button
-            label={t("markDone")}
-            icon={Check}
-            onPress={() => actions.setTaskDone(taskId, true)}
-          />
-        )
-      }
-    >
-      <TaskCard task={task} actions={actions} isInitiallyExpanded />
+      </LoadState>
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  editButton: { alignItems: "flex-end" },
-});

@@ -6,17 +6,21 @@ import { REMINDER_KINDS } from "#services/reminders/deriveReminders";
 import {
   getReminderKey,
   planReminders,
+  selectDismissibleReminders,
 } from "#services/reminders/planReminders";
 
-// Keeps the derivation off the path of a save, and merges a burst of changes.
-const RECONCILE_DELAY_MS = 200;
-
 /**
- * Keeps the pending notifications of `notifier` in line with `sources`. The
+ * Reconciles the pending and delivered notifications with `sources`. The
  * store's `permission` is "granted", "denied", "undetermined", or null until it
  * has been read.
  */
-export function createReminderService({ notifier, sources }) {
+export function createReminderService({
+  notifier,
+  sources,
+  clock,
+  timeouts,
+  reportError,
+}) {
   const store = createStore(() => ({ permission: null, hasReminders: false }));
   const mutex = new Mutex();
   // A force stop on Android drops the alarms but not their list, so each
@@ -26,8 +30,18 @@ export function createReminderService({ notifier, sources }) {
   let unsubscribe = null;
 
   async function scheduleReminder({ id, fireAt, title, target }) {
-    await notifier.schedule(id, fireAt, title, target);
-    scheduledIds.add(id);
+    try {
+      await notifier.schedule(id, fireAt, title, target);
+      scheduledIds.add(id);
+    } catch (error) {
+      reportError("reminders.schedule", error);
+    }
+  }
+
+  function cancelReminder({ id }) {
+    return notifier
+      .cancel(id)
+      .catch((error) => reportError("reminders.cancel", error));
   }
 
   function selectMissingReminders(expectedReminders, pendingReminders) {
@@ -37,6 +51,14 @@ export function createReminderService({ notifier, sources }) {
     return differenceBy(expectedReminders, activeReminders, getReminderKey);
   }
 
+  async function dismissReminders(values) {
+    const reminders = selectDismissibleReminders(
+      await notifier.listDelivered(),
+      values,
+    );
+    await Promise.all(reminders.map(({ id }) => notifier.dismiss(id)));
+  }
+
   async function updateNotifier() {
     if (!unsubscribe || !texts) {
       return;
@@ -44,30 +66,34 @@ export function createReminderService({ notifier, sources }) {
     await notifier.createChannel(texts.channelName);
     const permission = await notifier.permission();
     const pendingReminders = await notifier.listPending();
+    const values = { ...sources.getValues(), texts, now: clock.getInstant() };
     const { expectedReminders, obsoleteReminders } = planReminders(
       pendingReminders,
-      { ...sources.getValues(), texts, now: new Date().toISOString() },
+      values,
     );
     store.setState({ permission, hasReminders: expectedReminders.length > 0 });
 
-    await Promise.allSettled(
-      obsoleteReminders.map(({ id }) => notifier.cancel(id)),
-    );
+    await Promise.all(obsoleteReminders.map(cancelReminder));
     if (permission === "granted") {
-      await Promise.allSettled(
+      await Promise.all(
         selectMissingReminders(expectedReminders, pendingReminders).map(
           scheduleReminder,
         ),
       );
     }
+    await dismissReminders(values);
   }
 
   /** Never rejects: the next run repeats a `notifier` call that failed. */
   function reconcile() {
-    return mutex.runExclusive(updateNotifier).catch(noop);
+    return mutex
+      .runExclusive(updateNotifier)
+      .catch((error) => reportError("reminders.reconcile", error));
   }
 
-  const requestReconcile = debounce(reconcile, RECONCILE_DELAY_MS);
+  // Defers the derivation until after a save, and coalesces consecutive
+  // changes.
+  const requestReconcile = debounce(reconcile, timeouts.reminderDebounceMs);
 
   /** Nothing is scheduled before `{ channelName, journalTitle, sessionTitle }` is set. */
   function setTexts(translatedTexts) {
@@ -77,7 +103,9 @@ export function createReminderService({ notifier, sources }) {
 
   /** Shows the system's prompt, unless the user has answered it. Never rejects. */
   async function requestPermission() {
-    await notifier.requestPermission().catch(noop);
+    await notifier
+      .requestPermission()
+      .catch((error) => reportError("reminders.requestPermission", error));
     await reconcile();
   }
 
@@ -104,7 +132,9 @@ export function createReminderService({ notifier, sources }) {
   /** Never rejects, so that a `notifier` fault cannot block a sign-out. */
   async function cancelAll() {
     await stop();
-    await notifier.cancelAll().catch(noop);
+    await notifier
+      .cancelAll()
+      .catch((error) => reportError("reminders.cancelAll", error));
   }
 
   return {

@@ -1,9 +1,19 @@
 import { QueryObserver, skipToken } from "@tanstack/react-query";
 import { compact } from "es-toolkit";
 
+import { listSeries } from "#domain/tasks/taskSeries";
+
 function getLoadedRecords(collection) {
   const isLoaded = collection.store.getState().status === "ready";
   return isLoaded ? collection.getRecords() : null;
+}
+
+function getLoadedSeries({ tasks, taskOccurrences }) {
+  const records = {
+    tasks: getLoadedRecords(tasks),
+    occurrences: getLoadedRecords(taskOccurrences),
+  };
+  return records.tasks && records.occurrences && listSeries(records);
 }
 
 /**
@@ -25,7 +35,7 @@ export function createReminderSources({
   function getValues() {
     return {
       settings: settings.getValues(),
-      tasks: collections ? getLoadedRecords(collections.tasks) : [],
+      taskSeries: collections ? getLoadedSeries(collections) : [],
       registrations: isJournalNeeded()
         ? getLoadedRecords(collections.registrations)
         : [],
@@ -42,13 +52,14 @@ export function createReminderSources({
     const unsubscribers = compact([
       settings.store.subscribe(onChange),
       collections?.tasks.subscribe(onChange),
+      collections?.taskOccurrences.subscribe(onChange),
       collections?.registrations.subscribe(() => {
         if (isJournalNeeded()) {
           onChange();
         }
       }),
       sessionsObserver.subscribe(onChange),
-      liveQueries.observe(sessionsQuery),
+      liveQueries.observeQuery(sessionsQuery),
     ]);
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }

@@ -8,52 +8,58 @@ import {
   toDeviceDate,
   toDeviceTime,
   toInstant,
-} from "#domain/calendar";
+} from "#domain/common/calendar";
+import { getRegistrationDate } from "#domain/journal/registration";
 import {
   getLocalDueTime,
-  getNextDueDate,
   getReminderTime,
-} from "#domain/recurrence";
-import { getRegistrationDate } from "#domain/registration";
-import { isOpenTask } from "#domain/task";
-import { sortByDueTime } from "#domain/taskGroups";
+  isRoutine,
+} from "#domain/tasks/schedule";
+import { isOpenTask } from "#domain/tasks/task";
+import { sortByDueTime } from "#domain/tasks/taskGroups";
+import { findOpenDate } from "#domain/tasks/taskSeries";
 
 // iOS keeps 64 pending notifications.
 export const MAX_REMINDER_COUNT = 60;
 const SESSION_LEAD_MINUTES = 15;
 
-/** An occurrence is a task on one of its dates. Returns null after the last. */
-function getNextOccurrence(occurrence, now) {
-  const dueDate = getNextDueDate(occurrence, now);
-  return dueDate && { ...occurrence, dueDate, isRepetition: true };
+/** Returns the task of `series` on its first open date from `fromDate`, or null. */
+function findDueTask(series, fromDate) {
+  const { task } = series;
+  const dueDate = isRoutine(task)
+    ? findOpenDate(series, fromDate)
+    : task.dueDate;
+  return dueDate && dueDate >= fromDate ? { ...task, dueDate, series } : null;
 }
 
-function createTaskReminder(occurrence) {
-  const { id, dueDate, title, isRepetition } = occurrence;
+function createTaskReminder(dueTask) {
+  const { id, seriesId, dueDate, title } = dueTask;
   return {
-    id: isRepetition ? `${id}@${dueDate}` : id,
-    fireAt: getReminderTime(occurrence),
+    id: isRoutine(dueTask) ? `${seriesId}@${dueDate}` : id,
+    fireAt: getReminderTime(dueTask),
     title,
     target: { kind: "task", taskId: id },
   };
 }
 
-/** A routine also gets reminders on its later dates, in case it is missed. */
-function deriveTaskReminders({ tasks, now }) {
-  const localNow = `${toDeviceDate(now)}T${toDeviceTime(now)}`;
-  const firstOccurrences = tasks
-    .filter((task) => isOpenTask(task) && task.dueDate)
-    .map((task) =>
-      getLocalDueTime(task) > localNow ? task : getNextOccurrence(task, now),
-    );
+/** A routine gets one reminder for each date that has no answer yet. */
+function deriveTaskReminders({ taskSeries, now }) {
+  const today = toDeviceDate(now);
+  const localNow = `${today}T${toDeviceTime(now)}`;
+  const firstDueTasks = taskSeries
+    .filter(({ task }) => isOpenTask(task))
+    .map((series) => {
+      const hasPassed =
+        getLocalDueTime({ ...series.task, dueDate: today }) <= localNow;
+      return findDueTask(series, addDays(today, hasPassed ? 1 : 0));
+    });
   const reminders = [];
-  let queue = sortByDueTime(compact(firstOccurrences));
+  let queue = sortByDueTime(compact(firstDueTasks));
   while (queue.length > 0 && reminders.length < MAX_REMINDER_COUNT) {
     const [earliest, ...others] = queue.slice(0, MAX_REMINDER_COUNT);
+    const next = findDueTask(earliest.series, addDays(earliest.dueDate, 1));
     reminders.push(createTaskReminder(earliest));
-    queue = sortByDueTime(
-      compact([...others, getNextOccurrence(earliest, now)]),
-    );
+    queue = sortByDueTime(compact([...others, next]));
   }
   return reminders;
 }
@@ -98,7 +104,7 @@ function deriveSessionReminders({ sessions, texts }) {
 export const REMINDER_KINDS = {
   task: {
     settingName: "isTaskReminderEnabled",
-    sourceName: "tasks",
+    sourceName: "taskSeries",
     derive: deriveTaskReminders,
   },
   journal: {
@@ -115,8 +121,8 @@ export const REMINDER_KINDS = {
 
 /**
  * Returns the earliest MAX_REMINDER_COUNT reminders after the instant `now`.
- * `sources` is `{ tasks, registrations, sessions, settings, texts, now }`, where
- * a list that has not loaded is null.
+ * `sources` is `{ taskSeries, registrations, sessions, settings, texts, now }`,
+ * where a list that has not loaded is null.
  */
 export function deriveReminders(sources) {
   const reminders = Object.values(REMINDER_KINDS)

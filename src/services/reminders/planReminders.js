@@ -54,3 +54,23 @@ export function planReminders(pendingReminders, sources) {
     ),
   };
 }
+
+/**
+ * Returns the `deliveredReminders` that `sources` would not produce any more,
+ * such as that of a task that is done, moved or deleted.
+ */
+export function selectDismissibleReminders(deliveredReminders, sources) {
+  const unloadedKinds = getUnloadedKinds(sources);
+
+  function isStillValid({ id, fireAt }) {
+    const now = dayjs(fireAt).subtract(1, "minute").toISOString();
+    return deriveReminders({ ...sources, now }).some(
+      (reminder) => reminder.id === id && reminder.fireAt === fireAt,
+    );
+  }
+
+  return deliveredReminders.filter(
+    (reminder) =>
+      !unloadedKinds.includes(reminder.target.kind) && !isStillValid(reminder),
+  );
+}

@@ -1,112 +1,142 @@
-import { Mutex } from "async-mutex";
-import { isEqual } from "es-toolkit";
-
-import { AppError } from "#domain/errors";
+import { toDeviceDate } from "#domain/common/calendar";
+import { AppError } from "#domain/common/errors";
+import { MAX_ATTEMPT_COUNT } from "#domain/attempts/attempt";
+import { isRoutine } from "#domain/tasks/schedule";
+import { createTask } from "#domain/tasks/task";
+import { applyTaskEdits } from "#domain/tasks/taskEdits";
+import { createOccurrenceItem, getMainItem } from "#domain/tasks/taskItems";
 import {
-  createNextInstance,
-  getNextInstanceId,
-  hasNextInstance,
-  isUnchangedNextInstance,
-} from "#domain/recurrence";
-import { createTask } from "#domain/task";
-import { applyTaskEdits } from "#domain/taskEdits";
-import { markStep, markTask } from "#domain/taskProgress";
+  replaceSteps,
+  setStepStatus,
+  setTaskStatus,
+} from "#domain/tasks/taskProgress";
+import { getOpenDate } from "#domain/tasks/taskSeries";
+import { createTaskStore } from "#services/tasks/createTaskStore";
+import { createTaskWriter } from "#services/tasks/createTaskWriter";
+
+function addAttempt(attempts, attempt, replacedId) {
+  const otherAttempts = attempts.filter(
+    ({ id }) => id !== attempt.id && id !== replacedId,
+  );
+  if (otherAttempts.length >= MAX_ATTEMPT_COUNT) {
+    throw new AppError(
+      "too-many-attempts",
+      `attempts.length would exceed MAX_ATTEMPT_COUNT ${MAX_ATTEMPT_COUNT}`,
+    );
+  }
+  return [...otherAttempts, attempt];
+}
 
 /**
- * Changes a client's tasks in `collection`. Changes run one at a time, each on
- * the result of the one before, so none overwrites another.
+ * Reads and changes a client's tasks. A `target` is the `{ id, date }` of a
+ * TaskItem.
  */
-export function createTaskService({ collection, userId }) {
-  const mutex = new Mutex();
-  const getNextInstance = (task) =>
-    collection.getRecord(getNextInstanceId(task));
+export function createTaskService(dependencies) {
+  const { collections, userId, clock } = dependencies;
+  const { changeSeries, requireSeries, ...store } =
+    createTaskStore(dependencies);
+  const writer = createTaskWriter(dependencies);
+  const getToday = () => toDeviceDate(clock.getTime());
 
-  async function showNextInstance(completedTask) {
-    const instance = createNextInstance(completedTask);
-    if (collection.getRecord(instance.id)?.isHidden) {
-      await collection.updateGenerated(instance.id, instance);
-    } else {
-      await collection.saveGenerated(instance);
-    }
-  }
-
-  /** An instance that the user has ticked or edited stays visible. */
-  async function hideNextInstance(completedTask) {
-    const instance = getNextInstance(completedTask);
-    if (instance && isUnchangedNextInstance(instance, completedTask)) {
-      await collection.updateGenerated(instance.id, { isHidden: true });
-    }
-  }
-
-  // The order of the writes leaves a series with an open instance if one fails.
-  async function saveChange(storedTask, changedTask) {
-    const now = new Date().toISOString();
-    const isDone = changedTask.status === "done";
-    const task = {
-      ...changedTask,
-      completedAt: isDone ? (storedTask.completedAt ?? now) : null,
-      updatedAt: now,
+  /** Resolves with whether this completed the item, and the routine's `nextDate`. */
+  async function changeProgress(series, date, changeItem) {
+    const { task } = series;
+    const item = date
+      ? createOccurrenceItem(series, date)
+      : { ...task, date: null };
+    const changedItem = changeItem(item);
+    await writer.saveProgress(series, changedItem);
+    return {
+      isCompletion: item.status === "open" && changedItem.status === "done",
+      nextDate: isRoutine(task)
+        ? getOpenDate(requireSeries(task.id), clock.getInstant())
+        : null,
     };
-    if (hasNextInstance(task) && !hasNextInstance(storedTask)) {
-      await showNextInstance(task);
-    }
-    await collection.save(task);
-    if (hasNextInstance(storedTask) && !isDone) {
-      await hideNextInstance(storedTask);
-    }
   }
 
-  /**
-   * Resolves with the stored `task`, its `nextInstance` or null, and whether
-   * this change completed it.
-   */
-  function updateTask(taskId, changeTask) {
-    return mutex.runExclusive(async () => {
-      const storedTask = collection.getRecord(taskId);
-      if (!storedTask) {
-        throw new AppError("not-found", `Task ${taskId} does not exist`);
-      }
-      const changedTask = changeTask(storedTask);
-      if (!isEqual(changedTask, storedTask)) {
-        await saveChange(storedTask, changedTask);
-      }
-      return {
-        task: collection.getRecord(taskId),
-        nextInstance: getNextInstance(storedTask),
-        isCompletion:
-          storedTask.status === "open" && changedTask.status === "done",
-      };
-    });
+  // A task can get a repeat on another device after its item was shown.
+  function getTargetDate({ task }, { date }) {
+    return date ?? (isRoutine(task) ? getToday() : null);
+  }
+
+  function updateProgress(target, changeItem) {
+    return changeSeries(target.id, (series) =>
+      changeProgress(series, getTargetDate(series, target), changeItem),
+    );
   }
 
   function addTask(id, values) {
-    const now = new Date().toISOString();
-    const task = createTask(values, { id, ownerId: userId, now });
-    return mutex.runExclusive(() => collection.save(task));
+    const now = clock.getInstant();
+    return collections.tasks.save(
+      createTask(values, { id, ownerId: userId, now }),
+    );
   }
 
-  /** Also removes a next instance that Undo has hidden, as it has the same text. */
-  function removeTask(taskId) {
-    return mutex.runExclusive(async () => {
-      const task = collection.getRecord(taskId);
-      const nextInstance = task && getNextInstance(task);
-      await collection.remove(taskId);
-      if (nextInstance?.isHidden) {
-        await collection.remove(nextInstance.id);
+  /** `edits` is `{ base, edited }`: the editor's first and last values. */
+  function editTask(taskId, edits) {
+    return changeSeries(taskId, async ({ task }) => {
+      await writer.saveTask(task, applyTaskEdits(task, edits, getToday()));
+      const series = requireSeries(taskId);
+      const item = getMainItem(series, clock.getInstant());
+      if (isRoutine(task) && item.date) {
+        // Removing the last unticked step completes the open occurrence.
+        await writer.saveProgress(series, replaceSteps(item, item.steps));
       }
     });
   }
 
+  /**
+   * Stores `attempt`, in place of `plannedAttempt` if there is one. The status
+   * "done" also ticks the task. Idempotent for one `attempt.id`.
+   */
+  function saveAttempt(target, attempt, plannedAttempt) {
+    return changeSeries(target.id, async (series) => {
+      const { task } = series;
+      const date = plannedAttempt?.date ?? target.date ?? getToday();
+      const recordedAt = clock.getInstant();
+      const record = { ...attempt, kind: task.kind, recordedAt };
+      await writer.updateOccurrence(task, date, ({ attempts }) => ({
+        attempts: addAttempt(attempts, record, plannedAttempt?.id),
+      }));
+      if (attempt.status === "done") {
+        await changeProgress(
+          requireSeries(task.id),
+          isRoutine(task) ? date : null,
+          (item) => setTaskStatus(item, true),
+        );
+      }
+    });
+  }
+
+  function removeAttempt(taskId, attempt) {
+    return changeSeries(taskId, ({ task }) =>
+      writer.updateOccurrence(task, attempt.date, ({ attempts }) => ({
+        attempts: attempts.filter(({ id }) => id !== attempt.id),
+      })),
+    );
+  }
+
+  /** Queues the failed records of a series for another push. */
+  async function retrySync(seriesId) {
+    for (const collection of [collections.tasks, collections.taskOccurrences]) {
+      const records = collection
+        .getUnsyncedRecords()
+        .filter((record) => record.seriesId === seriesId);
+      await Promise.all(records.map(({ id }) => collection.retry(id)));
+    }
+  }
+
   return {
+    ...store,
     addTask,
-    /** `edits` is `{ base, edited }`: the editor's first and last values. */
-    editTask: (taskId, edits) =>
-      updateTask(taskId, (task) => applyTaskEdits(task, edits)),
-    setTaskDone: (taskId, isDone) =>
-      updateTask(taskId, (task) => markTask(task, isDone)),
-    setStepDone: (taskId, stepId, isDone) =>
-      updateTask(taskId, (task) => markStep(task, stepId, isDone)),
-    removeTask,
-    retrySync: collection.retry,
+    editTask,
+    setTaskDone: (target, isDone) =>
+      updateProgress(target, (item) => setTaskStatus(item, isDone)),
+    setStepDone: (target, stepId, isDone) =>
+      updateProgress(target, (item) => setStepStatus(item, stepId, isDone)),
+    saveAttempt,
+    removeAttempt,
+    removeTask: (taskId) => changeSeries(taskId, writer.removeSeries),
+    retrySync,
   };
 }

@@ -1,11 +1,15 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.cjs */
-import fc from "fast-check";
+/** @jest-environment ./test/support/setup/timeZoneEnvironment.cjs */
+import { toDeviceDate, toInstant } from "#domain/common/calendar";
+import { getReminderTime } from "#domain/tasks/schedule";
+import { getGroupName } from "#domain/tasks/taskGroups";
+import { getOpenDate } from "#domain/tasks/taskSeries";
 
-import { addDays, toDeviceDate, toInstant } from "#domain/calendar";
-import { getNextDueDate, getReminderTime } from "#domain/recurrence";
-import { getGroupName } from "#domain/taskGroups";
-
-import { buildTask } from "../../support/tasks.js";
+import {
+  buildCompletion,
+  buildRoutine,
+  buildSeries,
+  buildTask,
+} from "../../support/tasks/tasks.js";
 
 // Each zone with the instant of 09:00 on 10 February 2027. Santiago changes its
 // clocks at midnight, and Lord Howe by half an hour.
@@ -39,45 +43,31 @@ describe.each([
   });
 
   test.each([
-    ["daily", "08:00", "2027-02-08", "12:00", "2027-02-09"],
-    ["daily", "08:00", "2027-02-08", "08:00", "2027-02-09"],
-    ["daily", "08:00", "2027-02-08", "07:59", "2027-02-08"],
-    ["daily", "08:00", "2027-01-20", "12:00", "2027-02-02"],
-    ["daily", null, "2027-02-08", "08:30", "2027-02-08"],
-    ["weekly", null, "2027-02-10", "12:00", "2027-02-15"],
-    ["none", null, "2027-02-10", "12:00", null],
+    [{ dueTime: "08:00" }, "02-08 12:00", "02-08", "02-09"],
+    [{ dueTime: "13:00" }, "02-08 12:30", "02-08", "02-09"],
+    [{ dueTime: "22:00" }, "02-08 00:30", "02-07", "02-08"],
+    [{ dueTime: "22:00" }, "02-08 04:00", "02-08", "02-09"],
+    [{ dueTime: "00:15" }, "02-08 00:30", "02-08", "02-09"],
+    [{ dueTime: "08:00" }, "01-20 12:00", "02-01", "02-02"],
+    [{ weekdays: [1, 5] }, "02-09 12:00", "02-12", "02-15"],
+    [{ weekdays: [7] }, "03-14 12:00", "03-14", "03-21"],
+    [{ endDate: "2027-02-08" }, "02-08 12:00", "02-08", null],
+    [{ repeat: "weekly" }, "02-10 12:00", "02-08", "02-15"],
+    [{ repeat: "biweekly" }, "02-10 12:00", "02-01", "02-15"],
+    [{ repeat: "biweekly" }, "04-12 12:00", "04-12", "04-26"],
   ])(
-    "repeat %s at %s, due 1 February and completed on %s at %s, is next due on %s",
-    (repeat, dueTime, date, time, expected) => {
-      const task = buildTask({ dueDate: "2027-02-01", dueTime, repeat });
+    "a routine from 1 February with %j, ticked on %s, counts for %s and is next due on %s",
+    (overrides, localTime, expectedDay, nextDay) => {
+      const routine = buildRoutine(overrides);
+      const now = toInstant(...`2027-${localTime}`.split(" "));
 
-      expect(getNextDueDate(task, toInstant(date, time))).toBe(expected);
+      const date = getOpenDate(buildSeries(routine), now);
+      const tickedSeries = buildSeries(routine, [
+        buildCompletion(routine, date),
+      ]);
+
+      expect(date).toBe(`2027-${expectedDay}`);
+      expect(getOpenDate(tickedSeries, now)).toBe(nextDay && `2027-${nextDay}`);
     },
   );
-
-  test("getNextDueDate agrees with stepping through every occurrence", () => {
-    const cases = fc.record({
-      dayOfYear: fc.nat(365),
-      elapsedHours: fc.integer({ min: -48, max: 24 * 40 }),
-      dueTime: fc.constantFrom(null, "00:00", "02:30", "23:59"),
-      repeat: fc.constantFrom("daily", "weekly"),
-    });
-    const property = fc.property(
-      cases,
-      ({ dayOfYear, elapsedHours, ...schedule }) => {
-        const task = { ...schedule, dueDate: addDays("2027-01-01", dayOfYear) };
-        const now = new Date(
-          Date.parse(task.dueDate) + elapsedHours * 3_600_000,
-        ).toISOString();
-        let expected = task.dueDate;
-        do {
-          expected = addDays(expected, task.repeat === "daily" ? 1 : 7);
-        } while (getReminderTime({ ...task, dueDate: expected }) <= now);
-
-        expect(getNextDueDate(task, now)).toBe(expected);
-      },
-    );
-
-    fc.assert(property, { seed: 4, numRuns: 300 });
-  });
 });

@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
 
-import { getTaskValues } from "#domain/task";
-import { applyTaskEdits } from "#domain/taskEdits";
+import { getTaskValues } from "#domain/tasks/task";
+import { applyTaskEdits } from "#domain/tasks/taskEdits";
 
-import { buildSteps, buildTask } from "../../support/tasks.js";
+import { buildSteps, buildTask } from "../../support/tasks/tasks.js";
 
 const OPENED_TASK = buildTask({
   dueDate: "2027-02-01",
@@ -11,18 +11,19 @@ const OPENED_TASK = buildTask({
 });
 
 /** Saves the `edited` fields, after the `stored` fields changed elsewhere. */
-function saveEditor({ edited, stored }) {
+function applyConcurrentEdits({ edited, stored }) {
   return applyTaskEdits(
     { ...OPENED_TASK, ...stored },
     {
       base: getTaskValues(OPENED_TASK),
       edited: getTaskValues({ ...OPENED_TASK, ...edited }),
     },
+    "2027-02-01",
   );
 }
 
 test("keeps a tick that arrived while the steps were reordered", () => {
-  const task = saveEditor({
+  const task = applyConcurrentEdits({
     edited: { steps: buildSteps(["c", "a", "b"]) },
     stored: { steps: buildSteps(["a", "b", "c"], ["b"]) },
   });
@@ -31,7 +32,7 @@ test("keeps a tick that arrived while the steps were reordered", () => {
 });
 
 test("keeps a completion and a new title that arrived while the date was edited", () => {
-  const task = saveEditor({
+  const task = applyConcurrentEdits({
     edited: { dueDate: "2027-02-03" },
     stored: { status: "done", title: "Run" },
   });
@@ -44,7 +45,7 @@ test("keeps a completion and a new title that arrived while the date was edited"
 });
 
 test("the editor wins a field that both changed", () => {
-  const task = saveEditor({
+  const task = applyConcurrentEdits({
     edited: { title: "Swim" },
     stored: { title: "Run" },
   });
@@ -61,7 +62,7 @@ test.each([
 ])(
   "merges the steps %s with the stored %s as %s",
   (edited, stored, expected) => {
-    const task = saveEditor({
+    const task = applyConcurrentEdits({
       edited: { steps: buildSteps([...edited]) },
       stored: { steps: buildSteps([...stored]) },
     });
@@ -72,7 +73,7 @@ test.each([
 
 test("a step's new text beats its removal elsewhere", () => {
   const rewrittenStep = { id: "c", text: "Rewritten", done: false };
-  const task = saveEditor({
+  const task = applyConcurrentEdits({
     edited: { steps: [...buildSteps(["a", "b"]), rewrittenStep] },
     stored: { steps: buildSteps(["a", "b"]) },
   });
@@ -81,7 +82,7 @@ test("a step's new text beats its removal elsewhere", () => {
 });
 
 test("a new repeat keeps the date that was cleared elsewhere", () => {
-  const task = saveEditor({
+  const task = applyConcurrentEdits({
     edited: { repeat: "daily" },
     stored: { dueDate: null },
   });
@@ -90,7 +91,7 @@ test("a new repeat keeps the date that was cleared elsewhere", () => {
 });
 
 test("a weekly task still repeats weekly after its date changes", () => {
-  const task = saveEditor({
+  const task = applyConcurrentEdits({
     edited: { dueDate: "2027-02-03" },
     stored: { repeat: "weekly" },
   });
@@ -99,7 +100,7 @@ test("a weekly task still repeats weekly after its date changes", () => {
 });
 
 test("removing the only unticked step completes the task", () => {
-  const task = saveEditor({
+  const task = applyConcurrentEdits({
     edited: { steps: buildSteps(["a", "b"]) },
     stored: { steps: buildSteps(["a", "b", "c"], ["a", "b"]) },
   });
@@ -108,7 +109,7 @@ test("removing the only unticked step completes the task", () => {
 });
 
 test("adding a step reopens a done task", () => {
-  const task = saveEditor({
+  const task = applyConcurrentEdits({
     edited: { steps: buildSteps(["a", "b", "c", "d"]) },
     stored: { status: "done" },
   });
@@ -118,7 +119,7 @@ test("adding a step reopens a done task", () => {
 
 test("refuses a merge of more than 50 steps", () => {
   expect(() =>
-    saveEditor({
+    applyConcurrentEdits({
       edited: { steps: buildSteps(range(50).map(String)) },
       stored: { steps: buildSteps(["d"]) },
     }),

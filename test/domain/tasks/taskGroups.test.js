@@ -1,15 +1,25 @@
-import { toInstant } from "#domain/calendar";
-import {
-  groupTasks,
-  selectTodayTasks,
-  summarizeSeries,
-} from "#domain/taskGroups";
+import { toInstant } from "#domain/common/calendar";
+import { groupTaskItems, selectTodayItems } from "#domain/tasks/taskGroups";
+import { getCurrentItem } from "#domain/tasks/taskItems";
 
-import { buildTask } from "../../support/tasks.js";
+import {
+  buildCompletion,
+  buildRoutine,
+  buildSeries,
+  buildTask,
+} from "../../support/tasks/tasks.js";
 
 const today = "2027-02-10";
+const now = toInstant(today, "15:00");
 
-const getIds = (tasks) => tasks.map((task) => task.id);
+const getKeys = (items) => items.map((item) => item.key);
+const toSeriesList = (tasks) => tasks.map((task) => buildSeries(task));
+
+function listGroups(seriesList, doneLimit = Infinity) {
+  return groupTaskItems(seriesList, { now, doneLimit }).map(
+    ({ name, items }) => [name, getKeys(items)],
+  );
+}
 
 function buildDoneTask(date, overrides) {
   const completedAt = toInstant(date, "12:00");
@@ -21,76 +31,121 @@ function buildDoneTask(date, overrides) {
   });
 }
 
-test("groups and orders tasks, without the hidden ones", () => {
-  const groups = groupTasks(
-    [
-      buildDoneTask("2027-02-01", { id: "doneFirst" }),
-      buildDoneTask("2027-02-02", { id: "doneLast" }),
-      buildTask({ id: "undated" }),
-      buildTask({ id: "hidden", dueDate: today, isHidden: true }),
-      buildTask({ id: "tomorrow", dueDate: "2027-02-11" }),
-      buildTask({ id: "evening", dueDate: today, dueTime: "20:00" }),
-      buildTask({ id: "morning", dueDate: today, dueTime: "07:00" }),
-      buildTask({ id: "yesterday", dueDate: "2027-02-09" }),
-    ],
-    today,
-  );
+test("a removed task without a history is in no group", () => {
+  const task = buildTask({ dueDate: today, isHidden: true });
 
-  expect(groups.map(({ name, tasks }) => [name, getIds(tasks)])).toEqual([
+  expect(listGroups([buildSeries(task)])).toEqual([]);
+});
+
+test("groups tasks in display order", () => {
+  const seriesList = toSeriesList([
+    buildRoutine({ id: "ended", endDate: "2027-02-05" }),
+    buildDoneTask("2027-02-01", { id: "doneFirst" }),
+    buildDoneTask("2027-02-02", { id: "doneLast" }),
+    buildTask({ id: "undated" }),
+    buildTask({ id: "tomorrow", dueDate: "2027-02-11" }),
+    buildTask({ id: "evening", dueDate: today, dueTime: "20:00" }),
+    buildTask({ id: "morning", dueDate: today, dueTime: "07:00" }),
+    buildTask({ id: "yesterday", dueDate: "2027-02-09" }),
+  ]);
+
+  expect(listGroups(seriesList)).toEqual([
     ["overdue", ["yesterday"]],
     ["today", ["morning", "evening"]],
     ["upcoming", ["tomorrow"]],
     ["undated", ["undated"]],
     ["done", ["doneLast", "doneFirst"]],
+    ["ended", ["ended"]],
   ]);
 });
 
-test("two daily tasks left alone for a week are two rows", () => {
-  const tasks = ["a", "b"].map((id) =>
-    buildTask({ id, dueDate: "2027-02-03", repeat: "daily" }),
-  );
+test("two daily tasks left alone for a week are two rows of today", () => {
+  const tasks = ["a", "b"].map((id) => buildRoutine({ id }));
 
-  expect(groupTasks(tasks, today)).toEqual([{ name: "overdue", tasks }]);
+  expect(listGroups(toSeriesList(tasks))).toEqual([
+    ["today", [`a_${today}`, `b_${today}`]],
+  ]);
 });
 
-test("Home has the overdue tasks, today's, and those completed today", () => {
-  const { tasks } = selectTodayTasks(
-    [
+test("only the completions of the last 7 days can be unticked", () => {
+  const routine = buildRoutine();
+  const completions = ["2027-02-03", "2027-02-04"].map((date) =>
+    buildCompletion(routine, date),
+  );
+
+  const groups = groupTaskItems([buildSeries(routine, completions)], {
+    now,
+    doneLimit: 3,
+  });
+
+  expect(groups.at(-1).items).toMatchObject([
+    { date: "2027-02-04", isLocked: false },
+    { date: "2027-02-03", isLocked: true },
+  ]);
+});
+
+describe("Home", () => {
+  test("has what is overdue, due today, completed today, or assigned without a date", () => {
+    const seriesList = toSeriesList([
       buildTask({ id: "undated" }),
+      buildTask({ id: "assigned", assignedBy: "therapist" }),
       buildTask({ id: "tomorrow", dueDate: "2027-02-11" }),
       buildTask({ id: "evening", dueDate: today, dueTime: "20:00" }),
       buildTask({ id: "overdue", dueDate: "2027-02-09" }),
       buildDoneTask(today, { id: "doneToday" }),
       buildDoneTask("2027-02-09", { id: "doneYesterday" }),
-    ],
-    { today, limit: 4 },
-  );
+    ]);
 
-  expect(getIds(tasks)).toEqual(["overdue", "doneToday", "evening"]);
-});
+    const { items } = selectTodayItems(seriesList, { now, limit: 4 });
 
-test("overdue tasks do not displace today's from Home", () => {
-  const todayTask = buildTask({ dueDate: today });
-  const overdueTask = buildTask({ dueDate: "2027-02-01" });
+    expect(getKeys(items)).toEqual([
+      "overdue",
+      "doneToday",
+      "evening",
+      "assigned",
+    ]);
+  });
 
-  expect(
-    selectTodayTasks([overdueTask, todayTask], { today, limit: 1 }),
-  ).toEqual({ tasks: [todayTask], remainingCount: 1 });
-});
+  test("prefers today's tasks to overdue ones", () => {
+    const seriesList = toSeriesList([
+      buildTask({ dueDate: "2027-02-01" }),
+      buildTask({ id: "today", dueDate: today }),
+    ]);
 
-test("summarizes a series as its open instance and its completions", () => {
-  const seriesId = "walk";
-  const instances = [
-    buildDoneTask("2027-02-08", { id: "walk" }),
-    buildTask({ id: "walk_2", seriesId, dueDate: today }),
-    buildDoneTask("2027-02-09", { id: "walk_1", seriesId }),
-  ];
+    expect(selectTodayItems(seriesList, { now, limit: 1 })).toMatchObject({
+      items: [{ id: "today" }],
+      remainingCount: 1,
+    });
+  });
 
-  expect(summarizeSeries(instances, today)).toMatchObject([
-    {
-      id: "walk_2",
-      completionCount: 2,
-      lastCompletedAt: toInstant("2027-02-09", "12:00"),
+  test.each([
+    ["00:40", "2027-02-09", "done"],
+    ["07:00", today, "open"],
+  ])(
+    "has one row at %s for a routine that was ticked after midnight",
+    (time, date, status) => {
+      const routine = buildRoutine({ dueTime: "22:00" });
+      const updatedAt = toInstant(today, "00:30");
+      const series = buildSeries(routine, [
+        buildCompletion(routine, "2027-02-09", {
+          completionTimes: [updatedAt],
+          updatedAt,
+        }),
+      ]);
+
+      const { items } = selectTodayItems([series], {
+        now: toInstant(today, time),
+        limit: 4,
+      });
+
+      expect(items).toMatchObject([{ date, status }]);
     },
-  ]);
+  );
+});
+
+test("at 00:30 the page of a routine that was done yesterday is today's", () => {
+  const routine = buildRoutine({ dueTime: "22:00" });
+  const series = buildSeries(routine, [buildCompletion(routine, "2027-02-09")]);
+
+  expect(getCurrentItem(series, toInstant(today, "00:30")).date).toBe(today);
 });

@@ -1,19 +1,26 @@
 import { sendIntent } from "expo-linking";
 import { Platform } from "react-native";
 
-import { toDeviceTime } from "#domain/calendar";
+import { ROUTES } from "#constants/routes";
+import { toDeviceTime } from "#domain/common/calendar";
 
-import { createClient, createTherapist } from "../../support/accounts.js";
-import { launchApp } from "../../support/launchApp.jsx";
-import { waitForPendingReminders } from "../../support/reminders.js";
-import { createUsersWithSession } from "../../support/sessions.js";
-import { launchSettings, pressLabels } from "../../support/settings.js";
-import { launchWithTasks } from "../../support/taskActions.js";
-import { buildTask } from "../../support/tasks.js";
-import { addTeardown } from "../../support/teardowns.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { buildSession } from "../../support/app/offlineAccounts.js";
+import { renderScreen } from "../../support/app/renderScreen.jsx";
+import { addTeardown } from "../../support/common/teardowns.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
+import {
+  disableReminderDebounce,
+  waitForPendingReminders,
+} from "../../support/reminders/reminders.js";
+import {
+  pressLabels,
+  renderSettings,
+} from "../../support/settings/settings.js";
+import { renderWithTasks } from "../../support/tasks/taskActions.js";
+import { buildTask } from "../../support/tasks/tasks.js";
 
 const TASK = buildTask({ dueDate: "2099-02-01" });
+const OPTIONS = { prepareDevice: disableReminderDebounce };
 
 const getTitle = (reminder) => reminder.title;
 
@@ -26,7 +33,7 @@ function waitForJournalReminders(app, getValue, expected) {
 }
 
 test("the task switch stops and restores the reminders", async () => {
-  const { app } = await launchWithTasks([TASK]);
+  const app = await renderWithTasks([TASK]);
   const { notifier } = app.adapters;
   await waitForPendingReminders(notifier, [{ id: TASK.id }]);
 
@@ -38,10 +45,16 @@ test("the task switch stops and restores the reminders", async () => {
 });
 
 test("the session switch stops and restores the reminders", async () => {
-  const { therapist } = await createUsersWithSession({
-    scheduledAt: new Date("2099-02-01"),
+  const app = await renderScreen(ROUTES.SETTINGS, {
+    ...OPTIONS,
+    role: "therapist",
+    sessions: [
+      buildSession({
+        status: "scheduled",
+        scheduledAt: new Date("2099-02-01"),
+      }),
+    ],
   });
-  const app = await launchSettings(therapist);
   const { notifier } = app.adapters;
   const reminders = await waitForPendingReminders(notifier, [{}]);
 
@@ -53,10 +66,7 @@ test("the session switch stops and restores the reminders", async () => {
 });
 
 test("the journal switch stops the reminders", async () => {
-  const app = await launchSettings(
-    await createClient(),
-    "Daily journal reminder",
-  );
+  const app = await renderSettings(["Daily journal reminder"], OPTIONS);
   await waitForJournalReminders(app, getTitle, "A moment for yourself?");
 
   await pressLabels(app, "Daily journal reminder");
@@ -65,7 +75,7 @@ test("the journal switch stops the reminders", async () => {
 });
 
 test("the journal reminder asks for permission, and comes at the chosen time", async () => {
-  const app = await launchSettings(await createClient());
+  const app = await renderScreen(ROUTES.SETTINGS, OPTIONS);
   app.adapters.notifier.setPermission("undetermined");
 
   await pressLabels(app, "Daily journal reminder");
@@ -76,10 +86,7 @@ test("the journal reminder asks for permission, and comes at the chosen time", a
 });
 
 test("pending reminders follow a change of language", async () => {
-  const app = await launchSettings(
-    await createClient(),
-    "Daily journal reminder",
-  );
+  const app = await renderSettings(["Daily journal reminder"], OPTIONS);
   await waitForJournalReminders(app, getTitle, "A moment for yourself?");
 
   await pressLabels(app, "Language", "Nederlands");
@@ -88,7 +95,7 @@ test("pending reminders follow a change of language", async () => {
 });
 
 test("a therapist has only the session reminders", async () => {
-  const app = await launchSettings(await createTherapist());
+  const app = await renderScreen(ROUTES.SETTINGS, { role: "therapist" });
 
   expect(await app.findByLabelText(/reminders?$/)).toHaveAccessibleName(
     "Session reminders",
@@ -96,7 +103,7 @@ test("a therapist has only the session reminders", async () => {
 });
 
 test("opens the exact-alarm setting on Android 14", async () => {
-  const app = await launchApp({ account: await createClient() });
+  const app = await renderScreen(ROUTES.HOME);
   const platform = jest.replaceProperty(Platform, "OS", "android");
   const version = jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
   addTeardown(() => platform.restore());

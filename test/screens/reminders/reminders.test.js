@@ -1,15 +1,30 @@
 import { openSettings } from "expo-linking";
 import { signOut } from "firebase/auth";
 
-import { setAppState } from "../../support/appState.js";
-import { createSignedInClient } from "../../support/firebaseClient.js";
-import { launchApp } from "../../support/launchApp.jsx";
-import { waitForPendingReminders } from "../../support/reminders.js";
-import { createUsersWithSession } from "../../support/sessions.js";
-import { unlockApp } from "../../support/settings.js";
-import { launchWithTasks, openTaskEditor } from "../../support/taskActions.js";
-import { buildSteps, buildTask } from "../../support/tasks.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { ROUTES } from "#constants/routes";
+import { createConnectionsQuery } from "#services/connections/connectionQueries";
+import { createNextSessionsQuery } from "#services/sessions/nextSessionsQuery";
+
+import { setAppState } from "../../support/app/appState.js";
+import { launchApp } from "../../support/app/launchApp.jsx";
+import {
+  buildConnection,
+  buildSession,
+} from "../../support/app/offlineAccounts.js";
+import { renderScreen } from "../../support/app/renderScreen.jsx";
+import { waitUntil } from "../../support/common/waitUntil.js";
+import { endConnection } from "../../support/connections/connections.js";
+import {
+  disableReminderDebounce,
+  waitForPendingReminders,
+} from "../../support/reminders/reminders.js";
+import { createUsersWithSession } from "../../support/sessions/sessions.js";
+import { unlockApp } from "../../support/settings/settings.js";
+import {
+  openTaskEditor,
+  renderWithTasks,
+} from "../../support/tasks/taskActions.js";
+import { buildSteps, buildTask } from "../../support/tasks/tasks.js";
 
 const TASK = buildTask({ dueDate: "2099-02-01", steps: buildSteps(["Shoes"]) });
 const SESSION = {
@@ -21,33 +36,57 @@ const SESSION_REMINDER = {
   fireAt: "2099-02-01T09:45:00.000Z",
 };
 
-async function launchWithTaskReminder() {
-  const { app } = await launchWithTasks([TASK]);
+async function renderWithTaskReminder() {
+  const app = await renderWithTasks([TASK]);
   const { notifier } = app.adapters;
   const [reminder] = await waitForPendingReminders(notifier, [{ id: TASK.id }]);
   return { app, notifier, reminder };
 }
 
-test("asks for permission at the first reminder, and shows the banner after a refusal", async () => {
-  const { app } = await launchWithTasks([]);
+async function renderWithSessionReminder() {
+  const session = buildSession({ ...SESSION, status: "scheduled" });
+  const app = await renderScreen(ROUTES.CLIENTS, {
+    role: "therapist",
+    connections: [buildConnection()],
+    sessions: [session],
+    prepareDevice: disableReminderDebounce,
+  });
+  const { notifier } = app.adapters;
+  const [reminder] = await waitForPendingReminders(notifier, [
+    SESSION_REMINDER,
+  ]);
+  return { app, notifier, reminder, session };
+}
+
+test("asks for permission only at the first reminder", async () => {
+  const app = await renderWithTasks([]);
   const { notifier } = app.adapters;
   notifier.setPermission("undetermined", { answer: "denied" });
   await openTaskEditor(app);
   await app.fill("Title", "Swim");
   await app.press("Save");
-  await app.press("Swim");
+  await openTaskEditor(app, "Swim");
   expect(await notifier.permission()).toBe("undetermined");
 
   await app.pickDateTime("Date", "2099-02-01");
   await app.press("Save");
+  await app.findByText("Mark as done");
+  await app.press("Back");
 
   expect(await app.findByText("Notifications are off")).toBeVisible();
+});
+
+test("the banner after a refusal opens the phone's settings", async () => {
+  const app = await renderWithTasks([TASK], { permission: "denied" });
+  await app.openTab("Tasks");
+
   await app.press("Open phone settings");
+
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 test("a return to the foreground picks up a permission granted in the phone's settings", async () => {
-  const { app } = await launchWithTasks([TASK], { permission: "denied" });
+  const app = await renderWithTasks([TASK], { permission: "denied" });
   const { notifier } = app.adapters;
   await app.openTab("Tasks");
   await app.findByText("Notifications are off");
@@ -63,7 +102,7 @@ test("a return to the foreground picks up a permission granted in the phone's se
 });
 
 test("offers the prompt for a reminder that was set on another device", async () => {
-  const { app } = await launchWithTasks([TASK], { permission: "undetermined" });
+  const app = await renderWithTasks([TASK], { permission: "undetermined" });
   await app.openTab("Tasks");
 
   await app.press("Allow notifications");
@@ -72,7 +111,7 @@ test("offers the prompt for a reminder that was set on another device", async ()
 });
 
 test("a tap opens the task, where completing it cancels the reminder", async () => {
-  const { app, notifier, reminder } = await launchWithTaskReminder();
+  const { app, notifier, reminder } = await renderWithTaskReminder();
 
   notifier.tapReminder(reminder);
   await app.press("Mark as done");
@@ -81,18 +120,16 @@ test("a tap opens the task, where completing it cancels the reminder", async () 
 });
 
 test("a tap that launches the app opens the task, offline too", async () => {
-  const { app, notifier, reminder } = await launchWithTaskReminder();
-  app.setOnline(false);
-  await app.close();
-
-  notifier.tapReminder(reminder);
-  const launchedApp = await launchApp({ device: app.device });
+  const { app, notifier, reminder } = await renderWithTaskReminder();
+  const launchedApp = await app.restart({
+    prepareDevice: () => notifier.tapReminder(reminder),
+  });
 
   expect(await launchedApp.findByLabelText("Shoes")).not.toBeChecked();
 });
 
 test("a tap for a task that was deleted leads to the Tasks tab", async () => {
-  const { app } = await launchWithTasks([]);
+  const app = await renderWithTasks([]);
 
   app.adapters.notifier.tapReminder({
     target: { kind: "task", taskId: "deleted" },
@@ -104,7 +141,7 @@ test("a tap for a task that was deleted leads to the Tasks tab", async () => {
 });
 
 test("a tap on the journal reminder opens the registration editor", async () => {
-  const { app } = await launchWithTasks([]);
+  const app = await renderWithTasks([]);
 
   app.adapters.notifier.tapReminder({ target: { kind: "journal" } });
 
@@ -112,24 +149,23 @@ test("a tap on the journal reminder opens the registration editor", async () => 
 });
 
 test("a tap on a session reminder opens the session once the app is unlocked", async () => {
-  const { therapist } = await createUsersWithSession(SESSION);
-  const app = await launchApp({ account: therapist });
-  const { notifier } = app.adapters;
-  const [reminder] = await waitForPendingReminders(notifier, [
-    SESSION_REMINDER,
-  ]);
-  await app.close();
-  app.adapters.deviceAuthentication.answerPrompt = () => false;
+  const { app, reminder, session } = await renderWithSessionReminder();
 
-  notifier.tapReminder(reminder);
-  const launchedApp = await launchApp({ device: app.device });
+  const launchedApp = await app.restart({
+    prepareDevice({ deviceAuthentication, notifier }) {
+      deviceAuthentication.answerPrompt = () => false;
+      notifier.tapReminder(reminder);
+    },
+  });
   await unlockApp(launchedApp);
+  launchedApp.setQueryValue(createConnectionsQuery, [buildConnection()]);
+  launchedApp.setQueryValue(createNextSessionsQuery, [session]);
 
   expect(await launchedApp.findByText(SESSION.agenda)).toBeVisible();
 });
 
 test("losing the Auth session cancels the reminders", async () => {
-  const { app, notifier } = await launchWithTaskReminder();
+  const { app, notifier } = await renderWithTaskReminder();
 
   await signOut(app.firebase.auth);
 
@@ -143,24 +179,18 @@ test.each(["client", "therapist"])(
       await createUsersWithSession(SESSION);
     const { notifier } = (await launchApp({ account })).adapters;
     await waitForPendingReminders(notifier, [SESSION_REMINDER]);
-    const { callFunction } = await createSignedInClient(account);
 
-    await callFunction("endConnection", { connectionId });
+    await endConnection(account, connectionId);
 
     await waitForPendingReminders(notifier, []);
   },
 );
 
 test("a therapist's offline launch, which has no sessions, keeps their reminders", async () => {
-  const { therapist } = await createUsersWithSession(SESSION);
-  const app = await launchApp({ account: therapist });
-  const { notifier } = app.adapters;
-  await waitForPendingReminders(notifier, [SESSION_REMINDER]);
-  app.setOnline(false);
-  await app.close();
+  const { app, notifier } = await renderWithSessionReminder();
   const listPending = jest.spyOn(notifier, "listPending");
 
-  await launchApp({ device: app.device });
+  await app.restart({ prepareDevice: () => listPending.mockClear() });
 
   await waitUntil(() => expect(listPending).toHaveBeenCalled());
   expect(await notifier.listPending()).toMatchObject([SESSION_REMINDER]);

@@ -1,14 +1,27 @@
 import { fireEvent } from "@testing-library/react-native";
+import { pick } from "es-toolkit";
 
-import { toInstant } from "#domain/calendar";
+import { ROUTES } from "#constants/routes";
+import { toInstant } from "#domain/common/calendar";
+import { createConnectionsQuery } from "#services/connections/connectionQueries";
 
 import { throwStorageError } from "../../services/collections/testStorage.js";
-import { readCollection } from "../../support/adminFirestore.js";
-import { setDeviceClock } from "../../support/deviceClock.js";
-import { launchApp } from "../../support/launchApp.jsx";
-import { getStepTexts, launchWithTasks } from "../../support/taskActions.js";
-import { buildSteps, buildTask } from "../../support/tasks.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { buildConnection } from "../../support/app/offlineAccounts.js";
+import { renderAtTime } from "../../support/app/renderAtTime.js";
+import { renderScreen } from "../../support/app/renderScreen.jsx";
+import { waitUntil } from "../../support/common/waitUntil.js";
+import { renderSharedRecords } from "../../support/connections/clientDetail.js";
+import { waitForTextRemoval } from "../../support/journal/journal.js";
+import { storePulledRecord } from "../../support/journal/serverRecords.js";
+import {
+  getStepTexts,
+  renderWithTasks,
+} from "../../support/tasks/taskActions.js";
+import {
+  buildSteps,
+  buildTask,
+  markAssigned,
+} from "../../support/tasks/tasks.js";
 
 const ROUTINE = buildTask({
   id: "walk",
@@ -16,10 +29,8 @@ const ROUTINE = buildTask({
   repeat: "weekly",
 });
 
-test("a new client has nothing to do, and adds a starter routine to edit", async () => {
-  const { app } = await launchWithTasks([]);
-  expect(await app.findByText("Nothing to do today")).toBeVisible();
-  await app.openTab("Tasks");
+test("a new client adds a starter routine to edit", async () => {
+  const app = await renderAtTime(ROUTES.TASKS);
   expect(await app.findByText("No tasks yet")).toBeVisible();
 
   const starter = app.getByLabelText("Add routine: A short walk");
@@ -35,7 +46,7 @@ test("a new client has nothing to do, and adds a starter routine to edit", async
 
 test("Home ticks an overdue task, and leaves out an upcoming one", async () => {
   const overdueTask = buildTask({ title: "Post", dueDate: "2020-01-01" });
-  const { app } = await launchWithTasks([overdueTask, ROUTINE]);
+  const app = await renderWithTasks([overdueTask, ROUTINE]);
 
   await app.press("Post", "checkbox");
 
@@ -46,12 +57,11 @@ test("Home ticks an overdue task, and leaves out an upcoming one", async () => {
 
 test("quick ticks complete a routine offline, and Undo takes back only the last", async () => {
   const steps = buildSteps(["Shoes", "Coat", "Door"]);
-  const { app } = await launchWithTasks([
+  const app = await renderWithTasks([
     { ...ROUTINE, dueDate: "2020-01-01", steps },
   ]);
   await app.openTab("Tasks");
   await app.findByText("0 of 3 steps");
-  app.setOnline(false);
 
   steps.forEach(({ text }) => fireEvent.press(app.getByLabelText(text)));
   await app.press("Undo");
@@ -63,49 +73,8 @@ test("quick ticks complete a routine offline, and Undo takes back only the last"
   expect(app.getByLabelText("Door")).not.toBeChecked();
 });
 
-test("the second tap of a double tap does not complete the next instance", async () => {
-  const { app } = await launchWithTasks([ROUTINE]);
-  await app.openTab("Tasks");
-  await app.findByText(ROUTINE.title);
-  setDeviceClock(new Date().toISOString());
-  await app.press(ROUTINE.title, "checkbox");
-  await app.findByText("Mon 9 Feb 2099");
-
-  fireEvent.press(app.getByRole("checkbox", { checked: false }));
-  await app.press("Undo");
-
-  await waitUntil(() =>
-    expect(app.getByLabelText(ROUTINE.title)).not.toBeChecked(),
-  );
-  expect(app.getByText("Mon 2 Feb 2099")).toBeVisible();
-});
-
-test("a routine completed on two devices has one next instance", async () => {
-  const { app, client } = await launchWithTasks([ROUTINE]);
-  const apps = [app, await launchApp({ account: client })];
-  for (const deviceApp of apps) {
-    await deviceApp.openTab("Tasks");
-    await deviceApp.findByText(ROUTINE.title);
-    deviceApp.setOnline(false);
-    await deviceApp.press(ROUTINE.title, "checkbox");
-    await deviceApp.findByText("Done. Next: Mon 9 Feb 2099");
-  }
-
-  apps.forEach((deviceApp) => deviceApp.setOnline(true));
-
-  await waitUntil(async () => {
-    const tasks = await readCollection(`users/${client.id}/tasks`);
-    // One save by the seed, and one by each device.
-    expect(tasks[0].saveIds).toHaveLength(3);
-    expect(tasks).toMatchObject([
-      { id: "walk", status: "done" },
-      { id: "walk_1", status: "open", dueDate: "2099-02-09" },
-    ]);
-  });
-});
-
 test("a tick that cannot be stored is reported, and not shown", async () => {
-  const { app } = await launchWithTasks([ROUTINE]);
+  const app = await renderWithTasks([ROUTINE]);
   await app.openTab("Tasks");
   await app.findByText(ROUTINE.title);
   app.adapters.keyValueStorage.beforeWrite = throwStorageError;
@@ -117,7 +86,7 @@ test("a tick that cannot be stored is reported, and not shown", async () => {
 });
 
 test("unreadable tasks show an error with Retry, never an empty list", async () => {
-  const { app } = await launchWithTasks([ROUTINE]);
+  const app = await renderWithTasks([ROUTINE]);
   await app.findByText("Nothing to do today");
   const { keyValueStorage } = app.adapters;
   keyValueStorage.beforeRead = (keys) =>
@@ -136,10 +105,10 @@ test("unreadable tasks show an error with Retry, never an empty list", async () 
 
 test("a long history shows its latest tasks, and renders only part of the rest", async () => {
   const completedAt = toInstant("2020-01-01", "12:00");
-  const tasks = Array.from({ length: 200 }, () =>
+  const tasks = Array.from({ length: 40 }, () =>
     buildTask({ status: "done", completedAt }),
   );
-  const { app } = await launchWithTasks(tasks);
+  const app = await renderWithTasks(tasks);
   const countRows = () => app.getAllByText("Take a walk").length;
   await app.openTab("Tasks");
   await waitUntil(() => expect(countRows()).toBe(3));
@@ -148,4 +117,105 @@ test("a long history shows its latest tasks, and renders only part of the rest",
 
   await waitUntil(() => expect(countRows()).toBeGreaterThan(3));
   expect(countRows()).toBeLessThan(30);
+});
+
+describe("an assigned task", () => {
+  const task = markAssigned(
+    buildTask({
+      steps: buildSteps(["Shoes", "Coat", "Keys", "Door"], ["Shoes", "Coat"]),
+    }),
+  );
+  const editedTask = {
+    ...task,
+    title: "Walk with Noor",
+    steps: task.steps.slice(0, 3),
+  };
+
+  function renderForClient(routeName, params) {
+    return renderScreen(routeName, {
+      params,
+      records: { tasks: [task] },
+      connections: [buildConnection()],
+    });
+  }
+
+  test("tells the client who sees their progress", async () => {
+    const app = await renderForClient(ROUTES.TASKS);
+    expect(await app.findByText("From your therapist")).toBeVisible();
+
+    await app.press(/^Take a walk/);
+
+    expect(
+      await app.findByText("Sam Vos sees your progress and answers"),
+    ).toBeVisible();
+  });
+
+  test("keeps its assignment when the client edits it", async () => {
+    const app = await renderForClient(ROUTES.TASK, { taskId: task.id });
+    await app.press("Edit");
+
+    await app.fill("Title", "Walk with Noor");
+    await app.press("Remove step 4");
+    await app.press("Save");
+
+    await waitUntil(() =>
+      expect(app.listRecords("tasks")).toMatchObject([
+        pick(editedTask, ["title", "steps", "assignment"]),
+      ]),
+    );
+  });
+
+  test("is marked as removed when the client deletes it", async () => {
+    const app = await renderForClient(ROUTES.TASK, { taskId: task.id });
+    await app.press("Edit");
+
+    await app.press("Delete task");
+    await app.press("Delete");
+
+    await waitUntil(() =>
+      expect(app.listRecords("tasks")).toMatchObject([
+        { isHidden: true, removedBy: "client" },
+      ]),
+    );
+  });
+
+  test("leaves the client's list when it is withdrawn", async () => {
+    const app = await renderForClient(ROUTES.TASKS);
+    await app.findByText("Take a walk");
+
+    await storePulledRecord(app, "tasks", {
+      ...task,
+      isHidden: true,
+      removedBy: "therapist",
+      removedAt: task.updatedAt,
+    });
+
+    expect(await app.findByText("No tasks yet")).toBeVisible();
+  });
+
+  test("shows the therapist that the client removed a step", async () => {
+    const app = await renderSharedRecords("To-dos", { tasks: [editedTask] });
+
+    expect(await app.findByText("1 step removed by the client")).toBeVisible();
+    expect(app.getByText("2 of 4 steps")).toBeVisible();
+  });
+
+  test("is used again in the therapist's own words", async () => {
+    const app = await renderSharedRecords("To-dos", { tasks: [editedTask] });
+
+    await app.press("Use again: Walk with Noor");
+
+    expect(await app.findByLabelText("Title")).toHaveDisplayValue(
+      "Take a walk",
+    );
+  });
+
+  test("leaves the therapist's screen when the connection ends", async () => {
+    const app = await renderSharedRecords("To-dos", { tasks: [task] });
+    await app.findByText("Take a walk");
+
+    app.setQueryValue(createConnectionsQuery, []);
+
+    await waitForTextRemoval(app, "Take a walk");
+  });
 });

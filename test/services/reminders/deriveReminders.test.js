@@ -1,11 +1,11 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.cjs */
+/** @jest-environment ./test/support/setup/timeZoneEnvironment.cjs */
 import { range } from "es-toolkit";
 
-import { addDays, toInstant } from "#domain/calendar";
+import { addDays, toInstant } from "#domain/common/calendar";
 import { deriveReminders } from "#services/reminders/deriveReminders";
 
-import { buildRegistration } from "../../support/registrations.js";
-import { buildTask } from "../../support/tasks.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
+import { buildTask } from "../../support/tasks/tasks.js";
 import { buildSources, TEXTS } from "./reminderFixtures.js";
 
 const SESSION = {
@@ -67,7 +67,7 @@ describe.each(["America/Los_Angeles", "Europe/Amsterdam", "Asia/Tokyo"])(
     test.each([
       ["undated", { dueDate: null }],
       ["past its time", { dueDate: "2027-02-10", dueTime: "12:00" }],
-      ["done", { status: "done", repeat: "daily" }],
+      ["done", { status: "done" }],
       ["hidden", { isHidden: true }],
     ])("a task that is %s has no reminder", (_description, overrides) => {
       const tasks = [buildTask({ dueDate: "2027-02-11", ...overrides })];
@@ -117,10 +117,14 @@ describe.each(["America/Los_Angeles", "Europe/Amsterdam", "Asia/Tokyo"])(
   },
 );
 
-test("a scheduled session is reminded 15 minutes before, and a live one is not", () => {
-  const sessions = [SESSION, { ...SESSION, id: "started", status: "live" }];
+test("a live session has no reminder", () => {
+  const sessions = [{ ...SESSION, status: "live" }];
 
-  expect(getReminders({ sessions })).toEqual([
+  expect(getReminders({ sessions })).toEqual([]);
+});
+
+test("a scheduled session is reminded 15 minutes before", () => {
+  expect(getReminders({ sessions: [SESSION] })).toEqual([
     {
       id: "session@intake",
       fireAt: "2027-02-20T09:45:00.000Z",

@@ -1,8 +1,8 @@
-import { toInstant } from "#domain/calendar";
+import { toInstant } from "#domain/common/calendar";
 import { deriveReminders } from "#services/reminders/deriveReminders";
 import { planReminders } from "#services/reminders/planReminders";
 
-import { buildTask } from "../../support/tasks.js";
+import { buildTask } from "../../support/tasks/tasks.js";
 import { buildSources } from "./reminderFixtures.js";
 
 const TASK = buildTask({ dueDate: "2027-02-10", dueTime: "12:00" });

@@ -1,3 +1,5 @@
+import { listSeries } from "#domain/tasks/taskSeries";
+
 export const TEXTS = {
   channelName: "Reminders",
   journalTitle: "Journal title",
@@ -11,9 +13,9 @@ export const DEFAULT_SETTINGS = {
 };
 
 /** Returns the input of `deriveReminders`, with every list loaded and empty. */
-export function buildSources({ settings, ...overrides }) {
+export function buildSources({ settings, tasks = [], ...overrides }) {
   return {
-    tasks: [],
+    taskSeries: tasks && listSeries({ tasks, occurrences: [] }),
     registrations: [],
     sessions: [],
     settings: { ...DEFAULT_SETTINGS, ...settings },

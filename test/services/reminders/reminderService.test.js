@@ -1,6 +1,6 @@
 import { noop } from "es-toolkit";
 
-import { toInstant } from "#domain/calendar";
+import { toInstant } from "#domain/common/calendar";
 import { createConnectivityState } from "#services/app/connectivity";
 import { createLocalCollection } from "#services/collections/createLocalCollection";
 import { createLiveQueries } from "#services/query/createLiveQueries";
@@ -10,11 +10,13 @@ import { createReminderSources } from "#services/reminders/createReminderSources
 import { createPersistedValues } from "#services/storage/createPersistedValues";
 
 import { createTimerNotifier } from "../../../dev/standIns/timerNotifier.js";
-import { buildRegistration } from "../../support/registrations.js";
-import { waitForPendingReminders } from "../../support/reminders.js";
-import { buildTask } from "../../support/tasks.js";
-import { addTeardown } from "../../support/teardowns.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { allowErrors } from "../../support/app/reportedErrors.js";
+import { createCoreAdapters } from "../../support/app/testDevice.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
+import { waitForPendingReminders } from "../../support/reminders/reminders.js";
+import { buildTask } from "../../support/tasks/tasks.js";
+import { addTeardown } from "../../support/common/teardowns.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 import {
   createTestStorage,
   throwStorageError,
@@ -24,15 +26,26 @@ import { DEFAULT_SETTINGS, TEXTS } from "./reminderFixtures.js";
 const TASK = buildTask({ id: "walk", dueDate: "2099-02-01" });
 
 function createDevice() {
-  const notifier = createTimerNotifier();
+  const adapters = createCoreAdapters();
+  adapters.timeouts = { ...adapters.timeouts, reminderDebounceMs: 1 };
+  const notifier = createTimerNotifier(adapters);
   addTeardown(notifier.cancelAll);
-  return { notifier, ...createTestStorage() };
+  return { adapters, notifier, ...createTestStorage() };
 }
 
 /** Starts the service as an offline launch does, and waits for its first run. */
-async function launchService({ notifier, storage }) {
-  const [tasks, registrations] = ["tasks", "registrations"].map((name) =>
-    createLocalCollection({ storage, name, shardCount: 1 }),
+async function launchService({ adapters, notifier, storage }) {
+  const [tasks, taskOccurrences, registrations] = [
+    "tasks",
+    "taskOccurrences",
+    "registrations",
+  ].map((name) =>
+    createLocalCollection({
+      ...adapters,
+      storage,
+      name,
+      definition: { shardCount: 1 },
+    }),
   );
   const settings = createPersistedValues({
     storage: createTestStorage().storage,
@@ -43,15 +56,20 @@ async function launchService({ notifier, storage }) {
   const connectivity = createConnectivityState(false);
   const sources = createReminderSources({
     settings,
-    collections: { tasks, registrations },
+    collections: { tasks, taskOccurrences, registrations },
     sessionsQuery: { queryKey: ["sessions"], subscribe: noop },
     queryClient,
     liveQueries: createLiveQueries({ queryClient, connectivity }),
   });
-  const service = createReminderService({ notifier, sources });
+  const service = createReminderService({ ...adapters, notifier, sources });
   addTeardown(service.stop);
   service.start();
-  await Promise.all([settings.load(), tasks.load(), registrations.load()]);
+  await Promise.all([
+    settings.load(),
+    tasks.load(),
+    taskOccurrences.load(),
+    registrations.load(),
+  ]);
   await service.setTexts(TEXTS);
   return { service, tasks, registrations, settings };
 }
@@ -73,6 +91,38 @@ test.each([
   await changeTask(tasks);
 
   await waitForPendingReminders(notifier, []);
+});
+
+describe("a delivered reminder", () => {
+  async function launchAndDeliver() {
+    const launch = await launchWithTask();
+    const { notifier, device } = launch;
+    const [{ fireAt }] = await notifier.listPending();
+    device.adapters.clock.set(fireAt);
+    await waitUntil(() => expect(notifier.delivered).toHaveLength(1));
+    return launch;
+  }
+
+  test.each([
+    ["completed", (tasks) => tasks.save({ ...TASK, status: "done" })],
+    ["moved", (tasks) => tasks.save({ ...TASK, dueDate: "2099-03-01" })],
+    ["deleted", (tasks) => tasks.remove(TASK.id)],
+  ])("is dismissed when its task is %s", async (_state, changeTask) => {
+    const { notifier, tasks } = await launchAndDeliver();
+
+    await changeTask(tasks);
+
+    await waitUntil(() => expect(notifier.delivered).toEqual([]));
+  });
+
+  test("stays while its task is open", async () => {
+    const { notifier, tasks, service } = await launchAndDeliver();
+
+    await tasks.save({ ...TASK, title: "Renamed" });
+    await service.reconcile();
+
+    expect(notifier.delivered).toHaveLength(1);
+  });
 });
 
 test("replaces the reminder of a task that is moved", async () => {
@@ -102,11 +152,19 @@ test("schedules an unchanged reminder once", async () => {
   expect(notifier.calls).toMatchObject([{ method: "schedule" }]);
 });
 
-test("keeps the reminders when the app closes, and when the next launch cannot read the tasks", async () => {
-  const { device, notifier, service } = await launchWithTask();
+test("keeps the reminders when the app closes", async () => {
+  const { notifier, service } = await launchWithTask();
 
   await service.stop();
+
+  expect(await notifier.listPending()).toMatchObject([{ id: TASK.id }]);
+});
+
+test("keeps the reminders when a launch cannot read the tasks", async () => {
+  const { device, notifier, service } = await launchWithTask();
+  await service.stop();
   device.keyValueStorage.beforeRead = throwStorageError;
+
   await launchService(device);
 
   expect(await notifier.listPending()).toMatchObject([{ id: TASK.id }]);
@@ -126,6 +184,7 @@ test("leaves nothing pending after cancelAll, even during a run", async () => {
 });
 
 test("repeats a failed schedule call in the next run", async () => {
+  allowErrors("reminders.schedule");
   const device = createDevice();
   jest
     .spyOn(device.notifier, "schedule")

@@ -1,24 +1,24 @@
-import { createClient } from "../../support/accounts.js";
-import { startServices } from "../../support/appServices.js";
-import { waitForPendingReminders } from "../../support/reminders.js";
-import { buildTask } from "../../support/tasks.js";
+import { createClient } from "../../support/account/accounts.js";
+import { startServices } from "../../support/app/appServices.js";
+import { waitForPendingReminders } from "../../support/reminders/reminders.js";
+import { buildTask } from "../../support/tasks/tasks.js";
 import { TEXTS } from "./reminderFixtures.js";
 
 test.each([
-  ["sign-out", {}],
-  ["account deletion", { isAccountDeleted: true }],
-])("%s cancels the reminder of an unsynced task", async (_name, options) => {
-  const { account, device, userServices } = await startServices({
+  ["sign-out", (account) => account.signOut()],
+  ["account deletion", (account) => account.deleteAccount(async () => {})],
+])("%s cancels the reminder of an unsynced task", async (_name, removeUser) => {
+  const { account, device, clientServices } = await startServices({
     account: await createClient(),
   });
   const { connectivity, notifier } = device.adapters;
   const task = buildTask({ dueDate: "2099-02-01" });
   connectivity.setOnline(false);
-  await userServices.collections.tasks.save(task);
-  await userServices.reminders.setTexts(TEXTS);
+  await clientServices.collections.tasks.save(task);
+  await clientServices.reminders.setTexts(TEXTS);
   await waitForPendingReminders(notifier, [{ id: task.id }]);
 
-  await account.signOut(options);
+  await removeUser(account);
 
   expect(await notifier.listPending()).toEqual([]);
 });

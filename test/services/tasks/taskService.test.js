@@ -1,187 +1,225 @@
-import { range, sortBy } from "es-toolkit";
+import { range } from "es-toolkit";
 
-import { getTaskValues } from "#domain/task";
-import { createLocalCollection } from "#services/collections/createLocalCollection";
-import { createTaskService } from "#services/tasks/createTaskService";
+import { toInstant } from "#domain/common/calendar";
+import { listAttempts } from "#domain/attempts/results";
+import { getCompletionTime } from "#domain/tasks/occurrence";
+import { listOccurrences } from "#domain/tasks/taskSeries";
 
-import { buildSteps, buildTask } from "../../support/tasks.js";
 import {
-  createTestStorage,
-  throwStorageError,
-} from "../collections/testStorage.js";
+  buildAttempt,
+  buildRoutine,
+  buildSteps,
+  buildTask,
+  markAssigned,
+} from "../../support/tasks/tasks.js";
+import { createTaskDevice } from "./support/taskDevice.js";
 
-const ROUTINE = { dueDate: "2099-02-01", repeat: "weekly" };
+const TASK = { id: "walk", date: null };
+const TODAY = { id: "walk", date: "2027-02-10" };
+const NOW = toInstant(TODAY.date, "12:30");
 
-/** Stores one task with the id "walk". */
-async function createFixture(overrides) {
-  const { storage, keyValueStorage } = createTestStorage();
-  const collection = createLocalCollection({
-    storage,
-    name: "tasks",
-    shardCount: 4,
-  });
-  await collection.save(buildTask({ id: "walk", ...overrides }));
-  const service = createTaskService({ collection, userId: "client" });
-
-  function editTask(taskId, changes) {
-    const base = getTaskValues(collection.getRecord(taskId));
-    return service.editTask(taskId, { base, edited: { ...base, ...changes } });
-  }
-  const getTasks = () => sortBy(collection.getRecords(), ["id"]);
-  return { service, keyValueStorage, editTask, getTasks };
+async function createFixture(task) {
+  const device = await createTaskDevice();
+  device.clock.set(NOW);
+  await device.collections.tasks.save(task);
+  const getOccurrences = () => listOccurrences(device.getSeries());
+  return {
+    ...device,
+    getAttempts: () => listAttempts(getOccurrences()),
+    listDoneDates: () =>
+      getOccurrences()
+        .filter(getCompletionTime)
+        .map(({ date }) => date)
+        .sort(),
+  };
 }
+
+const createWithSteps = (steps) =>
+  createFixture(buildTask({ id: "walk", steps }));
 
 describe("steps", () => {
   test("50 ticks at once are all kept, and complete the task", async () => {
     const stepIds = range(50).map(String);
-    const { service, getTasks } = await createFixture({
-      steps: buildSteps(stepIds),
-    });
+    const { service, getItem } = await createWithSteps(buildSteps(stepIds));
 
     await Promise.all(
-      stepIds.map((stepId) => service.setStepDone("walk", stepId, true)),
+      stepIds.map((stepId) => service.setStepDone(TASK, stepId, true)),
     );
 
-    expect(getTasks()).toMatchObject([
-      { status: "done", steps: buildSteps(stepIds, stepIds) },
-    ]);
+    expect(getItem()).toMatchObject({
+      status: "done",
+      steps: buildSteps(stepIds, stepIds),
+    });
   });
 
   test("unticking a step of a done task opens it again", async () => {
-    const { service } = await createFixture({
-      steps: buildSteps(["a", "b"], ["a"]),
-    });
-    await service.setTaskDone("walk", true);
+    const { service, getItem } = await createWithSteps(
+      buildSteps(["a", "b"], ["a"]),
+    );
+    await service.setTaskDone(TASK, true);
 
-    const { task } = await service.setStepDone("walk", "a", false);
+    await service.setStepDone(TASK, "a", false);
 
-    expect(task).toMatchObject({ status: "open", completedAt: null });
+    expect(getItem()).toMatchObject({ status: "open", completedAt: null });
   });
 
   test("reopening a task with all steps ticked unticks the last", async () => {
     const steps = buildSteps(["a", "b"], ["a"]);
-    const { service } = await createFixture({ steps });
-    await service.setStepDone("walk", "b", true);
+    const { service, getItem } = await createWithSteps(steps);
+    await service.setStepDone(TASK, "b", true);
 
-    const { task } = await service.setTaskDone("walk", false);
+    await service.setTaskDone(TASK, false);
 
-    expect(task).toMatchObject({ status: "open", steps });
+    expect(getItem()).toMatchObject({ status: "open", steps });
   });
 
   test("a task with no steps is open until it is marked done", async () => {
-    const { service, editTask } = await createFixture({
-      steps: buildSteps(["a"]),
-    });
+    const { service, editTask, getItem } = await createWithSteps(
+      buildSteps(["a"]),
+    );
+    await editTask({ steps: [] });
+    expect(getItem().status).toBe("open");
 
-    const edit = await editTask("walk", { steps: [] });
-    const completion = await service.setTaskDone("walk", true);
+    await service.setTaskDone(TASK, true);
 
-    expect(edit.task.status).toBe("open");
-    expect(completion.task.status).toBe("done");
+    expect(getItem().status).toBe("done");
   });
 });
 
-describe("a repeating task", () => {
-  test("has a next instance with its assigner and unticked steps", async () => {
-    const steps = buildSteps(["a"]);
-    const { service, getTasks } = await createFixture({
-      ...ROUTINE,
-      assignedBy: "therapist",
-      steps,
-    });
+describe("a routine", () => {
+  test("that was missed, and is done before today's time, is done for today", async () => {
+    const { service, getItem, listReminders } = await createFixture(
+      buildRoutine({ dueTime: "13:00" }),
+    );
 
-    await service.setStepDone("walk", "a", true);
+    const { nextDate } = await service.setTaskDone(getItem(), true);
 
-    expect(getTasks()).toMatchObject([
-      { id: "walk", status: "done" },
-      { id: "walk_1", dueDate: "2099-02-08", assignedBy: "therapist", steps },
-    ]);
+    expect(nextDate).toBe("2027-02-11");
+    expect(listReminders()[0].fireAt).toBe(toInstant(nextDate, "13:00"));
   });
 
-  test("has one next instance after a double tap", async () => {
-    const { service, getTasks } = await createFixture(ROUTINE);
+  test("is unticked today after three missed days with ticks", async () => {
+    const steps = buildSteps(["a", "b", "c"]);
+    const { service, getItem } = await createFixture(buildRoutine({ steps }));
 
-    await Promise.all([
-      service.setTaskDone("walk", true),
-      service.setTaskDone("walk", true),
-    ]);
+    await service.setStepDone({ id: "walk", date: "2027-02-07" }, "a", true);
 
-    expect(getTasks()).toMatchObject([{ status: "done" }, { status: "open" }]);
+    expect(getItem()).toMatchObject({ dueDate: TODAY.date, steps });
   });
 
-  test("hides its next instance on Undo", async () => {
-    const { service, getTasks } = await createFixture(ROUTINE);
-    await service.setTaskDone("walk", true);
+  test("is due as usual after a tick with the clock a year ahead", async () => {
+    const { service, clock, getItem } = await createFixture(buildRoutine());
+    clock.set(toInstant("2028-02-10", "12:00"));
+    await service.setTaskDone(getItem(), true);
 
-    await service.setTaskDone("walk", false);
+    clock.set(NOW);
 
-    expect(getTasks()).toMatchObject([{ status: "open" }, { isHidden: true }]);
+    expect(getItem().dueDate).toBe(TODAY.date);
   });
 
-  test("has one up-to-date next instance after Undo, an edit and redo", async () => {
-    const { service, editTask, getTasks } = await createFixture(ROUTINE);
-    await service.setTaskDone("walk", true);
-    await service.setTaskDone("walk", false);
-    await editTask("walk", { dueDate: "2099-02-03" });
+  test("is done for today once its only unticked step is removed", async () => {
+    const { service, editTask, listDoneDates } = await createFixture(
+      buildRoutine({ steps: buildSteps(["a", "b"]) }),
+    );
+    await service.setStepDone(TODAY, "a", true);
 
-    await service.setTaskDone("walk", true);
+    await editTask({ steps: [{ id: "a", text: "a" }] });
 
-    expect(getTasks()).toMatchObject([
-      { status: "done" },
-      { isHidden: false, dueDate: "2099-02-10", repeat: "weekly" },
-    ]);
+    expect(listDoneDates()).toEqual([TODAY.date]);
   });
 
-  test("never hides a next instance that the user has edited", async () => {
-    const { service, editTask, getTasks } = await createFixture(ROUTINE);
-    await service.setTaskDone("walk", true);
-    await editTask("walk_1", { title: "Run" });
+  test("keeps the completion from before it got its repeat", async () => {
+    const { service, editTask, getItem, listDoneDates } = await createWithSteps(
+      [],
+    );
+    await service.setTaskDone(TASK, true);
 
-    await service.setTaskDone("walk", false);
+    await editTask({ dueDate: "2027-02-15", repeat: "weekly" });
+    await editTask({ title: "Run" });
 
-    expect(getTasks()[1]).toMatchObject({ title: "Run", isHidden: false });
+    expect(getItem().dueDate).toBe("2027-02-15");
+    expect(listDoneDates()).toEqual([TODAY.date]);
   });
+});
 
-  test("does not restore a next instance that was deleted", async () => {
-    const { service, getTasks } = await createFixture(ROUTINE);
-    await service.setTaskDone("walk", true);
-    await service.removeTask("walk_1");
-
-    await service.setTaskDone("walk", false);
-    await service.setTaskDone("walk", true);
-
-    expect(getTasks()).toMatchObject([{ id: "walk" }]);
-  });
-
-  test("leaves no hidden instance behind when it is deleted", async () => {
-    const { service, getTasks } = await createFixture(ROUTINE);
-    await service.setTaskDone("walk", true);
-    await service.setTaskDone("walk", false);
+describe("a removal", () => {
+  test("ends a routine, and a second one deletes its history", async () => {
+    const { service, collections, listDoneDates, listReminders } =
+      await createFixture(buildRoutine());
+    await service.setTaskDone(TODAY, true);
+    await service.removeTask("walk");
+    expect(listReminders()).toEqual([]);
+    expect(listDoneDates()).toEqual([TODAY.date]);
 
     await service.removeTask("walk");
 
-    expect(getTasks()).toEqual([]);
+    expect(collections.tasks.getRecords()).toEqual([]);
+    expect(collections.taskOccurrences.getRecords()).toEqual([]);
   });
 
-  test("has a next instance if it was done before it got its repeat", async () => {
-    const { service, editTask } = await createFixture();
-    await service.setTaskDone("walk", true);
+  test("leaves an assigned task for the therapist, without the client's words", async () => {
+    const task = markAssigned(buildTask({ id: "walk" }));
+    const { service, editTask, getSeries } = await createFixture(task);
+    await editTask({ title: "Secret", steps: [{ id: "a", text: "Secret" }] });
+    await service.saveAttempt(TASK, buildAttempt({ outcome: "Secret" }));
 
-    const { nextInstance } = await editTask("walk", ROUTINE);
+    await service.removeTask("walk");
 
-    expect(nextInstance.dueDate).toBe("2099-02-08");
+    expect(getSeries().task).toMatchObject({
+      title: task.title,
+      removedBy: "client",
+    });
+    expect(
+      JSON.stringify(getSeries(), (key, value) =>
+        key === "bases" ? null : value,
+      ),
+    ).not.toContain("Secret");
+  });
+});
+
+describe("an attempt", () => {
+  test("ticks the date of its prediction once it is finished", async () => {
+    const { service, clock, getItem, getAttempts, listDoneDates } =
+      await createFixture(buildRoutine());
+    await service.saveAttempt(TODAY, buildAttempt({ status: "planned" }));
+    expect(listDoneDates()).toEqual([]);
+    clock.set(toInstant("2027-02-11", "12:00"));
+
+    await service.saveAttempt(getItem(), buildAttempt(), getAttempts()[0]);
+
+    expect(getAttempts()).toMatchObject([{ status: "done" }]);
+    expect(listDoneDates()).toEqual([TODAY.date]);
   });
 
-  test("stays open if its next instance cannot be stored", async () => {
-    const { service, keyValueStorage, getTasks } = await createFixture(ROUTINE);
-    keyValueStorage.beforeWrite = jest
-      .fn()
-      .mockImplementationOnce(throwStorageError);
-
-    await expect(service.setTaskDone("walk", true)).rejects.toThrow(
-      "Storage failed",
+  test("that did not happen ends today's reminder without a tick", async () => {
+    const { service, listDoneDates, listReminders } = await createFixture(
+      buildRoutine({ dueTime: "20:00" }),
     );
 
-    expect(getTasks()).toMatchObject([{ status: "open" }]);
+    await service.saveAttempt(TODAY, buildAttempt({ status: "skipped" }));
+
+    expect(listDoneDates()).toEqual([]);
+    expect(listReminders()[0].id).toBe("walk@2027-02-11");
+  });
+
+  test("is stored once if it is saved twice", async () => {
+    const { service, getAttempts } = await createWithSteps([]);
+    const attempt = buildAttempt();
+
+    await service.saveAttempt(TASK, attempt);
+    await service.saveAttempt(TASK, attempt);
+
+    expect(getAttempts()).toHaveLength(1);
+  });
+
+  test("is refused after 50 on one date", async () => {
+    const { service } = await createFixture(buildRoutine());
+    await Promise.all(
+      range(50).map(() => service.saveAttempt(TODAY, buildAttempt())),
+    );
+
+    await expect(
+      service.saveAttempt(TODAY, buildAttempt()),
+    ).rejects.toMatchObject({ reason: "too-many-attempts" });
   });
 });
