@@ -6,7 +6,7 @@ import { Button } from "#components/buttons/Button";
 import { Chip } from "#components/inputs/Chip";
 import { ChipGroup } from "#components/inputs/ChipGroup";
 import { BottomSheet } from "#components/sheets/BottomSheet";
-import { addDays } from "#domain/calendar";
+import { addDays } from "#domain/common/calendar";
 import { useToday } from "#hooks/app/useClock";
 import { useFormatters } from "#hooks/locale/useFormatters";
 
@@ -39,7 +39,7 @@ export function DateRangeChip({ range: { startDate, endDate }, onPress }) {
 }
 
 /** A date that would invert the range moves the other bound with it. */
-export function DateRangeSheet({ isVisible, range, onChange, onClose }) {
+export function DateRangeSheet({ range, onChange, onClose }) {
   const { t } = useTranslation("journal");
   const today = useToday();
   const { startDate, endDate } = range;
@@ -67,11 +67,7 @@ export function DateRangeSheet({ isVisible, range, onChange, onClose }) {
   }
 
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={t("filters.dateRange")}
-      onClose={onClose}
-    >
+    <BottomSheet isVisible title={t("filters.dateRange")} onClose={onClose}>
       <ChipGroup label={t("filters.presets")}>
         {presets.map((preset) => (
           <Chip

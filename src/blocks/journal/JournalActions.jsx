@@ -9,7 +9,7 @@ import { Chip } from "#components/inputs/Chip";
 import { ROUTES } from "#constants/routes";
 import { useOpenRegistrationEditor } from "#hooks/journal/useOpenRegistrationEditor";
 
-// In points at a font scale of 1. Below it, a label would squeeze the title.
+// In points at a font scale of 1. Below it, the title has no room beside a label.
 const MIN_LABELLED_WIDTH = 360;
 
 /** The buttons beside the Journal's title. */

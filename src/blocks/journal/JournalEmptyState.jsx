@@ -1,17 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { Button } from "#components/buttons/Button";
 import { EmptyState } from "#components/states/EmptyState";
-import { ErrorState } from "#components/states/ErrorState";
-import { Skeleton } from "#components/states/Skeleton";
+import { LoadState } from "#components/states/LoadState";
+import { ROUTES } from "#constants/routes";
+import { useAppConfig } from "#hooks/app/useAppConfig";
 import { useOpenRegistrationEditor } from "#hooks/journal/useOpenRegistrationEditor";
+import { spacing } from "#styles/tokens";
 
-/** Says why the Journal has no rows. `journal` comes from useRegistrations. */
+/** The Journal's empty or load state. `journal` comes from useRegistrations. */
 export function JournalEmptyState({ journal }) {
   const { t } = useTranslation("journal");
+  const navigation = useNavigation();
   const { openNewRegistration } = useOpenRegistrationEditor();
-  const { registrations, status, isComplete, reload } = journal;
+  const { data: registrations, status, isComplete, retry } = journal;
+  const { isUpdateRequired } = useAppConfig();
 
+  // An outdated app never pulls, and FirstSyncNotice says so.
+  if (status === "ready" && !isComplete && isUpdateRequired) {
+    return null;
+  }
   if (status !== "loading" && registrations.length > 0) {
     return (
       <EmptyState
@@ -21,20 +32,31 @@ export function JournalEmptyState({ journal }) {
       />
     );
   }
-  if (status === "error") {
-    return <ErrorState message={t("readError")} onRetry={reload} />;
-  }
-  if (!isComplete) {
-    return <Skeleton rowCount={4} />;
-  }
   return (
-    <EmptyState
-      illustration="journal"
-      title={t("empty.title")}
-      message={t("empty.message")}
-      actionLabel={t("empty.action")}
-      actionIcon={Plus}
-      onActionPress={openNewRegistration}
-    />
+    <LoadState
+      status={status === "ready" && !isComplete ? "loading" : status}
+      errorMessage={t("readError")}
+      rowCount={4}
+      onRetry={retry}
+    >
+      <EmptyState
+        illustration="journal"
+        title={t("empty.title")}
+        message={t("empty.message")}
+        actionLabel={t("empty.action")}
+        actionIcon={Plus}
+        onActionPress={openNewRegistration}
+        style={styles.emptyState}
+      />
+      <Button
+        label={t("empty.import")}
+        variant="text"
+        onPress={() => navigation.navigate(ROUTES.IMPORT)}
+      />
+    </LoadState>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyState: { paddingBottom: spacing.sm },
+});

@@ -6,11 +6,19 @@ import { Stack } from "#components/containers/Stack";
 import { Chip } from "#components/inputs/Chip";
 import { ChipGroup } from "#components/inputs/ChipGroup";
 import { SearchField } from "#components/inputs/SearchField";
-import { REGISTRATION_TYPES } from "#domain/registration";
+import { REGISTRATION_TYPES } from "#domain/journal/registration";
 import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
 
-/** Edits `filters`, shaped like EMPTY_FILTERS. `onChange` gets all of them. */
-export function RegistrationFilters({ filters, onChange, hasSearch = true }) {
+/**
+ * Edits `filters`, shaped like EMPTY_FILTERS. `onChange` gets all of them.
+ * `children` are further chips.
+ */
+export function RegistrationFilters({
+  filters,
+  onChange,
+  hasSearch = true,
+  children,
+}) {
   const { t } = useTranslation("journal");
   const { getTypeLabel } = useRegistrationLabels();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -30,6 +38,7 @@ export function RegistrationFilters({ filters, onChange, hasSearch = true }) {
           range={filters}
           onPress={() => setIsSheetVisible(true)}
         />
+        {children}
         {REGISTRATION_TYPES.map((type) => (
           <Chip
             key={type}
@@ -41,12 +50,13 @@ export function RegistrationFilters({ filters, onChange, hasSearch = true }) {
           />
         ))}
       </ChipGroup>
-      <DateRangeSheet
-        isVisible={isSheetVisible}
-        range={filters}
-        onChange={updateFilters}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <DateRangeSheet
+          range={filters}
+          onChange={updateFilters}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </Stack>
   );
 }

@@ -6,7 +6,7 @@ import { AppText } from "#components/texts/AppText";
 import {
   groupRegistrationsByDay,
   selectNewestDays,
-} from "#domain/registrationDays";
+} from "#domain/journal/registrationDays";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { spacing } from "#styles/tokens";
 
@@ -35,13 +35,39 @@ function DayHeader({ date }) {
 }
 
 /**
+ * Without transitions, as with reduced motion, a covered screen has
+ * `display: "none"`. Its cells then measure 0, which would corrupt the offsets
+ * from which FlatList selects the rows to render.
+ */
+function ListCell({ onLayout, onFocusCapture, style, children }) {
+  function handleLayout(event) {
+    if (event.nativeEvent.layout.height > 0) {
+      onLayout?.(event);
+    }
+  }
+
+  return (
+    <View
+      onLayout={handleLayout}
+      onFocusCapture={onFocusCapture}
+      style={[style, styles.row]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/**
  * A virtualised list of `registrations`, grouped by day, newest first. Without
  * `onRegistrationPress`, each shows in full. `header`, `footer` and `empty` are
  * elements.
  */
 export function RegistrationList({
+  listRef,
   registrations,
+  searchText,
   onRegistrationPress,
+  onReplyPress,
   onEndReached,
   header,
   footer,
@@ -61,16 +87,18 @@ export function RegistrationList({
     [newestRegistrations],
   );
   const renderRow = useCallback(
-    ({ item: row }) => (
-      <View style={styles.row}>
-        {isDateRow(row) ? (
-          <DayHeader date={row} />
-        ) : (
-          <RegistrationCard registration={row} onPress={onRegistrationPress} />
-        )}
-      </View>
-    ),
-    [onRegistrationPress],
+    ({ item: row }) =>
+      isDateRow(row) ? (
+        <DayHeader date={row} />
+      ) : (
+        <RegistrationCard
+          registration={row}
+          searchText={searchText}
+          onPress={onRegistrationPress}
+          onReplyPress={onReplyPress}
+        />
+      ),
+    [searchText, onRegistrationPress, onReplyPress],
   );
 
   function handleEndReached() {
@@ -82,14 +110,16 @@ export function RegistrationList({
 
   return (
     <FlatList
+      ref={listRef}
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={getRowKey}
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
       onEndReached={handleEndReached}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.row}
+      ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
       keyboardDismissMode="on-drag"
@@ -106,5 +136,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   row: { paddingBottom: spacing.sm },
-  dayHeader: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  header: { paddingBottom: spacing.xs },
+  dayHeader: {
+    marginBottom: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+  },
 });

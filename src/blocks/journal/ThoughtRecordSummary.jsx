@@ -5,7 +5,7 @@ import { Row } from "#components/containers/Row";
 import { Stack } from "#components/containers/Stack";
 import { MoodBadge } from "#components/mood/MoodBadge";
 import { AppText } from "#components/texts/AppText";
-import { THOUGHT_RECORD_TEXT_FIELDS } from "#domain/registration";
+import { THOUGHT_RECORD_TEXT_FIELDS } from "#domain/journal/registration";
 import { getTintStyle } from "#styles/themes";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";

@@ -11,7 +11,9 @@ export function useOpenRegistrationEditor() {
       navigation.navigate(ROUTES.REGISTRATION_EDITOR, params);
     return {
       openNewRegistration: () => openEditor({}),
-      openWithMood: (mood) => openEditor({ mood }),
+      openWithFields: (initialFields) => openEditor({ initialFields }),
+      openThoughtRecord: ({ id }) =>
+        openEditor({ registrationId: id, opensThoughtRecord: true }),
       openRegistration: ({ id }) => openEditor({ registrationId: id }),
     };
   }, [navigation]);

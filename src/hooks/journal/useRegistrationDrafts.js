@@ -2,16 +2,29 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { isNewRegistration } from "#domain/registrationForm";
-import { useUserServices } from "#hooks/app/useUserServices";
-import { useRecord } from "#hooks/collections/useRecord";
+import { createId } from "#domain/common/ids";
 import {
-  createBlankDraft,
-  createDraft,
-  findDraft,
-  removeDraft,
-  selectDrafts,
+  createBlankRegistration,
+  isNewRegistration,
+} from "#domain/journal/registrationForm";
+import { useClientServices } from "#hooks/app/useClientServices";
+import { useRecord } from "#hooks/collections/useRecord";
+import { useDraft } from "#hooks/drafts/useDraft";
+import {
+  findDraftOriginal,
+  getRegistrationDraftKey,
+  selectDraftOriginals,
 } from "#services/journal/registrationDrafts";
+
+export function createBlankOriginal({ userId, clock }, initialFields) {
+  const now = clock.getInstant();
+  return createBlankRegistration({
+    id: createId(),
+    clientId: userId,
+    now,
+    ...initialFields,
+  });
+}
 
 /**
  * Returns the `original` of each stored draft, newest first. Typing changes
@@ -19,47 +32,57 @@ import {
  */
 export function useDraftOriginals() {
   return useStore(
-    useUserServices().drafts.store,
-    useShallow((draftsByKey) =>
-      selectDrafts(draftsByKey).map(({ original }) => original),
-    ),
+    useClientServices().drafts.store,
+    useShallow(selectDraftOriginals),
   );
 }
 
+export function useRegistrationDraft(registrationId) {
+  return useDraft(getRegistrationDraftKey(registrationId));
+}
+
 /**
- * Returns the `draft` that the editor starts from; later changes to the record
+ * Returns the `original` that the editor starts from; later changes to the record
  * do not replace it. It is null while the record is absent or not loaded.
  * `discardDraft` starts over, and increments `resetCount`.
  */
-export function useInitialDraft({ registrationId, mood }) {
-  const services = useUserServices();
-  const { record, status, reload } = useRecord(
-    services.collections.registrations,
-    registrationId,
-  );
+export function useEditorOriginal({ registrationId, initialFields }) {
+  const services = useClientServices();
+  const {
+    data: record,
+    status,
+    retry,
+  } = useRecord(services.collections.registrations, registrationId);
   const [state, setState] = useState(() => {
-    const storedDraft = findDraft(services, { registrationId, mood });
-    const blankDraft = registrationId ? null : createBlankDraft(services, mood);
+    const draftOriginal = findDraftOriginal(services, {
+      registrationId,
+      initialFields,
+    });
+    const blankOriginal = registrationId
+      ? null
+      : createBlankOriginal(services, initialFields);
     return {
-      draft: storedDraft ?? blankDraft,
-      isRestored: storedDraft !== null,
+      original: draftOriginal ?? blankOriginal,
+      isRestored: draftOriginal !== null,
       resetCount: 0,
     };
   });
 
-  if (!state.draft && record) {
-    setState({ ...state, draft: createDraft(record) });
+  if (!state.original && record) {
+    setState({ ...state, original: record });
   }
 
   function discardDraft() {
-    const { original } = state.draft;
-    removeDraft(services, original.id);
+    const { original } = state;
+    services.drafts.removeDraft(getRegistrationDraftKey(original.id));
     setState({
-      draft: isNewRegistration(original) ? createBlankDraft(services) : null,
+      original: isNewRegistration(original)
+        ? createBlankOriginal(services)
+        : null,
       isRestored: false,
       resetCount: state.resetCount + 1,
     });
   }
 
-  return { ...state, status, reload, discardDraft };
+  return { ...state, status, retry, discardDraft };
 }

@@ -1,48 +1,49 @@
-import { useNavigation } from "@react-navigation/native";
-import { noop } from "es-toolkit";
 import { useMemo } from "react";
 import { Keyboard } from "react-native";
 
-import { createRegistrationFormSchema } from "#domain/registrationForm";
-import { useUserServices } from "#hooks/app/useUserServices";
-import { useSchemaForm } from "#hooks/forms/useSchemaForm";
+import {
+  createRegistrationFormSchema,
+  getFormValues,
+} from "#domain/journal/registrationForm";
+import { useClock } from "#hooks/app/useClock";
+import { useReportError } from "#hooks/app/useReportError";
+import { useDraftForm } from "#hooks/drafts/useDraftForm";
 import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
 import {
   useDeleteRegistration,
   useSaveRegistration,
 } from "#hooks/journal/useRegistrationWrites";
-import { removeDraft, storeDraft } from "#services/journal/registrationDrafts";
-
-const getNow = () => new Date().toISOString();
+import { getRegistrationDraftKey } from "#services/journal/registrationDrafts";
 
 /**
  * Returns the editor's form, which stores each change as a draft. Once a write
  * is on disk, `onFinish` receives "saved" or "deleted".
  */
-export function useRegistrationForm({ draft, onFinish }) {
-  const services = useUserServices();
-  const navigation = useNavigation();
+export function useRegistrationForm({ original, onFinish }) {
+  const reportError = useReportError();
+  const getNow = useClock().getInstant;
   const { getFeelingLabel } = useRegistrationLabels();
-  const saveMutation = useSaveRegistration();
+  const saveMutation = useSaveRegistration(original);
   const deleteMutation = useDeleteRegistration();
-  const { original } = draft;
   const schema = useMemo(
     () => createRegistrationFormSchema({ original, getNow, getFeelingLabel }),
-    [original, getFeelingLabel],
+    [original, getNow, getFeelingLabel],
   );
+  const { form, closeDraft } = useDraftForm({
+    draftKey: getRegistrationDraftKey(original.id),
+    schema,
+    defaultValues: getFormValues(original),
+    toDraft: (values) => ({ original, values }),
+    // Validity depends on the clock, so each press of Save validates again.
+    canSubmitWhenInvalid: true,
+    onSubmit: handleSubmit,
+  });
 
   function finishEditing(mutation, registration, outcome) {
     // Unlike `onSuccess`, the promise also settles after the editor has closed.
     mutation
       .mutateAsync(registration, { onSuccess: () => onFinish(outcome) })
-      .then(() => removeDraft(services, original.id), noop);
-  }
-
-  function handleChange({ formApi }) {
-    // A keyboard can commit a correction while the finished editor slides away.
-    if (navigation.isFocused()) {
-      storeDraft(services, { original, values: formApi.state.values });
-    }
+      .then(closeDraft, (error) => reportError("journal.write", error));
   }
 
   function handleSubmit(registration) {
@@ -53,15 +54,6 @@ export function useRegistrationForm({ draft, onFinish }) {
   function deleteOriginal() {
     finishEditing(deleteMutation, original, "deleted");
   }
-
-  const form = useSchemaForm({
-    schema,
-    defaultValues: draft.values,
-    // Validity depends on the clock, so each press of Save validates again.
-    canSubmitWhenInvalid: true,
-    listeners: { onChange: handleChange },
-    onSubmit: handleSubmit,
-  });
 
   return { form, saveMutation, deleteMutation, deleteOriginal };
 }

@@ -2,7 +2,7 @@ import { memoize, upperFirst } from "es-toolkit";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BUILT_IN_FEELINGS } from "#domain/feelings";
+import { BUILT_IN_FEELINGS } from "#domain/journal/feelings";
 
 /** Returns functions that name a type and a feeling in the user's language. */
 export function useRegistrationLabels() {

@@ -1,47 +1,26 @@
 import { useMutation } from "@tanstack/react-query";
-import { useSyncExternalStore } from "react";
 
-import { useUserServices } from "#hooks/app/useUserServices";
-import {
-  countPendingUnshares,
-  deleteRegistration,
-  isSharedOnServer,
-  saveRegistration,
-} from "#services/journal/registrationWrites";
+import { useClientServices } from "#hooks/app/useClientServices";
 
-export function useSaveRegistration() {
-  const services = useUserServices();
+/** `original` is the registration as its editor opened it. */
+export function useSaveRegistration(original) {
+  const { registrations } = useClientServices().collections;
+  const base = original?.revision === undefined ? undefined : original;
   return useMutation({
-    mutationFn: (registration) => saveRegistration(services, registration),
+    mutationFn: (registration) => registrations.save(registration, { base }),
   });
 }
 
+/** `revision` is the one that the user saw, so a later edit survives. */
 export function useDeleteRegistration() {
-  const services = useUserServices();
+  const { registrations } = useClientServices().collections;
   return useMutation({
-    mutationFn: (registration) => deleteRegistration(services, registration),
+    mutationFn: ({ id, revision }) => registrations.remove(id, { revision }),
   });
 }
 
 /** Queues a registration whose sync failed, by id, for another push. */
 export function useRetryRegistrationSync() {
-  const { registrations } = useUserServices().collections;
+  const { registrations } = useClientServices().collections;
   return useMutation({ mutationFn: (id) => registrations.retry(id) });
-}
-
-export function useIsSharedOnServer(registrationId) {
-  const services = useUserServices();
-  return useSyncExternalStore(
-    services.collections.registrations.subscribe,
-    () => isSharedOnServer(services, registrationId),
-  );
-}
-
-/** Counts what is private or deleted here, but still shared on the server. */
-export function usePendingUnshareCount() {
-  const services = useUserServices();
-  return useSyncExternalStore(
-    services.collections.registrations.subscribe,
-    () => countPendingUnshares(services),
-  );
 }

@@ -1,18 +1,13 @@
 import { useMemo } from "react";
-import { useStore } from "zustand";
 
-import { suggestFeelings } from "#domain/feelings";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { suggestFeelings } from "#domain/journal/feelings";
+import { useRegistrationsSnapshot } from "#hooks/journal/useRegistrationsSnapshot";
 
-/**
- * Returns the feelings to offer, most used first. They are ranked once the
- * journal has loaded, and not again: no chip moves at a sync or a save.
- */
-export function useSuggestedFeelings() {
-  const { store, getRecords } = useUserServices().collections.registrations;
-  const isLoading = useStore(store, ({ status }) => status === "loading");
+/** Returns the feelings to offer at `mood`, which may be undefined. */
+export function useSuggestedFeelings(mood) {
+  const registrations = useRegistrationsSnapshot();
   return useMemo(
-    () => suggestFeelings(isLoading ? [] : getRecords()),
-    [isLoading, getRecords],
+    () => suggestFeelings(registrations, mood),
+    [registrations, mood],
   );
 }

@@ -1,42 +1,47 @@
-import { useTranslation } from "react-i18next";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 
 import { UnreadMessagesCard } from "#blocks/chat/UnreadMessagesCard";
+import { RelaxationLinks } from "#blocks/relaxation/RelaxationLinks";
+import { GreetingCard } from "#blocks/home/GreetingCard";
+import { HomeOffer } from "#blocks/home/HomeOffer";
+import { TodayRegistrations } from "#blocks/home/TodayRegistrations";
 import { WeekMoodCard } from "#blocks/insights/WeekMoodCard";
-import { MoodPromptCard } from "#blocks/journal/MoodPromptCard";
+import { DraftNotice } from "#blocks/journal/DraftNotice";
+import { JournalErrorNotice } from "#blocks/journal/JournalErrorNotice";
+import { PendingUnshareNotice } from "#blocks/journal/PendingUnshareNotice";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { SuggestedArticleCard } from "#blocks/library/SuggestedArticleCard";
-import { AppLockOfferCard } from "#blocks/lock/AppLockOfferCard";
+import { NoticeList } from "#blocks/notices/NoticeList";
+import { ProgressLink } from "#blocks/progress/ProgressLink";
+import { OrphanedDrafts } from "#blocks/sessionNotes/OrphanedDrafts";
 import {
   LiveSessionCard,
   NextSessionCard,
 } from "#blocks/sessions/NextSessionCard";
-import { OrphanedDrafts } from "#blocks/sessions/OrphanedDrafts";
 import { TodayTasksCard } from "#blocks/tasks/TodayTasksCard";
-import { getDayPart, toDeviceDate, toDeviceTime } from "#domain/calendar";
-import { useCurrentMinute } from "#hooks/app/useClock";
-import { useFormatters } from "#hooks/locale/useFormatters";
-import { useProfile } from "#hooks/profile/useProfile";
 
 export function HomeScreen() {
-  const { t } = useTranslation("home");
-  const { formatLongDate } = useFormatters();
-  const [{ displayName }] = useProfile();
-  const now = useCurrentMinute();
-  const dayPart = getDayPart(toDeviceTime(now));
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   return (
-    <ScreenLayout
-      title={t(`greetings.${dayPart}`, { name: displayName })}
-      subtitle={formatLongDate(toDeviceDate(now))}
-    >
+    <ScreenLayout scrollRef={scrollRef}>
+      <NoticeList />
       <LiveSessionCard />
-      <MoodPromptCard />
-      <TodayTasksCard />
-      <NextSessionCard />
-      <OrphanedDrafts />
+      <GreetingCard />
       <UnreadMessagesCard />
-      <AppLockOfferCard />
+      <NextSessionCard />
+      <JournalErrorNotice />
+      <PendingUnshareNotice />
+      <DraftNotice />
+      <OrphanedDrafts />
+      <TodayRegistrations />
+      <TodayTasksCard />
       <WeekMoodCard />
+      <ProgressLink />
+      <HomeOffer />
+      <RelaxationLinks />
       <SuggestedArticleCard />
     </ScreenLayout>
   );

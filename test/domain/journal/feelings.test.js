@@ -2,7 +2,7 @@ import {
   BUILT_IN_FEELINGS,
   normalizeFeelings,
   suggestFeelings,
-} from "#domain/feelings";
+} from "#domain/journal/feelings";
 
 test('treats "Tired" and "tired " as one feeling', () => {
   expect(normalizeFeelings(["Tired", "tired ", " "])).toEqual(["tired"]);
@@ -20,4 +20,18 @@ test("suggests the most used feelings first, the user's own included", () => {
 
   expect(suggestions.slice(0, 2)).toEqual(["wistful", "numb"]);
   expect(suggestions).toHaveLength(BUILT_IN_FEELINGS.length + 1);
+});
+
+test("suggests first what the user felt at a similar mood, then what fits it", () => {
+  const registrations = [
+    { mood: 8, feelings: ["happy"] },
+    { mood: 8, feelings: ["happy"] },
+    { mood: 4, feelings: ["wistful"] },
+  ];
+
+  expect(suggestFeelings(registrations, 3).slice(0, 3)).toEqual([
+    "wistful",
+    "sad",
+    "anxious",
+  ]);
 });

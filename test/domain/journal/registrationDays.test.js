@@ -1,22 +1,25 @@
 import fc from "fast-check";
 
-import { getRegistrationDate, getRegistrationTime } from "#domain/registration";
+import {
+  getRegistrationDate,
+  getRegistrationTime,
+} from "#domain/journal/registration";
 import {
   groupRegistrationsByDay,
   selectNewestDays,
-} from "#domain/registrationDays";
+} from "#domain/journal/registrationDays";
 
-import { buildRegistration } from "../../support/registrations.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
 
-function buildAt(time, utcOffsetMinutes) {
+function buildRegistrationWithOffset(time, utcOffsetMinutes) {
   const occurredAt = new Date(time).toISOString();
   return buildRegistration({ occurredAt, utcOffsetMinutes });
 }
 
 test("orders days and their registrations newest first", () => {
-  const morning = buildAt("2027-02-10T08:00Z", 0);
-  const evening = buildAt("2027-02-10T20:00Z", 0);
-  const nextDay = buildAt("2027-02-11T08:00Z", 0);
+  const morning = buildRegistrationWithOffset("2027-02-10T08:00Z", 0);
+  const evening = buildRegistrationWithOffset("2027-02-10T20:00Z", 0);
+  const nextDay = buildRegistrationWithOffset("2027-02-11T08:00Z", 0);
 
   expect(groupRegistrationsByDay([morning, nextDay, evening])).toEqual([
     { date: "2027-02-11", registrations: [nextDay] },
@@ -26,9 +29,9 @@ test("orders days and their registrations newest first", () => {
 
 test("lists each day once after travel across the date line", () => {
   const days = groupRegistrationsByDay([
-    buildAt("2027-02-10T20:00+09:00", 540),
-    buildAt("2027-02-11T00:30+09:00", 540),
-    buildAt("2027-02-10T22:30-08:00", -480),
+    buildRegistrationWithOffset("2027-02-10T20:00+09:00", 540),
+    buildRegistrationWithOffset("2027-02-11T00:30+09:00", 540),
+    buildRegistrationWithOffset("2027-02-10T22:30-08:00", -480),
   ]);
 
   expect(days.map(({ date }) => date)).toEqual(["2027-02-11", "2027-02-10"]);
@@ -40,7 +43,10 @@ test("the recorded date, time and offset identify the instant", () => {
 
   fc.assert(
     fc.property(epochMinutes, offsets, (epochMinute, offset) => {
-      const registration = buildAt(epochMinute * 60_000, offset);
+      const registration = buildRegistrationWithOffset(
+        epochMinute * 60_000,
+        offset,
+      );
       const date = getRegistrationDate(registration);
       const time = getRegistrationTime(registration);
 
@@ -53,14 +59,20 @@ test("the recorded date, time and offset identify the instant", () => {
 });
 
 describe("selectNewestDays", () => {
-  // The range spans a month's start, where a local date and a UTC date differ.
+  // The ages span a window's start, where a local date and a UTC date differ.
   const registrationsArbitrary = fc.array(
     fc
       .tuple(
         fc.integer({ min: Date.UTC(2027, 0, 29), max: Date.UTC(2027, 1, 3) }),
+        fc.constantFrom(0, 30, 120, 5000),
         fc.integer({ min: -840, max: 840 }),
       )
-      .map(([time, utcOffsetMinutes]) => buildAt(time, utcOffsetMinutes)),
+      .map(([time, ageDays, utcOffsetMinutes]) =>
+        buildRegistrationWithOffset(
+          time - ageDays * 86_400_000,
+          utcOffsetMinutes,
+        ),
+      ),
     { maxLength: 30, size: "max" },
   );
 

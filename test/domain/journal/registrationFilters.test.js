@@ -1,9 +1,11 @@
+import { normalizeSearchText } from "#domain/common/text";
 import {
   EMPTY_FILTERS,
   filterRegistrations,
-} from "#domain/registrationFilters";
+} from "#domain/journal/registrationFilters";
+import { getPreviewTexts } from "#domain/journal/registrationSearch";
 
-import { buildRegistration } from "../../support/registrations.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
 
 const getFeelingLabel = (feeling) => (feeling === "tired" ? "Moe" : feeling);
 
@@ -11,7 +13,7 @@ function isMatch(fields, filters) {
   const matches = filterRegistrations(
     [buildRegistration(fields)],
     { ...EMPTY_FILTERS, ...filters },
-    getFeelingLabel,
+    { getFeelingLabel, getActivityLabel: () => "Choir" },
   );
   return matches.length === 1;
 }
@@ -36,6 +38,14 @@ test.each([
   ["café", { text: "At the CAFE" }],
   ["  dunes walked ", { text: "Walked along the dunes" }],
   ["can't", { text: "I can’t sleep" }],
+  ["soren", { text: "Called Søren" }],
+  ["lodz", { text: "Back in Łódź" }],
+  ["strasse", { text: "Hauptstraße" }],
+  ["STRAẞE", { text: "Hauptstrasse" }],
+  ["cant", { text: "I can’t sleep" }],
+  ["can’t", { text: "I cant sleep" }],
+  ["‘dunes’", { text: "Walked along the dunes" }],
+  ["choir", { activities: ["id"] }],
   ["(.*", { text: "Literally (.* here" }],
   ["tram", { situation: "Crowded tram" }],
   ["moe", { feelings: ["tired"] }],
@@ -58,4 +68,51 @@ test("a search match must also have the chosen type", () => {
 
   expect(isMatch({ text: "A swim", type: "behaviour" }, filters)).toBe(true);
   expect(isMatch({ text: "A swim", type: "thought" }, filters)).toBe(false);
+});
+
+test.each([
+  ["can't", "I can go to town"],
+  ["I'm", "No time"],
+])("the search %j does not find %j", (searchText, text) => {
+  expect(isMatch({ text }, { searchText })).toBe(false);
+});
+
+test("400 kB of combining marks reach `normalize` only in short runs", () => {
+  const normalizeSpy = jest.spyOn(String.prototype, "normalize");
+
+  const text = normalizeSearchText(`a${"\u0301\u0316".repeat(100_000)}`);
+
+  const inputLengths = normalizeSpy.mock.contexts.map(({ length }) => length);
+  normalizeSpy.mockRestore();
+  expect(text).toBe("a");
+  expect(Math.max(...inputLengths)).toBe(64);
+});
+
+describe("a preview", () => {
+  const LONG_TEXT = `${"Some filler.\n".repeat(50)}Then I met Søren again.`;
+  const EXCERPT = "… filler. Then I met Søren again.";
+
+  test.each([
+    [{ text: LONG_TEXT }, { text: EXCERPT }],
+    [{ text: "I met Søren." }, { text: "I met Søren." }],
+    [
+      { text: "Fine", situation: LONG_TEXT },
+      { text: "Fine", situation: EXCERPT },
+    ],
+    [{ thoughtRecord: { evidenceFor: LONG_TEXT } }, { text: EXCERPT }],
+  ])("starts near the hit, case %#", (fields, expected) => {
+    expect(getPreviewTexts(buildRegistration(fields), "soren")).toMatchObject(
+      expected,
+    );
+  });
+});
+
+test.each([
+  ["ØŁß Zoë’s", "olss zoe's"],
+  ["Ήρεμα", "ηρεμα"],
+  ["Всё 晚上 🙂", "все 晚上 🙂"],
+])("folds %s at every position of a long text", (text, expectedText) => {
+  expect(normalizeSearchText(`${text}. `.repeat(300))).toBe(
+    `${expectedText}. `.repeat(300),
+  );
 });

@@ -1,16 +1,16 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.cjs */
+/** @jest-environment ./test/support/setup/timeZoneEnvironment.cjs */
 import {
   getRegistrationDate,
   getRegistrationTime,
   registrationSchema,
-} from "#domain/registration";
+} from "#domain/journal/registration";
 import {
   createBlankRegistration,
   createRegistrationFormSchema,
   getFormValues,
-} from "#domain/registrationForm";
+} from "#domain/journal/registrationForm";
 
-import { buildRegistration } from "../../support/registrations.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
 
 const NOW = "2027-04-01T12:00:30.000Z";
 const LABELS = { tired: "Moe", irritated: "Geïrriteerd" };
@@ -21,10 +21,14 @@ const ANSWERS = {
   moodAfter: null,
 };
 
-function parseForm(changes, original = buildRegistration({ occurredAt: NOW })) {
+function parseForm(
+  changes,
+  original = buildRegistration({ occurredAt: NOW }),
+  now = NOW,
+) {
   const { data, error } = createRegistrationFormSchema({
     original,
-    getNow: () => NOW,
+    getNow: () => now,
     getFeelingLabel: (feeling) => LABELS[feeling] ?? feeling,
   }).safeParse({ ...getFormValues(original), ...changes });
   const errors = (error?.issues ?? []).map(({ path, message }) => [
@@ -34,13 +38,13 @@ function parseForm(changes, original = buildRegistration({ occurredAt: NOW })) {
   return { registration: data, errors: Object.fromEntries(errors) };
 }
 
-function recordAt(now) {
+function submitRegistrationAt(now) {
   const blank = createBlankRegistration({ id: "id", clientId: "client", now });
-  return parseForm({ mood: "5", text: "Hello" }, blank).registration;
+  return parseForm({ mood: "5", text: "Hello" }, blank, now).registration;
 }
 
 test("produces exactly the stored fields, shared by default", () => {
-  const registration = recordAt(NOW);
+  const registration = submitRegistrationAt(NOW);
 
   expect(registration).toStrictEqual(registrationSchema.parse(registration));
   expect(registration).toMatchObject({ occurredAt: NOW, isPrivate: false });
@@ -62,7 +66,7 @@ test.each([
 });
 
 test("refuses text of only spaces without a feeling", () => {
-  expect(parseForm({ text: " \n " }).errors).toEqual({ text: "empty" });
+  expect(parseForm({ text: " \n " }).errors).toEqual({ content: "empty" });
 });
 
 test("accepts blank text and a blank situation with a feeling", () => {
@@ -95,9 +99,9 @@ test("reports every invalid field at once", () => {
   });
 
   expect(Object.keys(errors).sort()).toEqual([
+    "content",
     "mood",
     "situation",
-    "text",
     "timestamp",
   ]);
 });
@@ -147,7 +151,7 @@ describe("timestamp", () => {
   test("is 10 February when saved at 06:15 that day in Tokyo", () => {
     globalThis.setTimeZone("Asia/Tokyo");
 
-    const registration = recordAt("2027-02-09T21:15:00.000Z");
+    const registration = submitRegistrationAt("2027-02-09T21:15:00.000Z");
 
     expect(getRegistrationDate(registration)).toBe("2027-02-10");
     expect(getRegistrationTime(registration)).toBe("06:15");
@@ -157,7 +161,10 @@ describe("timestamp", () => {
     "stays in Los Angeles time when saved as %s in Berlin",
     (time) => {
       globalThis.setTimeZone("America/Los_Angeles");
-      const original = recordAt("2027-02-11T06:30:00.000Z");
+      const original = {
+        ...submitRegistrationAt("2027-02-11T06:30:00.000Z"),
+        revision: 1,
+      };
       globalThis.setTimeZone("Europe/Berlin");
       const timestamp = { date: "2027-02-10", time };
 

@@ -1,108 +1,142 @@
-import { fireEvent } from "@testing-library/react-native";
+import { act, fireEvent } from "@testing-library/react-native";
 
-import { addDays, toDeviceDate } from "#domain/calendar";
+import { addDays, toDeviceDate } from "#domain/common/calendar";
 
 import {
-  launchJournal,
-  openRegistration,
-  readRegistrations,
+  renderJournal,
+  renderRegistrationEditor,
   saveRegistration,
   startRegistration,
   TEXT_LABEL,
-} from "../../support/journal.js";
+  waitForTextRemoval,
+} from "../../support/journal/journal.js";
 
-async function saveAndReadDocuments({ app, client }) {
+async function saveAndListRecords(app) {
   await saveRegistration(app);
-  await app.openTab("Journal");
-  await app.findByText("Synced");
-  return readRegistrations(client);
+  return app.listRecords("registrations");
 }
 
-test("records a mood from Home in three taps", async () => {
-  const { app, client } = await launchJournal();
-  await app.openTab("Home");
-
-  await app.press("Mood 8 of 10");
-  await app.press("Calm");
-
-  expect(await saveAndReadDocuments({ app, client })).toMatchObject([
-    { mood: 8, feelings: ["calm"], text: "", isPrivate: false },
-  ]);
-});
-
-test("saves every field and a thought record with a skipped step", async () => {
-  const { app, client } = await launchJournal();
-  await startRegistration(app, { mood: "3", text: " I ruin everything " });
-  expect(app.queryByText("Work through this thought")).toBeNull();
+test("saves every field", async () => {
+  const app = await renderRegistrationEditor({
+    mood: "3",
+    text: " I ruin everything ",
+  });
 
   await app.press("Thought", "radio");
-  await app.press("Add your own");
-  await app.fill("Your own feeling", "Wistful");
-  await app.press("Add feeling");
-  await app.fill("Your own feeling", "tired ");
   await app.fill("Situation (optional)", "At work");
   await app.pickDateTime("Date", "2025-02-10");
   await app.pickDateTime("Time", "06:15");
   await app.press("Only for me", "switch");
-  await app.press("Work through this thought");
-  await app.fill("Evidence for", "I missed a deadline");
-  await app.press("Next");
-  await app.press("Next");
-  await app.fill("A more balanced thought", "It was one deadline");
-  await app.press("Next");
-  fireEvent.press(app.getAllByLabelText("Mood 6 of 10").at(-1));
-  await app.press("Done");
 
-  expect(await saveAndReadDocuments({ app, client })).toMatchObject([
+  expect(await saveAndListRecords(app)).toMatchObject([
     {
       type: "thought",
       mood: 3,
-      feelings: ["wistful", "tired"],
       text: "I ruin everything",
       situation: "At work",
       occurredAt: new Date("2025-02-10T06:15").toISOString(),
       isPrivate: true,
-      thoughtRecord: {
-        evidenceFor: "I missed a deadline",
-        evidenceAgainst: "",
-        balancedThought: "It was one deadline",
-        moodAfter: 6,
-      },
     },
   ]);
 });
 
-test("blocks invalid input with its cause, and cuts no text", async () => {
-  const { app } = await launchJournal();
-  const longText = "a".repeat(5001);
-  await startRegistration(app, { text: longText });
-  await app.pickDateTime("Date", addDays(toDeviceDate(new Date()), 1));
+test("saves the user's own feelings, also one that was only typed", async () => {
+  const app = await renderRegistrationEditor({ text: "Entry" });
 
-  await app.press("Save");
+  await app.press("Add your own");
+  await app.fill("Your own feeling", "Wistful");
+  await app.press("Add feeling");
+  await app.fill("Your own feeling", "tired ");
 
-  expect(await app.findByText(/This text has 5,001 characters/)).toBeVisible();
-  expect(app.getByText(/This is in the future/)).toBeVisible();
-  expect(app.getByText(/Check: text, date and time/)).toBeVisible();
-  expect(app.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(longText);
-  await app.fill(TEXT_LABEL, "   ");
-  expect(await app.findByText(/Write a few words, or choose/)).toBeVisible();
+  expect(await saveAndListRecords(app)).toMatchObject([
+    { feelings: ["wistful", "tired"] },
+  ]);
+});
+
+test("offers a thought record only for a thought", async () => {
+  const app = await renderRegistrationEditor({ text: "I ruin everything" });
+  expect(app.queryByText("Work through this thought")).toBeNull();
+
+  await app.press("Thought", "radio");
+
+  expect(await app.findByText("Work through this thought")).toBeVisible();
+});
+
+describe("validation", () => {
+  const LONG_TEXT = "a".repeat(5001);
+  const pickFutureDate = (app) =>
+    app.pickDateTime("Date", addDays(toDeviceDate(new Date()), 2));
+
+  test("blocks a text that is too long, without truncating it", async () => {
+    const app = await renderRegistrationEditor({ text: LONG_TEXT });
+
+    await app.press("Save");
+
+    expect(
+      await app.findByText(/This text has 5,001 characters/),
+    ).toBeVisible();
+    expect(app.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(LONG_TEXT);
+  });
+
+  test("blocks a date in the future", async () => {
+    const app = await renderRegistrationEditor({ text: "Entry" });
+    await pickFutureDate(app);
+
+    await app.press("Save");
+
+    expect(await app.findByText(/This is in the future/)).toBeVisible();
+  });
+
+  test("asks for a feeling or a text after a mood alone, until one is given", async () => {
+    const app = await renderRegistrationEditor({ text: "" });
+
+    await app.press("Save");
+
+    expect(
+      await app.findByText("Choose a feeling or write something"),
+    ).toBeVisible();
+    expect(app.queryByText(/Check: /)).toBeNull();
+    await app.press("Calm");
+    expect(await saveAndListRecords(app)).toHaveLength(1);
+  });
+
+  test("lists every invalid field", async () => {
+    const app = await renderRegistrationEditor({ text: LONG_TEXT });
+    await pickFutureDate(app);
+
+    await app.press("Save");
+
+    expect(await app.findByText(/Check: text, date and time/)).toBeVisible();
+  });
+
+  test("reports a blank text as it is typed, after a blocked save", async () => {
+    const app = await renderRegistrationEditor({ text: LONG_TEXT });
+    await app.press("Save");
+    await app.findByText(/This text has 5,001 characters/);
+
+    await app.fill(TEXT_LABEL, "   ");
+
+    expect(
+      await app.findByText("Choose a feeling or write something"),
+    ).toBeVisible();
+  });
 });
 
 test("saves one registration after a double tap on Save", async () => {
-  const { app, client } = await launchJournal();
+  const app = await renderJournal();
   await startRegistration(app, { text: "Only once" });
   const saveButton = app.getByLabelText("Save");
 
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
 
-  await app.findByText("Synced");
-  expect(app.getAllByText("Only once")).toHaveLength(1);
-  expect(await readRegistrations(client)).toHaveLength(1);
+  await waitForTextRemoval(app, TEXT_LABEL);
+  expect(await app.findAllByText("Only once")).toHaveLength(1);
+  expect(app.listRecords("registrations")).toHaveLength(1);
 });
 
 test("keeps the text when the storage write throws", async () => {
-  const { app } = await launchJournal();
+  const app = await renderJournal();
   const { keyValueStorage } = app.adapters;
   keyValueStorage.beforeWrite = () => Promise.reject(new Error("Disk full"));
   await startRegistration(app, { text: "Do not lose this" });
@@ -115,81 +149,53 @@ test("keeps the text when the storage write throws", async () => {
   expect(await app.findByText("Do not lose this")).toBeVisible();
 });
 
-describe("drafts", () => {
-  test("Back says so when the draft could not be stored", async () => {
-    const { app } = await launchJournal();
-    app.adapters.keyValueStorage.beforeWrite = () =>
-      Promise.reject(new Error("Disk full"));
-    await startRegistration(app, { text: "Half a thought" });
+describe("a new registration that was started on Friday", () => {
+  const FRIDAY = new Date("2027-02-05T21:00").toISOString();
+  const MONDAY = new Date("2027-02-08T09:30").toISOString();
 
+  function startOnFriday() {
+    return renderRegistrationEditor(
+      { text: "Half a thought" },
+      { prepareDevice: ({ clock }) => clock.set(FRIDAY) },
+    );
+  }
+
+  async function resumeOnMonday(app) {
     await app.press("Back");
-
-    expect(await app.findByText(/cannot store the draft/)).toBeVisible();
-  });
-
-  test("a draft survives the Crisis link, Back and a restart, and is no entry", async () => {
-    const { app } = await launchJournal();
-    await startRegistration(app, { text: "Half a thought" });
-
-    await app.press("Need help now?");
-    await app.findByText(/do not use this app alone/);
-    await app.press("Back");
+    act(() => app.adapters.clock.set(MONDAY));
+    await app.press("New registration");
     await app.findByDisplayValue("Half a thought");
-    await app.press("Back");
-    expect(await app.findByText("No registrations yet")).toBeVisible();
-    expect(app.getByText(/Kept as a draft/)).toBeVisible();
-    const restartedApp = await app.restart();
-    await restartedApp.press("New registration");
+  }
 
-    expect(
-      await restartedApp.findByDisplayValue("Half a thought"),
-    ).toBeVisible();
+  test("is dated Monday when its draft is saved on Monday", async () => {
+    const app = await startOnFriday();
+
+    await resumeOnMonday(app);
+
+    expect(await saveAndListRecords(app)).toMatchObject([
+      { occurredAt: MONDAY },
+    ]);
   });
 
-  test("a mood recorded from Home leaves an existing draft unchanged", async () => {
-    const { app } = await launchJournal();
-    await startRegistration(app, { mood: "2", text: "Half a thought" });
-    await app.press("Back");
-    await app.openTab("Home");
+  test("shows and saves Monday when its editor stayed open", async () => {
+    const app = await startOnFriday();
 
-    await app.press("Mood 8 of 10");
-    await app.press("Calm");
-    await saveRegistration(app);
+    act(() => app.adapters.clock.set(MONDAY));
 
-    await app.press("Continue draft");
-    expect(await app.findByDisplayValue("Half a thought")).toBeVisible();
-    expect(app.getByLabelText("Mood")).toHaveDisplayValue("2");
+    expect(await app.findByText("09:30")).toBeVisible();
+    expect(await saveAndListRecords(app)).toMatchObject([
+      { occurredAt: MONDAY },
+    ]);
   });
 
-  test("an editor opened from Home's scale offers the existing draft", async () => {
-    const { app } = await launchJournal();
-    await startRegistration(app, { text: "Half a thought" });
-    await app.press("Back");
-    await app.openTab("Home");
-    await app.press("Mood 8 of 10");
-    await app.findByLabelText(TEXT_LABEL);
+  test("stays on Friday if the user picked that date", async () => {
+    const app = await startOnFriday();
+    await app.pickDateTime("Date", "2027-02-05");
 
-    await app.press("Continue draft");
+    await resumeOnMonday(app);
 
-    expect(await app.findByDisplayValue("Half a thought")).toBeVisible();
-    await saveRegistration(app);
-    expect(app.queryByText("Continue draft")).toBeNull();
-  });
-
-  test("discarding the draft of an edit restores the saved text", async () => {
-    const { app } = await launchJournal({
-      registrations: [{ text: "Saved text" }],
-    });
-    await openRegistration(app, "Saved text");
-    await app.fill(TEXT_LABEL, "Unsaved text");
-    await app.press("Back");
-    await openRegistration(app, "Saved text");
-    expect(app.getByLabelText(TEXT_LABEL)).toHaveDisplayValue("Unsaved text");
-
-    await app.press("Discard draft");
-    await app.press("Discard");
-
-    expect(await app.findByDisplayValue("Saved text")).toBeVisible();
-    expect(app.queryByText("Discard draft")).toBeNull();
+    expect(await saveAndListRecords(app)).toMatchObject([
+      { occurredAt: FRIDAY },
+    ]);
   });
 });

@@ -1,24 +1,32 @@
 import { inspect } from "node:util";
 
-import { waitFor } from "@testing-library/react-native";
+import { fireEvent } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { signOut } from "firebase/auth";
 
-import { createConnectedUsers } from "../../support/accounts.js";
+import {
+  createClient,
+  createConnectedUsers,
+} from "../../support/account/accounts.js";
+import { signInWithPassword } from "../../support/account/signIn.js";
+import { startServices } from "../../support/app/appServices.js";
+import { launchApp } from "../../support/app/launchApp.jsx";
+import { addTeardown } from "../../support/common/teardowns.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 import {
   addRegistration,
   launchJournal,
   openRegistration,
   readRegistrations,
   saveRegistration,
-  startRegistration,
   SHARD_KEY_PREFIX,
+  startRegistration,
+  storeRegistration,
   TEXT_LABEL,
   waitForTextRemoval,
   writeRegistrations,
-} from "../../support/journal.js";
-import { signInWithPassword } from "../../support/signIn.js";
-import { addTeardown } from "../../support/teardowns.js";
+} from "../../support/journal/journal.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
 
 // The rules deny each edit of this registration, for its `clientId`.
 const UNWRITABLE_REGISTRATION = { text: "Unwritable", clientId: "other" };
@@ -30,13 +38,19 @@ async function editText(app, previousText, text) {
 }
 
 test("finds a registration on a second device", async () => {
-  const { app, client } = await launchJournal();
-  await addRegistration(app, { text: "From the first phone" });
-  await app.findByText("Synced");
+  const client = await createClient();
+  const { collections } = (await startServices({ account: client }))
+    .clientServices;
+  await collections.registrations.save(
+    buildRegistration({ clientId: client.id, text: "From the first phone" }),
+  );
+  await waitUntil(() =>
+    expect(collections.registrations.getUnsyncedRecords()).toEqual([]),
+  );
 
-  const { app: secondApp } = await launchJournal({ client });
+  const { app } = await launchJournal({ client });
 
-  expect(secondApp.getByText("From the first phone")).toBeVisible();
+  expect(app.getByText("From the first phone")).toBeVisible();
 });
 
 test("keeps both texts when an edit arrives while the editor is open", async () => {
@@ -50,7 +64,7 @@ test("keeps both texts when an edit arrives while the editor is open", async () 
   await writeRegistrations(client, [
     { id: "entry", text: "Text from the tablet" },
   ]);
-  await waitFor(() =>
+  await waitUntil(() =>
     expect(writeSpy).toHaveBeenCalledWith(
       expect.stringContaining(SHARD_KEY_PREFIX),
       expect.anything(),
@@ -65,11 +79,12 @@ test("keeps both texts when an edit arrives while the editor is open", async () 
 });
 
 test("syncs 3 unsynced registrations after Auth drops the session", async () => {
-  const { app, client } = await launchJournal();
+  const client = await createClient();
+  const app = await launchApp({ account: client });
   const texts = range(3).map((index) => `Entry ${index}`);
   app.setOnline(false);
   for (const text of texts) {
-    await addRegistration(app, { text });
+    await storeRegistration(app, { text });
   }
 
   await signOut(app.firebase.auth);
@@ -78,7 +93,7 @@ test("syncs 3 unsynced registrations after Auth drops the session", async () => 
   await signInWithPassword(app, client);
   await app.openTab("Journal");
 
-  await waitFor(() => expect(app.getAllByText("Synced").length).toBe(3));
+  await waitUntil(() => expect(app.getAllByLabelText("Synced").length).toBe(3));
   const documents = await readRegistrations(client);
   expect(documents.map(({ text }) => text).sort()).toEqual(texts);
 });
@@ -139,7 +154,7 @@ test("leaves no registration text in raw storage or in console output", async ()
   await editText(app, "Unwritable", `A rejected ${secret}`);
   await app.findByText("Not synced. Retry");
   await addRegistration(app, { text: `A synced ${secret}` });
-  await app.findByText("Synced");
+  await app.findByLabelText("Synced");
   await startRegistration(app, { text: `A drafted ${secret}` });
   await app.close();
 
@@ -154,4 +169,34 @@ test("leaves no registration text in raw storage or in console output", async ()
   expect(writtenText).toContain("drafts");
   expect(writtenText).not.toContain(secret);
   expect(consoleText).not.toContain(secret);
+});
+
+test("syncs a thought record with a skipped step", async () => {
+  const client = await createClient();
+  const app = await launchApp({ account: client });
+  await startRegistration(app, { text: "I ruin everything" });
+  await app.press("Thought", "radio");
+
+  await app.press("Work through this thought");
+  await app.fill("Evidence for", "I missed a deadline");
+  await app.press("Next");
+  await app.press("Next");
+  await app.fill("A more balanced thought", "It was one deadline");
+  await app.press("Next");
+  fireEvent.press(app.getAllByLabelText("Mood 7 of 10").at(-1));
+  await app.press("Done");
+  await saveRegistration(app);
+
+  await waitUntil(async () =>
+    expect(await readRegistrations(client)).toMatchObject([
+      {
+        thoughtRecord: {
+          evidenceFor: "I missed a deadline",
+          evidenceAgainst: "",
+          balancedThought: "It was one deadline",
+          moodAfter: 7,
+        },
+      },
+    ]),
+  );
 });

@@ -1,4 +1,4 @@
-import { useField } from "@tanstack/react-form";
+import { useField, useStore } from "@tanstack/react-form";
 import { union, uniq, xor } from "es-toolkit";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Plus from "lucide-react-native/icons/plus";
@@ -10,12 +10,13 @@ import { Chip } from "#components/inputs/Chip";
 import { ChipGroup } from "#components/inputs/ChipGroup";
 import { Field } from "#components/inputs/Field";
 import { TextField } from "#components/inputs/TextField";
-import { addTypedFeelings } from "#domain/feelings";
-import { feelingsSchema } from "#domain/registration";
+import { addTypedFeelings } from "#domain/journal/feelings";
+import { feelingsSchema, moodSchema } from "#domain/journal/registration";
 import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
 import { useSuggestedFeelings } from "#hooks/journal/useSuggestedFeelings";
 
 const INITIAL_CHIP_COUNT = 8;
+const COMPACT_CHIP_COUNT = 6;
 
 /** Text that the user has not added yet is still saved with the form. */
 function OwnFeelingInput({ form, onAdd }) {
@@ -62,19 +63,24 @@ function OwnFeelingInput({ form, onAdd }) {
   );
 }
 
-export function FeelingsField({ form }) {
+/** Offers the feelings that fit the form's mood. `isCompact` omits typing one. */
+export function FeelingsField({ form, isCompact = false }) {
   const { t } = useTranslation("journal");
   const { getFeelingLabel } = useRegistrationLabels();
   const { state, handleChange } = useField({ form, name: "feelings" });
   const [issue] = state.meta.errors;
-  const suggestions = useSuggestedFeelings();
+  const mood = useStore(form.store, ({ values }) => Number(values.mood));
+  const suggestions = useSuggestedFeelings(moodSchema.safeParse(mood).data);
   // Chips are only appended, so a deselected one can be selected again.
   const [addedOptions, setAddedOptions] = useState(state.value);
   const [isInputVisible, setIsInputVisible] = useState(
     form.state.values.typedFeelings !== "",
   );
   const options = uniq([
-    ...suggestions.slice(0, INITIAL_CHIP_COUNT),
+    ...suggestions.slice(
+      0,
+      isCompact ? COMPACT_CHIP_COUNT : INITIAL_CHIP_COUNT,
+    ),
     ...addedOptions,
     ...state.value,
   ]);
@@ -104,7 +110,7 @@ export function FeelingsField({ form }) {
             onPress={() => setAddedOptions(allOptions)}
           />
         )}
-        {!isInputVisible && (
+        {!isInputVisible && !isCompact && (
           <Chip
             label={t("editor.addOwnFeeling")}
             icon={Plus}

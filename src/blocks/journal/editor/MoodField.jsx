@@ -1,19 +1,21 @@
 import { useField } from "@tanstack/react-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Row } from "#components/containers/Row";
 import { AppTextInput } from "#components/inputs/AppTextInput";
 import { Field } from "#components/inputs/Field";
 import { MoodScale } from "#components/mood/MoodScale";
-import { MAX_MOOD, MIN_MOOD } from "#domain/registration";
+import { MAX_MOOD, MIN_MOOD } from "#domain/journal/registration";
 import { fontFamilies, MIN_TOUCH_TARGET, spacing } from "#styles/tokens";
 
 const MIN_SCALE_WIDTH = 5 * MIN_TOUCH_TARGET + 4 * spacing.sm;
+const INPUT_WIDTH = 60;
 
 /** The mood, tapped on the scale or typed beside it. */
 export function MoodField({ form }) {
   const { t } = useTranslation("journal");
+  const { fontScale } = useWindowDimensions();
   const { state, handleChange } = useField({ form, name: "mood" });
   const [issue] = state.meta.errors;
   const error = issue && t(issue.message);
@@ -35,7 +37,7 @@ export function MoodField({ form }) {
           hasError={Boolean(error)}
           inputMode="numeric"
           selectTextOnFocus
-          containerStyle={styles.inputContainer}
+          containerStyle={{ flexGrow: 1, width: INPUT_WIDTH * fontScale }}
           style={styles.input}
         />
       </Row>
@@ -43,10 +45,9 @@ export function MoodField({ form }) {
   );
 }
 
-// The scale takes the spare width. On a narrow screen the input wraps below it.
+// The scale fills the remaining width. On a narrow screen the input wraps below it.
 const styles = StyleSheet.create({
   scale: { flexBasis: MIN_SCALE_WIDTH, flexGrow: 100 },
-  inputContainer: { flexGrow: 1, width: 60 },
   input: {
     fontFamily: fontFamilies.semibold,
     paddingHorizontal: spacing.xs,

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,31 +8,40 @@ import { DeleteButton } from "#blocks/journal/editor/DeleteButton";
 import { RegistrationFields } from "#blocks/journal/editor/RegistrationFields";
 import { SaveFooter } from "#blocks/journal/editor/SaveFooter";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { AgendaSwitch } from "#blocks/sessionRoom/AgendaSwitch";
+import { SharedCompletionNotice } from "#blocks/tasks/SharedCompletionNotice";
+import { useLinkedTask } from "#blocks/tasks/useLinkedTask";
 import { Button } from "#components/buttons/Button";
 import { Notice } from "#components/feedback/Notice";
 import { useToast } from "#components/feedback/Toast";
 import { ConfirmSheet } from "#components/sheets/ConfirmSheet";
-import { isNewRegistration } from "#domain/registrationForm";
-import { useHasDraftWriteFailed } from "#hooks/app/useDraft";
+import { isNewRegistration } from "#domain/journal/registrationForm";
+import { useHasDraftWriteFailed } from "#hooks/drafts/useDraft";
 import { useDraftOriginals } from "#hooks/journal/useRegistrationDrafts";
 import { useRegistrationForm } from "#hooks/journal/useRegistrationForm";
 import { useCloseScreen } from "#hooks/navigation/useCloseScreen";
 
-/** Edits `draft`. `isRestored` says that it holds earlier, unsaved input. */
-export function RegistrationEditor({ draft, isRestored, onDiscard }) {
+/** Edits the registration `original`. `isRestored` is true if it had a draft. */
+export function RegistrationEditor({
+  original,
+  isRestored,
+  opensThoughtRecord,
+  onDiscard,
+}) {
   const { t } = useTranslation("journal");
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const showToast = useToast();
+  const linkedTask = useRoute().params?.linkedTask;
+  const completeLinkedTask = useLinkedTask();
   const [isDiscardSheetVisible, setIsDiscardSheetVisible] = useState(false);
-  const { original } = draft;
   const isNew = isNewRegistration(original);
   const hasChanges = useDraftOriginals().some(({ id }) => id === original.id);
   const draftMessage = useHasDraftWriteFailed()
     ? t("draft.inMemory")
     : t("draft.kept");
   const { form, saveMutation, deleteMutation, deleteOriginal } =
-    useRegistrationForm({ draft, onFinish: handleFinish });
+    useRegistrationForm({ original, onFinish: handleFinish });
 
   useEffect(
     () =>
@@ -45,8 +54,11 @@ export function RegistrationEditor({ draft, isRestored, onDiscard }) {
   );
 
   function handleFinish(outcome) {
+    if (outcome === "saved") {
+      completeLinkedTask?.();
+    }
     closeScreen();
-    // Comes last, so that it replaces the toast of "beforeRemove".
+    // Called last, so that it replaces the toast of "beforeRemove".
     showToast({ message: t(`editor.outcomes.${outcome}`) });
   }
 
@@ -64,7 +76,19 @@ export function RegistrationEditor({ draft, isRestored, onDiscard }) {
         />
       )}
       {isNew && !isRestored && <DraftNotice excludedId={original.id} />}
-      <RegistrationFields form={form} original={original} />
+      <RegistrationFields
+        form={form}
+        original={original}
+        opensThoughtRecord={opensThoughtRecord}
+      />
+      {linkedTask && (
+        <form.Subscribe selector={({ values }) => values.isPrivate}>
+          {(isPrivate) =>
+            isPrivate && <SharedCompletionNotice taskId={linkedTask.id} />
+          }
+        </form.Subscribe>
+      )}
+      {!isNew && <AgendaSwitch registration={original} />}
       {hasChanges && !isRestored && (
         <Button
           label={t("draft.discard")}

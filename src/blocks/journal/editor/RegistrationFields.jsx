@@ -2,6 +2,7 @@ import { useField } from "@tanstack/react-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { ActivitiesField } from "#blocks/activities/ActivitiesField";
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { FeelingsField } from "#blocks/journal/editor/FeelingsField";
 import { MoodField } from "#blocks/journal/editor/MoodField";
@@ -9,11 +10,14 @@ import { PrivacyField } from "#blocks/journal/editor/PrivacyField";
 import { ThoughtRecordField } from "#blocks/journal/editor/ThoughtRecordField";
 import { TimestampField } from "#blocks/journal/editor/TimestampField";
 import { SegmentedControl } from "#components/inputs/SegmentedControl";
-import { MAX_TEXT_LENGTH, REGISTRATION_TYPES } from "#domain/registration";
+import {
+  MAX_TEXT_LENGTH,
+  REGISTRATION_TYPES,
+} from "#domain/journal/registration";
 import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
 import { CONTROL_HEIGHT } from "#styles/tokens";
 
-export function RegistrationFields({ form, original }) {
+export function RegistrationFields({ form, original, opensThoughtRecord }) {
   const { t } = useTranslation("journal");
   const { getTypeLabel } = useRegistrationLabels();
   const typeField = useField({ form, name: "type" });
@@ -40,7 +44,8 @@ export function RegistrationFields({ form, original }) {
         characterLimit={MAX_TEXT_LENGTH}
         multiline
       />
-      <ThoughtRecordField form={form} />
+      <ThoughtRecordField form={form} isInitiallyOpen={opensThoughtRecord} />
+      <ActivitiesField form={form} />
       <FormTextField
         form={form}
         name="situation"
@@ -49,7 +54,7 @@ export function RegistrationFields({ form, original }) {
         multiline
         style={styles.situation}
       />
-      <TimestampField form={form} />
+      <TimestampField form={form} original={original} />
       <PrivacyField form={form} original={original} />
     </>
   );

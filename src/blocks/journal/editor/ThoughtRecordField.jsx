@@ -9,17 +9,23 @@ import { ThoughtRecordSummary } from "#blocks/journal/ThoughtRecordSummary";
 import { Field } from "#components/inputs/Field";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ListRow } from "#components/lists/ListRow";
-import { hasAnswers } from "#domain/registrationForm";
+import { hasAnswers } from "#domain/journal/registrationForm";
 import { spacing } from "#styles/tokens";
 
 /** Offered for a thought. Answers stay, and are saved, if the type changes. */
-export function ThoughtRecordField({ form }) {
+export function ThoughtRecordField({ form, isInitiallyOpen = false }) {
   const { t } = useTranslation("journal");
   const type = useStore(form.store, ({ values }) => values.type);
+  const text = useStore(form.store, ({ values }) => values.text);
   const { state, handleChange } = useField({ form, name: "thoughtRecord" });
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(isInitiallyOpen);
   const [issue] = state.meta.errors;
   const isStarted = hasAnswers(state.value);
+
+  function handleThoughtChange(thought) {
+    form.setFieldValue("type", "thought");
+    form.setFieldValue("text", thought);
+  }
 
   if (type !== "thought" && !isStarted && !isSheetVisible) {
     return null;
@@ -41,7 +47,8 @@ export function ThoughtRecordField({ form }) {
       </ListGroup>
       {isSheetVisible && (
         <ThoughtRecordSheet
-          thought={form.state.values.text.trim()}
+          thought={text}
+          onThoughtChange={handleThoughtChange}
           value={state.value}
           onChange={handleChange}
           onClose={() => setIsSheetVisible(false)}

@@ -13,16 +13,18 @@ import { MoodScale } from "#components/mood/MoodScale";
 import { BottomSheet } from "#components/sheets/BottomSheet";
 import { AppText } from "#components/texts/AppText";
 import {
+  textSchema,
   THOUGHT_RECORD_TEXT_FIELDS,
   thoughtRecordSchema,
-} from "#domain/registration";
+} from "#domain/journal/registration";
 import { fontFamilies } from "#styles/tokens";
 
-const STEPS = [...THOUGHT_RECORD_TEXT_FIELDS, "moodAfter"];
+const ANSWER_STEPS = [...THOUGHT_RECORD_TEXT_FIELDS, "moodAfter"];
+const SCHEMAS_BY_STEP = { thought: textSchema, ...thoughtRecordSchema.shape };
 
 function TextAnswer({ step, value, onChange, ...fieldProps }) {
   const { t } = useTranslation("journal");
-  const { error } = thoughtRecordSchema.shape[step].safeParse(value);
+  const { error } = SCHEMAS_BY_STEP[step].safeParse(value);
   return (
     <TextField
       multiline
@@ -49,17 +51,28 @@ function MoodAnswer({ label, hint, value, onChange }) {
 /**
  * Asks the thought record's questions about `thought`, one at a time. Each is
  * optional, and each keystroke reaches `onChange`, so closing loses nothing.
+ * A blank `thought` is asked for first.
  */
-export function ThoughtRecordSheet({ thought, value, onChange, onClose }) {
+export function ThoughtRecordSheet({
+  thought,
+  onThoughtChange,
+  value,
+  onChange,
+  onClose,
+}) {
   const { t } = useTranslation("journal");
   const [stepIndex, setStepIndex] = useState(0);
-  const step = STEPS[stepIndex];
-  const isLastStep = stepIndex === STEPS.length - 1;
+  const [steps] = useState(
+    thought.trim() ? ANSWER_STEPS : ["thought", ...ANSWER_STEPS],
+  );
+  const step = steps[stepIndex];
+  const isThoughtStep = step === "thought";
+  const isLastStep = stepIndex === steps.length - 1;
   const Answer = step === "moodAfter" ? MoodAnswer : TextAnswer;
   const question = t(`thoughtRecord.questions.${step}`);
   const progressLabel = t("thoughtRecord.progress", {
     stepNumber: stepIndex + 1,
-    stepCount: STEPS.length,
+    stepCount: steps.length,
   });
   useAnnouncement(question);
 
@@ -68,15 +81,15 @@ export function ThoughtRecordSheet({ thought, value, onChange, onClose }) {
       <Stack gap="xs">
         <ProgressBar
           label={progressLabel}
-          progress={(stepIndex + 1) / STEPS.length}
+          progress={(stepIndex + 1) / steps.length}
         />
         <AppText variant="caption" color="secondaryText">
           {progressLabel}
         </AppText>
       </Stack>
-      {thought ? (
+      {thought.trim() && !isThoughtStep ? (
         <AppText color="secondaryText" numberOfLines={3} style={styles.thought}>
-          “{thought}”
+          “{thought.trim()}”
         </AppText>
       ) : null}
       <Answer
@@ -84,8 +97,12 @@ export function ThoughtRecordSheet({ thought, value, onChange, onClose }) {
         step={step}
         label={t(`thoughtRecord.labels.${step}`)}
         hint={t(`thoughtRecord.hints.${step}`)}
-        value={value[step]}
-        onChange={(answer) => onChange({ ...value, [step]: answer })}
+        value={isThoughtStep ? thought : value[step]}
+        onChange={
+          isThoughtStep
+            ? onThoughtChange
+            : (answer) => onChange({ ...value, [step]: answer })
+        }
       />
       <Row>
         {stepIndex > 0 && (

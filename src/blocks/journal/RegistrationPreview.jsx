@@ -1,0 +1,133 @@
+import { compact } from "es-toolkit";
+import Lock from "lucide-react-native/icons/lock";
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SyncStateLabel } from "#blocks/journal/SyncStateLabel";
+import { Row } from "#components/containers/Row";
+import { Icon } from "#components/icons/Icon";
+import { MoodBadge } from "#components/mood/MoodBadge";
+import { AppText } from "#components/texts/AppText";
+import { getRegistrationTime } from "#domain/journal/registration";
+import { getPreviewTexts } from "#domain/journal/registrationSearch";
+import { useActivityLabels } from "#hooks/activities/useActivityLabels";
+import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
+import { useFormatters } from "#hooks/locale/useFormatters";
+import { spacing } from "#styles/tokens";
+
+const TEXT_LINE_COUNT = 2;
+
+function PrivateLabel() {
+  const { t } = useTranslation("journal");
+
+  return (
+    <Row gap="xs">
+      <Icon icon={Lock} color="secondaryText" size={13} />
+      <AppText variant="caption" color="secondaryText">
+        {t("private")}
+      </AppText>
+    </Row>
+  );
+}
+
+function Heading({ registration, title }) {
+  const { formatTime } = useFormatters();
+  const { isPrivate, syncState } = registration;
+
+  return (
+    <View style={styles.heading}>
+      <AppText variant="labelStrong">{title}</AppText>
+      <AppText variant="caption" color="secondaryText" style={styles.time}>
+        {formatTime(getRegistrationTime(registration))}
+      </AppText>
+      {isPrivate && <PrivateLabel />}
+      {/* The card shows "failed" as a button of its own. */}
+      {syncState && syncState !== "failed" ? (
+        <SyncStateLabel syncState={syncState} />
+      ) : null}
+    </View>
+  );
+}
+
+function TagLine({ tags, numberOfLines }) {
+  if (tags.length === 0) {
+    return null;
+  }
+  return (
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      numberOfLines={numberOfLines}
+    >
+      {tags.map(({ label, color, variant = "captionStrong" }, index) => (
+        <Fragment key={index}>
+          {index > 0 && " · "}
+          <AppText variant={variant} color={color}>
+            {label}
+          </AppText>
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}
+
+/**
+ * A registration's first lines. With `searchText` they start near the hit, and
+ * the situation and every tag are shown, since the hit may be there.
+ */
+export function RegistrationPreview({ registration, searchText = "" }) {
+  const { t } = useTranslation("journal");
+  const { getTypeLabel, getFeelingLabel } = useRegistrationLabels();
+  const { getActivityLabel } = useActivityLabels([registration]);
+  const { type, feelings, activities, thoughtRecord } = registration;
+  const tags = compact([
+    ...feelings.map((feeling) => ({
+      label: getFeelingLabel(feeling),
+      color: "primary",
+    })),
+    thoughtRecord && { label: t("thoughtRecord.title"), color: "accent" },
+    ...activities.map((key) => ({
+      label: getActivityLabel(key),
+      color: "secondaryText",
+      variant: "caption",
+    })),
+  ]);
+  const { text, situation } = getPreviewTexts(registration, searchText);
+  const isSearching = searchText.trim() !== "";
+
+  return (
+    <Row gap="md" align="flex-start">
+      <MoodBadge mood={registration.mood} size={42} />
+      <View style={styles.body}>
+        <Heading registration={registration} title={getTypeLabel(type)} />
+        {text ? (
+          <AppText variant="bodySmall" numberOfLines={TEXT_LINE_COUNT}>
+            {text}
+          </AppText>
+        ) : null}
+        {situation && (isSearching || !text) ? (
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={TEXT_LINE_COUNT}
+          >
+            {t("situation")}: {situation}
+          </AppText>
+        ) : null}
+        <TagLine tags={tags} numberOfLines={isSearching ? undefined : 1} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: 2 },
+  heading: {
+    alignItems: "center",
+    columnGap: spacing.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+  },
+  time: { flexGrow: 1 },
+});
