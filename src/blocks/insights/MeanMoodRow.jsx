@@ -5,10 +5,11 @@ import { MoodBadge } from "#components/mood/MoodBadge";
 import { AppText } from "#components/texts/AppText";
 import { useFormatters } from "#hooks/locale/useFormatters";
 
-/** A mean mood's badge beside what it is the mean of. */
+/** A mean mood's badge, with the label of its group. */
 export function MeanMoodRow({
   meanMood,
   title,
+  titleColor,
   description,
   isLarge = false,
   style,
@@ -23,7 +24,12 @@ export function MeanMoodRow({
         size={isLarge ? 64 : 44}
       />
       <View style={styles.texts}>
-        <AppText variant={isLarge ? "heading" : "labelStrong"}>{title}</AppText>
+        <AppText
+          variant={isLarge ? "heading" : "labelStrong"}
+          color={titleColor}
+        >
+          {title}
+        </AppText>
         <AppText variant="bodySmall" color="secondaryText">
           {description}
         </AppText>

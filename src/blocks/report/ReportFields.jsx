@@ -4,7 +4,7 @@ import { DateTimeField } from "#blocks/forms/DateTimeField";
 import { PeriodControl } from "#blocks/insights/PeriodControl";
 import { SwitchRow } from "#components/inputs/SwitchRow";
 import { ListGroup } from "#components/lists/ListGroup";
-import { createPeriod, getDateRange } from "#domain/periods";
+import { createPeriod, getDateRange } from "#domain/common/periods";
 import { getRangeError } from "#domain/report/reportOptions";
 import { useToday } from "#hooks/app/useClock";
 
@@ -18,7 +18,7 @@ export function ReportFields({ options, onChange }) {
   return (
     <>
       <PeriodControl
-        dayCount={period.endDate === today ? period.dayCount : null}
+        value={period.endDate === today ? period.dayCount : null}
         onChange={(dayCount) =>
           onChange(getDateRange({ endDate: today, dayCount }))
         }
@@ -44,6 +44,18 @@ export function ReportFields({ options, onChange }) {
           description={t("entries.description")}
           value={options.includesEntries}
           onChange={(includesEntries) => onChange({ includesEntries })}
+        />
+        <SwitchRow
+          label={t("progress:report.progress.label")}
+          description={t("progress:report.progress.description")}
+          value={options.includesProgress}
+          onChange={(includesProgress) => onChange({ includesProgress })}
+        />
+        <SwitchRow
+          label={t("progress:lessons.title")}
+          description={t("progress:report.lessons")}
+          value={options.includesLessons}
+          onChange={(includesLessons) => onChange({ includesLessons })}
         />
         <SwitchRow
           label={t("private.label")}

@@ -11,21 +11,22 @@ import {
 import { useShareReport } from "#hooks/report/useShareReport";
 import { getMoodColor, themes } from "#styles/themes";
 
-// Paper is white, whatever the app's theme.
+// The PDF always uses the light theme, for printing.
 const PRINT_PALETTE = {
   colors: themes.light.colors,
   getMoodColor: (mood) => getMoodColor(themes.light, mood),
 };
 
-/** Says how many of `registrations` the report covers, and shares it. */
-export function ShareReportButton({ registrations, options }) {
+/** Shows the count of `registrations` in the report, and shares the PDF. */
+export function ShareReportButton({ registrations, options, progress }) {
   const { t } = useTranslation("report");
   const shareMutation = useShareReport(PRINT_PALETTE);
   const isRangeValid = getRangeError(options) === null;
-  const { includedCount, excludedCount } = countReportContents(
-    registrations,
-    options,
-  );
+  const counts = countReportContents(registrations, options);
+  const { includedCount } = counts;
+  const excludedCount = counts.excludedCount + progress.excludedCount;
+  const hasContent = includedCount > 0 || progress.hasContent;
+  const emptyMessage = hasContent ? t("progress:report.only") : t("empty");
 
   return (
     <>
@@ -34,7 +35,7 @@ export function ShareReportButton({ registrations, options }) {
         <AppText variant="bodySmall" color="secondaryText" align="center">
           {includedCount > 0
             ? t("included", { count: includedCount })
-            : t("empty")}
+            : emptyMessage}
           {excludedCount > 0 && ` ${t("excluded", { count: excludedCount })}`}
         </AppText>
       )}
@@ -42,8 +43,10 @@ export function ShareReportButton({ registrations, options }) {
         label={t("share")}
         icon={Share}
         isBusy={shareMutation.isPending}
-        isDisabled={!isRangeValid || includedCount === 0}
-        onPress={() => shareMutation.mutate({ registrations, options })}
+        isDisabled={!isRangeValid || !hasContent}
+        onPress={() =>
+          shareMutation.mutate({ registrations, options, progress })
+        }
       />
     </>
   );

@@ -17,7 +17,10 @@ function serializeValue(value) {
   return value instanceof Markup ? value.source : escape(String(value ?? ""));
 }
 
-/** A template tag that escapes every value that is not itself its result. */
+/**
+ * A template tag that escapes each interpolated value, except nested `html`
+ * results.
+ */
 export function html(strings, ...values) {
   return new Markup(
     String.raw({ raw: strings }, ...values.map(serializeValue)),

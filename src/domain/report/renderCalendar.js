@@ -1,6 +1,6 @@
 import { groupBy, keyBy, range } from "es-toolkit";
 
-import { getDayOfMonth, getMonth } from "#domain/moodCalendar";
+import { getDayOfMonth, getMonth } from "#domain/insights/moodCalendar";
 import { html } from "#domain/report/html";
 
 const DAYS_OF_MONTH = range(1, 32);

@@ -1,14 +1,17 @@
 import { clamp, range } from "es-toolkit";
 
-import { buildLinePath, calculateChartPoints } from "#domain/moodChart";
-import { MAX_MOOD, MIN_MOOD } from "#domain/registration";
+import { DAYS_PER_WEEK } from "#domain/common/calendar";
+import {
+  buildLinePath,
+  calculateChartPoints,
+} from "#domain/insights/moodChart";
+import { MAX_MOOD, MIN_MOOD } from "#domain/journal/registration";
 import { html } from "#domain/report/html";
 
 const PLOT = { width: 660, height: 170, padding: 8.5 };
 const AXIS_SIZE = 20;
 const MAX_DATE_LABEL_COUNT = 8;
 const DATE_LABEL_WIDTH = 40;
-const DAYS_PER_WEEK = 7;
 
 function getMoodY(mood) {
   return calculateChartPoints([mood], PLOT)[0].y;

@@ -4,7 +4,7 @@ import {
   getRegistrationTime,
   MAX_MOOD,
   THOUGHT_RECORD_TEXT_FIELDS,
-} from "#domain/registration";
+} from "#domain/journal/registration";
 import { html } from "#domain/report/html";
 
 function renderField(label, value) {
@@ -25,12 +25,22 @@ function renderThoughtRecord(thoughtRecord, { t }) {
 }
 
 function renderEntry(registration, context) {
-  const { t, formatTime, getFeelingLabel, getMoodColor, getTypeLabel } =
-    context;
+  const {
+    t,
+    formatTime,
+    getActivityLabel,
+    getFeelingLabel,
+    getMoodColor,
+    getTypeLabel,
+  } = context;
   const { type, mood, feelings, text, situation, thoughtRecord } = registration;
   const feelingsField = renderField(
     t("report:document.feelings"),
     feelings.map(getFeelingLabel).join(", "),
+  );
+  const activitiesField = renderField(
+    t("report:document.activities"),
+    registration.activities.map(getActivityLabel).join(", "),
   );
 
   return html`<article>
@@ -43,7 +53,8 @@ function renderEntry(registration, context) {
         ${getTypeLabel(type)}
       </p>
       <p class="text">${text}</p>
-      ${feelingsField} ${renderField(t("journal:situation"), situation)}
+      ${feelingsField} ${activitiesField}
+      ${renderField(t("journal:situation"), situation)}
       ${thoughtRecord && renderThoughtRecord(thoughtRecord, context)}
     </div>
   </article>`;

@@ -1,32 +1,19 @@
-import { calculateInsights } from "#domain/insights";
-import { MIN_COMPARISON_COUNT } from "#domain/moodStatistics";
-import { findMoodExtremes } from "#domain/patterns";
-import { createPeriod } from "#domain/periods";
+import { calculateInsights, summarizeDays } from "#domain/insights/insights";
+import { MIN_COMPARISON_COUNT } from "#domain/insights/moodStatistics";
+import { findMoodExtremes } from "#domain/insights/patterns";
+import { createPeriod } from "#domain/common/periods";
+import { renderProgress } from "#domain/progress/renderProgress";
 import { html } from "#domain/report/html";
 import { renderCalendar } from "#domain/report/renderCalendar";
 import { renderChart } from "#domain/report/renderChart";
+import { renderDocument } from "#domain/report/renderDocument";
 import { renderEntries } from "#domain/report/renderEntries";
-import { renderStyles } from "#domain/report/renderStyles";
-import { renderCounts, renderPatterns } from "#domain/report/renderTables";
-import { selectReportable } from "#domain/report/reportOptions";
-
-function renderHeader({ startDate, endDate }, context) {
-  const { t, displayName, today, formatPattern } = context;
-  const formatFullDate = (date) => formatPattern(date, "D MMMM YYYY");
-
-  return html`<header>
-    <div>
-      <h1>${t("report:document.title")}</h1>
-      <h2>${displayName}</h2>
-    </div>
-    <div>
-      <h2>${formatFullDate(startDate)} – ${formatFullDate(endDate)}</h2>
-      <p class="note">
-        ${t("report:document.createdOn", { date: formatFullDate(today) })}
-      </p>
-    </div>
-  </header>`;
-}
+import {
+  renderAssociations,
+  renderCounts,
+  renderPatterns,
+} from "#domain/report/renderTables";
+import { selectReportableRegistrations } from "#domain/report/reportOptions";
 
 function renderFigure(label, value, note) {
   return html`<div>
@@ -36,9 +23,9 @@ function renderFigure(label, value, note) {
   </div>`;
 }
 
-function renderSummary({ mood, days, recordedDays }, context) {
+function renderSummary({ mood, period, recordedDays }, context) {
   const { t, describeChange, formatDecimal, formatPattern } = context;
-  const { lowest, highest } = findMoodExtremes(days);
+  const { lowest, highest } = findMoodExtremes(recordedDays);
   const { headline, basis } = describeChange(mood);
   const renderDayFigure = (label, { meanMood, date }) =>
     renderFigure(
@@ -56,7 +43,7 @@ function renderSummary({ mood, days, recordedDays }, context) {
     mood.current.count,
     t("report:document.recordedDays", {
       count: recordedDays.length,
-      dayCount: days.length,
+      dayCount: period.dayCount,
     }),
   );
 
@@ -69,46 +56,53 @@ function renderSummary({ mood, days, recordedDays }, context) {
   </section>`;
 }
 
+/** Returns the `figures` and `entries` of the period, or neither if it is empty. */
+function renderJournal(registrations, options, context) {
+  const { t } = context;
+  const reportable = selectReportableRegistrations(registrations, options);
+  const period = createPeriod(options.startDate, options.endDate);
+  const insights = calculateInsights(reportable, period, context.activityNames);
+  if (insights.recordedDays.length === 0) {
+    return {};
+  }
+  const days = summarizeDays(reportable, period);
+  return {
+    figures: html`${renderSummary(insights, context)}
+      <section>
+        <h2>${t("insights:chart.units.day.title")}</h2>
+        <p class="note">${t("report:document.chartNote")}</p>
+        ${renderChart(days, context)}
+      </section>
+      ${renderAssociations(insights, context)}
+      ${renderPatterns(insights, context)} ${renderCounts(insights, context)}
+      ${renderCalendar(days, context)}
+      <section class="note">
+        ${t("insights:disclaimer")}
+        ${t("report:document.method", { minimum: MIN_COMPARISON_COUNT })}
+      </section>`,
+    entries: options.includesEntries
+      ? renderEntries(insights.recordedDays, context)
+      : null,
+  };
+}
+
 /**
  * Returns the report as an HTML document that loads nothing. `options` is
- * `{ startDate, endDate, includesEntries, includesPrivate }`, and must leave at
- * least one registration. `context` supplies the translations, formatters,
- * labels and colours; useShareReport builds it.
+ * `{ startDate, endDate, includesEntries, includesPrivate }`. `context` supplies
+ * the translations, formatters, labels and colours; useShareReport builds it.
+ * `progress` is an optional result of selectReportProgress.
  */
-export function renderReport(registrations, options, context) {
-  const { t, language } = context;
-  const insights = calculateInsights(
-    selectReportable(registrations, options),
-    createPeriod(options.startDate, options.endDate),
-  );
-  const entries = options.includesEntries
-    ? renderEntries(insights.recordedDays, context)
-    : null;
+export function renderReport(registrations, options, context, progress) {
+  const { t } = context;
+  const { figures, entries } = renderJournal(registrations, options, context);
+  const title = progress?.hasContent
+    ? t("progress:report.title")
+    : t("report:document.title");
 
-  return String(
-    html`<!doctype html>
-      <html lang="${language}">
-        <head>
-          <meta charset="utf-8" />
-          <title>${t("report:document.title")}</title>
-          ${renderStyles(context)}
-        </head>
-        <body>
-          ${renderHeader(options, context)} ${renderSummary(insights, context)}
-          <section>
-            <h2>${t("insights:chart.title")}</h2>
-            <p class="note">${t("report:document.chartNote")}</p>
-            ${renderChart(insights.days, context)}
-          </section>
-          ${renderPatterns(insights, context)}
-          ${renderCounts(insights, context)}
-          ${renderCalendar(insights.days, context)}
-          <section class="note">
-            ${t("insights:disclaimer")}
-            ${t("report:document.method", { minimum: MIN_COMPARISON_COUNT })}
-          </section>
-          ${entries}
-        </body>
-      </html>`,
-  );
+  const body = [
+    figures,
+    progress && renderProgress(progress, context),
+    entries,
+  ];
+  return renderDocument({ title, range: options, body }, context);
 }

@@ -1,4 +1,4 @@
-import { MAX_MOOD } from "#domain/registration";
+import { MAX_MOOD } from "#domain/journal/registration";
 import { html } from "#domain/report/html";
 
 function renderBarRow({ label, fraction, color, values }) {
@@ -14,26 +14,43 @@ function renderBarRow({ label, fraction, color, values }) {
   </tr>`;
 }
 
+export function renderAssociations(
+  { associations },
+  { t, describeAssociations },
+) {
+  const sentences =
+    associations.length > 0
+      ? describeAssociations(associations).map(({ sentence }) => sentence)
+      : [t("insights:associations.none")];
+
+  return html`<section>
+    <h2>${t("insights:associations.title")}</h2>
+    ${sentences.map((sentence) => html`<p>${sentence}</p>`)}
+  </section>`;
+}
+
 function renderPattern(title, groups, context) {
-  const { t, describePattern, formatDecimal, getMoodColor } = context;
-  const rows = groups.map(({ key, meanMood, count }) =>
+  const { t, formatDecimal, getMoodColor } = context;
+  if (groups.length === 0) {
+    return null;
+  }
+  const rows = groups.map(({ key, meanMood, dayCount }) =>
     renderBarRow({
       label: t(`insights:groups.${key}.name`),
       fraction: (meanMood ?? 0) / MAX_MOOD,
       color: meanMood && getMoodColor(meanMood),
-      values: [meanMood ? formatDecimal(meanMood) : "–", count],
+      values: [meanMood ? formatDecimal(meanMood) : "–", dayCount],
     }),
   );
 
   return html`<div>
     <h2>${title}</h2>
-    <p class="note">${describePattern(groups)}</p>
     <table class="bars">
       <tr class="note">
         <th class="label"></th>
         <th></th>
         <th class="number">${t("report:document.mean")}</th>
-        <th class="number">${t("report:document.count")}</th>
+        <th class="number">${t("report:document.days")}</th>
       </tr>
       ${rows}
     </table>

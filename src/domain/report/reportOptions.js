@@ -1,6 +1,7 @@
-import { createPeriod, filterByPeriod } from "#domain/periods";
+import { createPeriod } from "#domain/common/periods";
+import { selectCountedRegistrations } from "#domain/insights/recordedDays";
 
-/** Beyond a year, the days of the chart cannot be told apart on paper. */
+/** The longest range at which the printed chart resolves single days. */
 const MAX_REPORT_DAY_COUNT = 366;
 
 /** Returns "reversed", "tooLong", or null if the dates make a valid report. */
@@ -13,15 +14,21 @@ export function getRangeError({ startDate, endDate }) {
 }
 
 /** Returns the registrations, of any date, that a report may use. */
-export function selectReportable(registrations, { includesPrivate }) {
+export function selectReportableRegistrations(
+  registrations,
+  { includesPrivate },
+) {
   return registrations.filter(({ isPrivate }) => includesPrivate || !isPrivate);
 }
 
 /** Counts the registrations of the date range that are in and out of a report. */
 export function countReportContents(registrations, options) {
   const period = createPeriod(options.startDate, options.endDate);
-  const periodRegistrations = filterByPeriod(registrations, period);
-  const includedCount = selectReportable(periodRegistrations, options).length;
+  const periodRegistrations = selectCountedRegistrations(registrations, period);
+  const includedCount = selectReportableRegistrations(
+    periodRegistrations,
+    options,
+  ).length;
   return {
     includedCount,
     excludedCount: periodRegistrations.length - includedCount,

@@ -1,7 +1,7 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.cjs */
-import { calculateDailyMeanMood } from "#domain/insights";
+/** @jest-environment ./test/support/setup/timeZoneEnvironment.cjs */
+import { calculateDailyMeanMood } from "#domain/insights/insights";
 
-import { buildMoods } from "../../support/moods.js";
+import { buildMoods } from "../../support/insights/moods.js";
 
 const DATE = "2027-02-10";
 

@@ -1,6 +1,6 @@
-import { calculateInsights } from "#domain/insights";
+import { calculateInsights, countJournalDays } from "#domain/insights/insights";
 
-import { buildMoods } from "../../support/moods.js";
+import { buildMoods } from "../../support/insights/moods.js";
 
 const PERIOD = { endDate: "2027-02-14", dayCount: 7 };
 const FIRST_DATE = "2027-02-08";
@@ -19,6 +19,29 @@ test("counts each type within the period", () => {
     { type: "interaction", count: 0 },
     { type: "behaviour", count: 1 },
   ]);
+});
+
+test("a conflict copy counts in no figure", () => {
+  const originals = buildMoods(FIRST_DATE, [5]);
+  const copies = [FIRST_DATE, PREVIOUS_DATE].flatMap((date) =>
+    buildMoods(date, [1], { conflictOfId: originals[0].id }),
+  );
+
+  expect(calculateInsights([...originals, ...copies], PERIOD)).toEqual(
+    calculateInsights(originals, PERIOD),
+  );
+});
+
+test.each([
+  ["2025-02-15", 730],
+  ["2027-02-13", 7],
+])("a journal that starts on %s spans %i days", (date, expected) => {
+  const registrations = [
+    ...buildMoods(PERIOD.endDate, [5]),
+    ...buildMoods(date, [5]),
+  ];
+
+  expect(countJournalDays(registrations, PERIOD.endDate)).toBe(expected);
 });
 
 test("returns the five most frequent feelings, whatever their names", () => {

@@ -1,10 +1,15 @@
 import {
   calculateSessionSummary,
   getSessionSummaryRange,
-} from "#domain/sessionSummary";
+} from "#domain/insights/sessionSummary";
 
-import { buildMoods } from "../../support/moods.js";
-import { buildSteps, buildTask } from "../../support/tasks.js";
+import { buildMoods } from "../../support/insights/moods.js";
+import {
+  buildCompletion,
+  buildRoutine,
+  buildSeries,
+  buildTask,
+} from "../../support/tasks/tasks.js";
 
 const since = "2027-02-08T10:00:00.000Z";
 const now = "2027-02-15T10:00:00.000Z";
@@ -15,10 +20,10 @@ const SHARED_REGISTRATIONS = [
   ...buildMoods("2027-02-12", [8, 8, 9], { feelings: ["calm"] }),
 ];
 
-function summarize(overrides) {
+function calculateSummary(overrides) {
   return calculateSessionSummary({
     registrations: SHARED_REGISTRATIONS,
-    tasks: [],
+    taskSeries: [],
     therapistId: "therapist",
     since,
     now,
@@ -31,7 +36,7 @@ function buildAssignedTask(overrides) {
 }
 
 test("compares the time since the session with an equally long time before", () => {
-  expect(summarize().mood).toEqual({
+  expect(calculateSummary().mood).toEqual({
     current: { count: 5, meanMood: 6 },
     previous: { count: 5, meanMood: 4 },
     change: 2,
@@ -39,14 +44,14 @@ test("compares the time since the session with an equally long time before", () 
 });
 
 test("names the lowest and the highest day", () => {
-  expect(summarize().extremeDays).toEqual({
+  expect(calculateSummary().extremeDays).toMatchObject({
     lowest: { date: "2027-02-08", count: 2, meanMood: 2.5 },
     highest: { date: "2027-02-12", count: 3, meanMood: 8.3 },
   });
 });
 
 test("lists the most frequent feelings first", () => {
-  expect(summarize().topFeelings).toEqual([
+  expect(calculateSummary().topFeelings).toEqual([
     { feeling: "calm", count: 3 },
     { feeling: "sad", count: 2 },
   ]);
@@ -60,7 +65,7 @@ test("private entries change no figure", () => {
     ...buildMoods("2027-02-13", [1], privateFields),
   ];
 
-  expect(summarize({ registrations })).toEqual(summarize());
+  expect(calculateSummary({ registrations })).toEqual(calculateSummary());
 });
 
 test("ties do not depend on the order of the entries", () => {
@@ -69,14 +74,45 @@ test("ties do not depend on the order of the entries", () => {
     ...buildMoods("2027-02-11", [5], { feelings: ["calm"] }),
   ];
 
-  expect(summarize({ registrations })).toEqual(
-    summarize({ registrations: registrations.toReversed() }),
+  expect(calculateSummary({ registrations })).toEqual(
+    calculateSummary({ registrations: registrations.toReversed() }),
   );
 });
 
 test("covers the last 14 days before the first session", () => {
-  expect(summarize({ since: null }).mood.current.count).toBe(10);
+  expect(calculateSummary({ since: null }).mood.current.count).toBe(10);
 });
+
+test("covers the last 21 days if the session was longer ago", () => {
+  const summary = calculateSummary({
+    since: "2026-02-08T10:00:00.000Z",
+    registrations: [...SHARED_REGISTRATIONS, ...buildMoods("2027-01-24", [1])],
+  });
+
+  expect(summary).toMatchObject({
+    shortenedStart: "2027-01-25T10:00:00.000Z",
+    mood: { current: { count: 11 }, previous: { count: 1 } },
+  });
+});
+
+test.each([
+  [219, null],
+  [230, expect.stringMatching(/^2027-02-12/)],
+])(
+  "with %i entries in the period, the limit removes the comparison",
+  (count, shortenedStart) => {
+    const registrations = [
+      ...buildMoods("2027-02-05", Array(10).fill(2)),
+      ...buildMoods("2027-02-12", Array(count).fill(6)),
+    ];
+
+    expect(calculateSummary({ registrations })).toMatchObject({
+      shortenedStart,
+      hasPreviousPeriod: false,
+      mood: { current: { count: Math.min(count, 220) }, change: null },
+    });
+  },
+);
 
 test("the range to load spans the comparison in every time zone", () => {
   const { startDate, endDate } = getSessionSummaryRange({ since, now });
@@ -85,32 +121,42 @@ test("the range to load spans the comparison in every time zone", () => {
   expect(endDate >= "2027-02-16").toBe(true);
 });
 
-test("counts a repeating task's completions since the session in one row", () => {
-  const done = { seriesId: "walk", status: "done" };
-  const tasks = [
-    buildAssignedTask({ ...done, completedAt: "2027-02-07T08:00:00.000Z" }),
-    buildAssignedTask({ ...done, completedAt: "2027-02-09T08:00:00.000Z" }),
-    buildAssignedTask({ ...done, completedAt: "2027-02-10T08:00:00.000Z" }),
-    buildAssignedTask({ seriesId: "walk" }),
-  ];
+test("counts a routine's days since the session in one row", () => {
+  const routine = buildRoutine({ assignedBy: "therapist" });
+  const completions = ["2027-02-06", "2027-02-10", "2027-02-11"].map((date) =>
+    buildCompletion(routine, date),
+  );
+  const taskSeries = [buildSeries(routine, completions)];
 
-  expect(summarize({ tasks }).taskSeries).toMatchObject([{ doneCount: 2 }]);
+  expect(calculateSummary({ taskSeries }).homework).toMatchObject([
+    { doneCount: 2, dueCount: 8 },
+  ]);
 });
 
-test("counts the ticked steps of an open task", () => {
-  const tasks = [buildAssignedTask({ steps: buildSteps(["a", "b"], ["a"]) })];
+test("counts the homework of today and 21 earlier days at most", () => {
+  const routine = buildRoutine({
+    assignedBy: "therapist",
+    dueDate: "2024-01-01",
+  });
 
-  expect(summarize({ tasks }).taskSeries).toMatchObject([
-    { doneCount: 0, stepCount: 2, doneStepCount: 1 },
-  ]);
+  const { homework } = calculateSummary({
+    taskSeries: [buildSeries(routine)],
+    since: "2025-01-01T10:00:00.000Z",
+  });
+
+  expect(homework).toMatchObject([{ dueCount: 22 }]);
 });
 
 test.each([
   ["the client's own task", { assignedBy: null }],
   ["another therapist's task", { assignedBy: "former-therapist" }],
-  ["a hidden task", { isHidden: true }],
+  ["a withdrawn task", { isHidden: true, removedBy: "therapist" }],
+  [
+    "a task done earlier",
+    { status: "done", completedAt: "2027-02-01T10:00:00.000Z" },
+  ],
 ])("ignores %s", (_, overrides) => {
-  const tasks = [buildAssignedTask(overrides)];
+  const taskSeries = [buildSeries(buildAssignedTask(overrides))];
 
-  expect(summarize({ tasks }).taskSeries).toEqual([]);
+  expect(calculateSummary({ taskSeries }).homework).toEqual([]);
 });

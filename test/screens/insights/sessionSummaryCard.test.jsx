@@ -2,16 +2,20 @@ import { render, screen } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
 
 import { SessionSummaryCard } from "#blocks/insights/SessionSummaryCard";
+import { AppServicesContext } from "#hooks/app/useAppServices";
 import {
   FormattersContext,
   useCreateFormatters,
 } from "#hooks/locale/useFormatters";
 import { createI18n } from "#locales/createI18n";
 
-import { buildMoods } from "../../support/moods.js";
-import { buildSteps, buildTask } from "../../support/tasks.js";
-
-jest.useFakeTimers({ now: new Date("2027-02-15T10:00:00Z") });
+import { createTestClock } from "../../fakes/testClock.js";
+import { buildMoods } from "../../support/insights/moods.js";
+import {
+  buildSeries,
+  buildSteps,
+  buildTask,
+} from "../../support/tasks/tasks.js";
 
 function FormattersProvider({ children }) {
   return (
@@ -22,18 +26,22 @@ function FormattersProvider({ children }) {
 }
 
 function renderCard(props) {
+  const clock = createTestClock();
+  clock.set("2027-02-15T10:00:00Z");
   render(
-    <I18nextProvider i18n={createI18n("en")}>
-      <FormattersProvider>
-        <SessionSummaryCard
-          registrations={[]}
-          tasks={[]}
-          since="2027-02-08T10:00:00.000Z"
-          therapistId="therapist"
-          {...props}
-        />
-      </FormattersProvider>
-    </I18nextProvider>,
+    <AppServicesContext value={{ adapters: { clock } }}>
+      <I18nextProvider i18n={createI18n("en")}>
+        <FormattersProvider>
+          <SessionSummaryCard
+            registrations={[]}
+            taskSeries={[]}
+            since="2027-02-08T10:00:00.000Z"
+            therapistId="therapist"
+            {...props}
+          />
+        </FormattersProvider>
+      </I18nextProvider>
+    </AppServicesContext>,
   );
 }
 
@@ -57,7 +65,7 @@ test("shows the figures of the shared entries since the session", () => {
 test("shows the progress on assigned to-dos only", () => {
   const assignedBy = "therapist";
   renderCard({
-    tasks: [
+    taskSeries: [
       buildTask({
         assignedBy,
         status: "done",
@@ -65,10 +73,10 @@ test("shows the progress on assigned to-dos only", () => {
       }),
       buildTask({ assignedBy, steps: buildSteps(["a", "b", "c"], ["a"]) }),
       buildTask({ title: "My own task" }),
-    ],
+    ].map((task) => buildSeries(task)),
   });
 
-  expect(screen.getByText("Assigned to-dos: 1 of 2 done")).toBeVisible();
+  expect(screen.getByText("Done")).toBeVisible();
   expect(screen.getByText("1 of 3 steps")).toBeVisible();
   expect(screen.queryByText("My own task")).toBeNull();
 });

@@ -6,7 +6,7 @@ import { getRangeError } from "#domain/report/reportOptions";
 import { createI18n } from "#locales/createI18n";
 import { getMoodColor, themes } from "#styles/themes";
 
-import { buildMoods } from "../../support/moods.js";
+import { buildMoods } from "../../support/insights/moods.js";
 
 const OPTIONS = {
   startDate: "2027-02-08",
@@ -27,7 +27,7 @@ const CONTEXT = {
   formatDecimal: identity,
   getTypeLabel: identity,
   getFeelingLabel: identity,
-  describePattern: (groups) => JSON.stringify(groups),
+  getActivityLabel: identity,
   describeChange: (mood) => ({ basis: JSON.stringify(mood) }),
 };
 const SHARED = buildMoods("2027-02-08", [4, 6], { text: "Shared text" });
@@ -93,6 +93,7 @@ describe("markup that a user typed", () => {
     ["text", text],
     ["situation", text],
     ["feelings", [text]],
+    ["activities", [text]],
     ["thoughtRecord", { balancedThought: text }],
   ])("stays text in an entry's %s", (field, value) => {
     expectPlainText(render(buildMoods("2027-02-08", [5], { [field]: value })));

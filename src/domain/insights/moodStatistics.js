@@ -1,23 +1,19 @@
 import { round, sumBy } from "es-toolkit";
 
-/** The number of registrations that each side of a comparison needs. */
+/** The minimum sample size of each group in a comparison. */
 export const MIN_COMPARISON_COUNT = 5;
 
-/** Returns the mean mood to one decimal, a half rounded up, or null if empty. */
-function calculateMeanMood(registrations) {
-  if (registrations.length === 0) {
-    return null;
-  }
-  const moodSum = sumBy(registrations, ({ mood }) => mood);
-  // Scaling before the division keeps a half exact in floating point.
-  return Math.round((moodSum * 10) / registrations.length) / 10;
+/** Returns the mean to one decimal, a half rounded up, or null if `count` is 0. */
+export function roundMean(moodSum, count) {
+  // Scaling before the division keeps a tie (x.5) exact in floating point.
+  return count === 0 ? null : Math.round((moodSum * 10) / count) / 10;
 }
 
+const getMood = ({ mood }) => mood;
+
 export function summarizeMood(registrations) {
-  return {
-    count: registrations.length,
-    meanMood: calculateMeanMood(registrations),
-  };
+  const count = registrations.length;
+  return { count, meanMood: roundMean(sumBy(registrations, getMood), count) };
 }
 
 /** Returns the difference of two summaries' `meanMood`, to one decimal. */
