@@ -1,21 +1,25 @@
-import { Buffer } from "node:buffer";
-
 import { chunk, range, sumBy } from "es-toolkit";
+import { Buffer } from "node:buffer";
 
 import {
   addAttachment,
   addNote,
+  addPrivateNote,
   addSession,
   addSyncedRecord,
 } from "./support/documents.js";
-import { exportPages, exportRecords } from "./support/exportPages.js";
+import {
+  exportCollection,
+  exportPages,
+  exportRecords,
+} from "./support/exportPages.js";
 import {
   CLIENT_TEXT,
   fillCollections,
   THERAPIST_TEXT,
 } from "./support/fillCollections.js";
 import { callFunction, expectRefusal, firestore } from "./support/functions.js";
-import { createConnection, registerClient } from "./support/users.js";
+import { seedClient, seedConnection } from "./support/seededUsers.js";
 
 const MAX_PAGE_BYTES = 3 * 1024 * 1024;
 
@@ -37,30 +41,30 @@ function countPageBytes({ records }) {
 }
 
 test("exports content without tombstones or sync fields", async () => {
-  const client = await registerClient();
+  const client = await seedClient();
   const { id } = await addSyncedRecord(client, "registrations", {
     text: "Slept well",
     isPrivate: true,
   });
   await addSyncedRecord(client, "registrations", { isDeleted: true });
 
-  const { registrations } = await exportRecords(client);
+  const registrations = await exportCollection(client, "registrations");
 
   expect(registrations).toEqual([{ id, text: "Slept well", isPrivate: true }]);
 });
 
 test("exports timestamps as ISO strings", async () => {
-  const { users } = await exportRecords(await registerClient());
+  const users = await exportCollection(await seedClient(), "users");
 
   expect(users[0].createdAt).toMatch(/^\d{4}-\d\d-\d\dT[\d:.]{12}Z$/);
 });
 
 test("exports a note with the id of its session", async () => {
-  const connection = await createConnection();
+  const connection = await seedConnection();
   const sessionRef = await addSession(connection, "ended");
   await addNote(sessionRef, connection.therapist, "Try a walk");
 
-  const { notes } = await exportRecords(connection.client);
+  const notes = await exportCollection(connection.client, "notes");
 
   expect(notes).toMatchObject([
     { sessionId: sessionRef.id, text: "Try a walk" },
@@ -68,9 +72,10 @@ test("exports a note with the id of its session", async () => {
 });
 
 test("splits a large journal into bounded pages, with each entry once", async () => {
-  const client = await registerClient();
-  const ids = range(1000, 2200).map(String);
-  await addRegistrations(client, ids, "é".repeat(2000));
+  const client = await seedClient();
+  // The first page needs more than one query of 500 records.
+  const ids = range(1000, 1540).map(String);
+  await addRegistrations(client, ids, "é".repeat(3000));
 
   const pages = (await exportPages(client)).filter(
     (page) => page.collectionName === "registrations",
@@ -86,7 +91,7 @@ test("splits a large journal into bounded pages, with each entry once", async ()
 });
 
 test("exports each chunk once when a page ends inside an attachment", async () => {
-  const { client, connectionId } = await createConnection();
+  const { client, connectionId } = await seedConnection();
   const chunks = ["A", "B", "C"].map((letter) => letter.repeat(699_052));
   const attachmentRefs = await Promise.all(
     range(3).map(() => addAttachment(connectionId, client, { chunks })),
@@ -107,11 +112,11 @@ test("exports each chunk once when a page ends inside an attachment", async () =
 });
 
 test("a cursor into someone else's chat gives nothing of it", async () => {
-  const connection = await createConnection();
+  const connection = await seedConnection();
   await fillCollections(connection);
 
   const pages = await exportPages(
-    await registerClient(),
+    await seedClient(),
     `messages/${connection.connectionId}`,
   );
 
@@ -122,7 +127,7 @@ test.each(["institutions", "constructor", "messages//a"])(
   "refuses the cursor %j",
   async (cursor) => {
     await expectRefusal(
-      exportPages(await registerClient(), cursor),
+      exportPages(await seedClient(), cursor),
       "invalid-input",
     );
   },
@@ -132,7 +137,7 @@ describe("a therapist's export", () => {
   let connection;
 
   beforeEach(async () => {
-    connection = await createConnection();
+    connection = await seedConnection();
     await fillCollections(connection);
   });
 
@@ -168,4 +173,19 @@ describe("a therapist's export", () => {
       agendaTopics: [],
     });
   });
+});
+
+test("after the connection ends, a private note is in its author's export only", async () => {
+  const connection = await seedConnection();
+  const { client, therapist, connectionId } = connection;
+  await addPrivateNote(connection, "A hypothesis");
+
+  await callFunction(client, "endConnection", { connectionId });
+
+  expect(await exportCollection(therapist, "privateNotes")).toMatchObject([
+    { text: "A hypothesis" },
+  ]);
+  expect(JSON.stringify(await exportRecords(client))).not.toContain(
+    "A hypothesis",
+  );
 });

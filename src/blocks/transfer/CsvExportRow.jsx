@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
-import { JournalLoadGate } from "#blocks/insights/JournalLoadGate";
+import { FirstSyncNotice } from "#blocks/journal/FirstSyncNotice";
 import { SheetRow } from "#blocks/settings/SheetRow";
 import { Button } from "#components/buttons/Button";
 import { Notice } from "#components/feedback/Notice";
@@ -11,16 +11,17 @@ import { SwitchRow } from "#components/inputs/SwitchRow";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ModalRetainer } from "#components/sheets/AppModal";
 import { BottomSheet } from "#components/sheets/BottomSheet";
+import { LoadState } from "#components/states/LoadState";
 import { AppText } from "#components/texts/AppText";
 import { useRegistrations } from "#hooks/journal/useRegistrations";
 import { useCsvExport } from "#hooks/transfer/useCsvExport";
 
 function CsvExportSheet({ onClose }) {
   const { t } = useTranslation("transfer");
-  const journal = useRegistrations();
+  const journal = useRegistrations({ includeConflictCopies: true });
   const { shareCsv, isPending, error } = useCsvExport();
   const [includesPrivate, setIncludesPrivate] = useState(false);
-  const registrations = journal.registrations.filter(
+  const registrations = journal.data.filter(
     ({ isPrivate }) => includesPrivate || !isPrivate,
   );
 
@@ -28,7 +29,12 @@ function CsvExportSheet({ onClose }) {
     <BottomSheet isVisible title={t("csv.title")} onClose={onClose}>
       {isPending && <ModalRetainer />}
       <AppText color="secondaryText">{t("csv.contents")}</AppText>
-      <JournalLoadGate journal={journal}>
+      <LoadState
+        status={journal.status}
+        errorMessage={t("journal:readError")}
+        onRetry={journal.retry}
+      >
+        <FirstSyncNotice />
         <ListGroup>
           <SwitchRow
             label={t("csv.includePrivate")}
@@ -37,7 +43,7 @@ function CsvExportSheet({ onClose }) {
             onChange={setIncludesPrivate}
           />
         </ListGroup>
-        <Notice message={t("settings:export.warning")} />
+        <Notice message={t("json.warning")} />
         <ErrorNotice error={error} />
         <Button
           label={t("csv.submit", { count: registrations.length })}
@@ -45,7 +51,7 @@ function CsvExportSheet({ onClose }) {
           isDisabled={!journal.isComplete || registrations.length === 0}
           onPress={() => shareCsv(registrations)}
         />
-      </JournalLoadGate>
+      </LoadState>
     </BottomSheet>
   );
 }

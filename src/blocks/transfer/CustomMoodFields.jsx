@@ -2,6 +2,7 @@ import { upperFirst } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useTapGuard } from "#components/buttons/TapGuard";
 import { Card } from "#components/containers/Card";
 import { Stack } from "#components/containers/Stack";
 import { useAnnouncement } from "#components/feedback/useAnnouncement";
@@ -42,6 +43,7 @@ export function CustomMoodFields({
   onChange,
 }) {
   const { t } = useTranslation("transfer");
+  const { blockTaps } = useTapGuard();
   const [editedLabel, setEditedLabel] = useState(null);
   const index = customMoods.findIndex(({ moodLabel }) =>
     editedLabel ? moodLabel === editedLabel : !moodsByLabel.has(moodLabel),
@@ -52,6 +54,7 @@ export function CustomMoodFields({
     .filter((moodLabel) => moodsByLabel.has(moodLabel));
 
   function handleChange(mood) {
+    blockTaps();
     onChange(customMood.moodLabel, mood);
     setEditedLabel(null);
   }

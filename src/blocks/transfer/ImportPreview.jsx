@@ -13,7 +13,13 @@ import { ListGroup } from "#components/lists/ListGroup";
 import { AppText } from "#components/texts/AppText";
 import { useImportPreview } from "#hooks/transfer/useImport";
 
-function PreviewFooter({ candidates, hasAllMoods, mutation, progress }) {
+function PreviewFooter({
+  candidates,
+  upgradeCount,
+  hasAllMoods,
+  mutation,
+  progress,
+}) {
   const { t } = useTranslation("transfer");
 
   if (mutation.isPending) {
@@ -30,7 +36,11 @@ function PreviewFooter({ candidates, hasAllMoods, mutation, progress }) {
         </AppText>
       )}
       <Button
-        label={t("preview.submit", { count: candidates.length })}
+        label={
+          candidates.length > 0
+            ? t("preview.submit", { count: candidates.length })
+            : t("preview.upgrade", { count: upgradeCount })
+        }
         isDisabled={!hasAllMoods}
         onPress={() => mutation.mutate()}
       />
@@ -42,18 +52,30 @@ function PreviewFooter({ candidates, hasAllMoods, mutation, progress }) {
 export function ImportPreview({ file, onChooseAnother }) {
   const { t } = useTranslation("transfer");
   const preview = useImportPreview(file);
-  const { candidates, isShared, mutation } = preview;
+  const { candidates, upgradeCount, isShared, mutation } = preview;
   const hasCandidates = candidates.length > 0;
 
   if (mutation.isSuccess) {
-    return <ImportResult count={candidates.length} isShared={isShared} />;
+    return (
+      <ImportResult
+        count={candidates.length}
+        upgradeCount={upgradeCount}
+        isShared={isShared}
+      />
+    );
   }
   return (
     <ScreenLayout
       title={t("title")}
-      footer={hasCandidates && <PreviewFooter {...preview} />}
+      footer={
+        (hasCandidates || upgradeCount > 0) && <PreviewFooter {...preview} />
+      }
     >
-      <ImportSummary file={file} candidates={candidates} />
+      <ImportSummary
+        file={file}
+        candidates={candidates}
+        upgradeCount={upgradeCount}
+      />
       {file.rowErrors.length > 0 && <RowErrorList rowErrors={file.rowErrors} />}
       <CustomMoodFields
         customMoods={preview.customMoods}
@@ -64,7 +86,11 @@ export function ImportPreview({ file, onChooseAnother }) {
       {hasCandidates && (
         <ListGroup>
           <SwitchRow
-            label={t("sharing.label")}
+            label={
+              file.sourceName === "tidenote"
+                ? t("sharing.keepMarks")
+                : t("sharing.label")
+            }
             description={
               isShared
                 ? t(`sharing.shared.${file.sourceName}`)

@@ -6,10 +6,14 @@ import { useAnnouncement } from "#components/feedback/useAnnouncement";
 import { EmptyState } from "#components/states/EmptyState";
 import { ROUTES } from "#constants/routes";
 
-export function ImportResult({ count, isShared }) {
+export function ImportResult({ count, upgradeCount, isShared }) {
   const { t } = useTranslation("transfer");
   const navigation = useNavigation();
-  const title = t("result.title", { count });
+  const title =
+    count > 0
+      ? t("result.title", { count })
+      : t("result.upgradedTitle", { count: upgradeCount });
+  const privacyMessage = isShared ? t("result.shared") : t("result.private");
   useAnnouncement(title);
 
   return (
@@ -17,7 +21,7 @@ export function ImportResult({ count, isShared }) {
       <EmptyState
         illustration="journal"
         title={title}
-        message={isShared ? t("result.shared") : t("result.private")}
+        message={count > 0 ? privacyMessage : t("result.upgraded")}
         actionLabel={t("result.openJournal")}
         onActionPress={() =>
           navigation.popTo(ROUTES.MAIN, { screen: ROUTES.JOURNAL })

@@ -4,14 +4,16 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { useTranslation } from "react-i18next";
 
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
-import { JournalLoadGate } from "#blocks/insights/JournalLoadGate";
+import { FirstSyncNotice } from "#blocks/journal/FirstSyncNotice";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { DaylioSharing } from "#blocks/transfer/DaylioSharing";
 import { ImportProgress } from "#blocks/transfer/ImportProgress";
 import { Button } from "#components/buttons/Button";
 import { Notice } from "#components/feedback/Notice";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ListRow } from "#components/lists/ListRow";
-import { ImportFileError } from "#domain/importErrors";
+import { LoadState } from "#components/states/LoadState";
+import { ImportFileError } from "#domain/transfer/importErrors";
 import { useRegistrations } from "#hooks/journal/useRegistrations";
 
 function FileErrorNotice({ error }) {
@@ -27,10 +29,10 @@ function FileErrorNotice({ error }) {
   );
 }
 
-/** Asks for a file, once the whole journal is here to compare it with. */
+/** Picks a file once the journal is complete, which duplicate detection needs. */
 export function ImportStart({ mutation, progress }) {
   const { t } = useTranslation("transfer");
-  const journal = useRegistrations();
+  const journal = useRegistrations({ includeConflictCopies: true });
   const controls = (
     <>
       <FileErrorNotice error={mutation.error} />
@@ -56,7 +58,12 @@ export function ImportStart({ mutation, progress }) {
         )
       }
     >
-      <JournalLoadGate journal={journal}>
+      <LoadState
+        status={journal.status}
+        errorMessage={t("journal:readError")}
+        onRetry={journal.retry}
+      >
+        <FirstSyncNotice />
         <ListGroup>
           <ListRow
             icon={Smile}
@@ -70,7 +77,8 @@ export function ImportStart({ mutation, progress }) {
           />
         </ListGroup>
         <Notice message={t("start.privacy")} />
-      </JournalLoadGate>
+        {journal.isComplete && <DaylioSharing registrations={journal.data} />}
+      </LoadState>
     </ScreenLayout>
   );
 }

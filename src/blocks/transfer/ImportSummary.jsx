@@ -9,7 +9,7 @@ import { Stack } from "#components/containers/Stack";
 import { IconTile } from "#components/icons/IconTile";
 import { AppText } from "#components/texts/AppText";
 import { LabelWithDescription } from "#components/texts/LabelWithDescription";
-import { getDateRange } from "#domain/importCandidates";
+import { getDateRange } from "#domain/transfer/importCandidates";
 import { useFormatters } from "#hooks/locale/useFormatters";
 
 function DateRange({ candidates }) {
@@ -22,10 +22,14 @@ function DateRange({ candidates }) {
   );
 }
 
-/** What `file` holds. `candidates` are those of them that are new. */
-export const ImportSummary = memo(function ImportSummary({ file, candidates }) {
+/** Summarises `file`. `candidates` are its registrations that are not duplicates. */
+export const ImportSummary = memo(function ImportSummary({
+  file,
+  candidates,
+  upgradeCount,
+}) {
   const { t } = useTranslation("transfer");
-  const knownCount = file.candidates.length - candidates.length;
+  const knownCount = file.candidates.length - candidates.length - upgradeCount;
 
   return (
     <Card>
@@ -43,9 +47,19 @@ export const ImportSummary = memo(function ImportSummary({ file, candidates }) {
             {t("preview.newCount", { count: candidates.length })}
           </AppText>
           {candidates.length > 0 && <DateRange candidates={candidates} />}
+          {upgradeCount > 0 && (
+            <AppText>
+              {t("preview.upgradeCount", { count: upgradeCount })}
+            </AppText>
+          )}
           {knownCount > 0 && (
             <AppText variant="bodySmall" color="secondaryText">
               {t("preview.knownCount", { count: knownCount })}
+            </AppText>
+          )}
+          {file.sourceName === "daylio" && (
+            <AppText variant="bodySmall" color="secondaryText">
+              {t("preview.noPhotos")}
             </AppText>
           )}
         </Stack>

@@ -1,19 +1,18 @@
 import truncate from "es-toolkit/compat/truncate";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LinkButton } from "#components/buttons/LinkButton";
 import { Card } from "#components/containers/Card";
 import { Stack } from "#components/containers/Stack";
 import { AppText } from "#components/texts/AppText";
+import { useShownItems } from "#hooks/query/useShownItems";
 
-const INITIAL_COUNT = 3;
-const PAGE_SIZE = 20;
 const MAX_VALUE_LENGTH = 40;
 
 export const RowErrorList = memo(function RowErrorList({ rowErrors }) {
   const { t } = useTranslation("transfer");
-  const [shownCount, setShownCount] = useState(INITIAL_COUNT);
+  const { shownItems, hasMore, showMore } = useShownItems(rowErrors);
 
   return (
     <Card>
@@ -21,7 +20,7 @@ export const RowErrorList = memo(function RowErrorList({ rowErrors }) {
         <AppText role="heading" variant="bodyStrong" color="danger">
           {t("rowErrors.title", { count: rowErrors.length })}
         </AppText>
-        {rowErrors.slice(0, shownCount).map(({ rowNumber, reason, value }) => (
+        {shownItems.map(({ rowNumber, reason, value }) => (
           <AppText key={rowNumber} variant="bodySmall">
             {t(`rowErrors.reasons.${reason}`, {
               rowNumber,
@@ -29,11 +28,8 @@ export const RowErrorList = memo(function RowErrorList({ rowErrors }) {
             })}
           </AppText>
         ))}
-        {rowErrors.length > shownCount && (
-          <LinkButton
-            label={t("rowErrors.showMore")}
-            onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-          />
+        {hasMore && (
+          <LinkButton label={t("common:showMore")} onPress={showMore} />
         )}
         <AppText variant="bodySmall" color="secondaryText">
           {t("rowErrors.hint")}

@@ -2,9 +2,13 @@ import { memoize } from "es-toolkit";
 import { getLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
 
-import { getCsvDelimiter, serializeRegistrations } from "#domain/csvExport";
+import {
+  getCsvDelimiter,
+  serializeRegistrations,
+} from "#domain/transfer/csvExport";
+import { useActivityLabels } from "#hooks/activities/useActivityLabels";
 import { useToday } from "#hooks/app/useClock";
-import { useShareTextFile } from "#hooks/files/useShareTextFile";
+import { useShareTextFile } from "#hooks/transfer/useShareTextFile";
 import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
 import { iterateCooperatively } from "#services/transfer/iterateCooperatively";
 
@@ -15,6 +19,7 @@ export function useCsvExport() {
   const { mutate, isPending, error } = useShareTextFile();
   const labels = {
     ...useRegistrationLabels(),
+    ...useActivityLabels(),
     getColumnLabel: (name) => t(`csv.columns.${name}`),
     getBooleanLabel: memoize((value) => (value ? t("csv.yes") : t("csv.no"))),
   };

@@ -2,15 +2,26 @@ import dayjs from "dayjs";
 import { chunk, compact } from "es-toolkit";
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 
-import { createCandidates, getEntryKey } from "#domain/daylio/createCandidates";
-import { openDaylioCsv } from "#domain/daylioImport";
-import { ImportFileError } from "#domain/importErrors";
-import { openJsonExport } from "#domain/jsonImport";
+import {
+  createCandidates,
+  getEntryKey,
+} from "#domain/transfer/daylio/createCandidates";
+import {
+  ENTRY_ID_LENGTH,
+  MINUTE_DIGEST_LENGTH,
+} from "#domain/transfer/daylio/importedRegistrations";
+import { openDaylioBackup } from "#domain/transfer/daylioBackup";
+import { openDaylioCsv } from "#domain/transfer/daylioImport";
+import { ImportFileError } from "#domain/transfer/importErrors";
+import { assertNameCount } from "#domain/transfer/importLimits";
+import { openJsonExport, startsAsJson } from "#domain/transfer/jsonImport";
 import { iterateCooperatively } from "#services/transfer/iterateCooperatively";
 
-const ROWS_PER_BATCH = 200;
-const ID_DIGEST_LENGTH = 32;
-const JSON_START = /^\s*(?:\[\s*)?\{/;
+const MAX_ROWS_PER_BATCH = 200;
+const CHARACTERS_PER_BATCH = 200_000;
+
+const digestText = (text) =>
+  digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
 
 /** Identical rows of one file are numbered, so that each gets its own id. */
 function createDaylioConverter() {
@@ -19,34 +30,47 @@ function createDaylioConverter() {
     const key = getEntryKey(entry);
     const occurrenceIndex = countsByKey.get(key) ?? 0;
     countsByKey.set(key, occurrenceIndex + 1);
-    const digest = await digestStringAsync(
-      CryptoDigestAlgorithm.SHA256,
-      `${occurrenceIndex} ${key}`,
-    );
-    return createCandidates(entry, digest.slice(0, ID_DIGEST_LENGTH));
+    const [minuteDigest, contentDigest] = await Promise.all([
+      digestText(`${entry.date}T${entry.time}`),
+      digestText(`${occurrenceIndex} ${key}`),
+    ]);
+    const digits = minuteDigest.slice(0, MINUTE_DIGEST_LENGTH) + contentDigest;
+    return createCandidates(entry, {
+      entryId: digits.slice(0, ENTRY_ID_LENGTH),
+      format1EntryId: contentDigest.slice(0, ENTRY_ID_LENGTH),
+    });
   };
 }
 
-function openSource(text) {
-  if (JSON_START.test(text)) {
-    const convertEntry = (registration) => [registration];
-    return { name: "tidenote", ...openJsonExport(text), convertEntry };
+function openSource({ text, isBackup }) {
+  if (!isBackup && startsAsJson(text)) {
+    return { name: "tidenote", ...openJsonExport(text) };
   }
-  const convertEntry = createDaylioConverter();
-  return { name: "daylio", ...openDaylioCsv(text), convertEntry };
+  return {
+    name: "daylio",
+    ...(isBackup ? openDaylioBackup(text) : openDaylioCsv(text)),
+    convertEntry: createDaylioConverter(),
+  };
+}
+
+function splitIntoBatches(rows, characterCount) {
+  const rowsPerBatch = Math.ceil(
+    (rows.length * CHARACTERS_PER_BATCH) / characterCount,
+  );
+  return chunk(rows, Math.min(rowsPerBatch, MAX_ROWS_PER_BATCH));
 }
 
 /**
- * Resolves with `{ sourceName, candidates, rowErrors }` for a Daylio or Tidenote
- * export, and writes nothing. `onProgress` receives a fraction.
+ * Resolves with `{ sourceName, digest, candidates, rowErrors }` for `content`, a
+ * result of `readImportText`, and writes nothing. `onProgress` receives a fraction.
  */
-export async function parseImportText(text, { onProgress }) {
-  const source = openSource(text);
+export async function parseImportText(content, { now, onProgress }) {
+  const source = openSource(content);
   if (source.rows.length === 0) {
     throw new ImportFileError("empty");
   }
   // The margin admits a file that was just written in another time zone.
-  const latestInstant = dayjs().add(1, "day").toISOString();
+  const latestInstant = dayjs(now).add(1, "day").toISOString();
 
   async function convertRow(row) {
     const { entry, rowError } = source.parseRow(row);
@@ -60,14 +84,19 @@ export async function parseImportText(text, { onProgress }) {
   }
 
   const results = [];
-  const batches = chunk(source.rows, ROWS_PER_BATCH);
+  const batches = splitIntoBatches(source.rows, content.text.length);
   for await (const rows of iterateCooperatively(batches)) {
     results.push(...(await Promise.all(rows.map(convertRow))));
     onProgress(results.length / source.rows.length);
   }
+  const candidates = results.flatMap((result) => result.candidates ?? []);
+  assertNameCount(
+    new Set(candidates.flatMap(({ activityNames }) => activityNames)).size,
+  );
   return {
     sourceName: source.name,
-    candidates: results.flatMap(({ candidates }) => candidates ?? []),
+    digest: await digestText(content.text),
+    candidates,
     rowErrors: compact(results.map(({ rowError }) => rowError)),
   };
 }

@@ -1,12 +1,13 @@
-/** @jest-environment ./test/support/timeZoneEnvironment.cjs */
-import { createCandidates } from "#domain/daylio/createCandidates";
-import { createImportedRegistration } from "#domain/importCandidates";
+/** @jest-environment ./test/support/setup/timeZoneEnvironment.cjs */
+import { createCandidates } from "#domain/transfer/daylio/createCandidates";
+import { createImportedRegistration } from "#domain/transfer/importCandidates";
 import {
   getRegistrationDate,
   getRegistrationTime,
   registrationSchema,
-} from "#domain/registration";
+} from "#domain/journal/registration";
 
+const IDS = { entryId: "id", format1EntryId: "old" };
 const ENTRY = {
   date: "2024-05-30",
   time: "20:05",
@@ -17,12 +18,12 @@ const ENTRY = {
 
 /** Returns the registrations of an entry, and throws if one is invalid. */
 function convertEntry(overrides) {
-  return createCandidates({ ...ENTRY, ...overrides }, "id").map((candidate) => {
+  return createCandidates({ ...ENTRY, ...overrides }, IDS).map((candidate) => {
     const registration = createImportedRegistration(candidate, {
       clientId: "client",
       moodsByLabel: new Map([[candidate.moodLabel, 5]]),
       isShared: false,
-      now: new Date().toISOString(),
+      getActivityKeys: ({ activityNames }) => activityNames,
     });
     registrationSchema.parse(registration);
     return registration;
@@ -37,14 +38,16 @@ test.each([
   ["rad", 10],
   ["constructor", null],
 ])("gives the label %s the mood %s", (moodLabel, mood) => {
-  expect(createCandidates({ ...ENTRY, moodLabel }, "id")).toMatchObject([
+  expect(createCandidates({ ...ENTRY, moodLabel }, IDS)).toMatchObject([
     { mood, feelings: [moodLabel.toLowerCase()] },
   ]);
 });
 
-test("keeps activities as the situation", () => {
-  expect(convertEntry({ activities: ["walk", "nap"] })).toMatchObject([
-    { situation: "walk, nap", feelings: ["good"] },
+test("keeps a name that is too long for an activity as the situation", () => {
+  const longName = "walk ".repeat(13).trim();
+
+  expect(convertEntry({ activities: [longName, "nap"] })).toMatchObject([
+    { situation: longName, activities: ["nap"] },
   ]);
 });
 
@@ -59,12 +62,18 @@ test.each([
   expect(texts.every((text) => text.isWellFormed())).toBe(true);
 });
 
-test("continues a long list of activities in a further registration", () => {
-  const activities = new Array(150).fill("gardening");
+test("keeps the activities over the limit as situations", () => {
+  const activities = Array.from(
+    { length: 250 },
+    (_, index) => `gardening-${index}`,
+  );
 
-  const situations = convertEntry({ activities }).map((part) => part.situation);
+  const parts = convertEntry({ activities });
 
-  expect(situations.join("")).toBe(activities.join(", "));
+  expect(parts[0].activities).toEqual(activities.slice(0, 100));
+  expect(parts.map(({ situation }) => situation).join("")).toBe(
+    activities.slice(100).join(", "),
+  );
 });
 
 test("keeps a mood label that is too long for a feeling in the text", () => {

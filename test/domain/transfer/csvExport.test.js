@@ -1,13 +1,17 @@
 import Papa from "papaparse";
 
-import { getCsvDelimiter, serializeRegistrations } from "#domain/csvExport";
+import {
+  getCsvDelimiter,
+  serializeRegistrations,
+} from "#domain/transfer/csvExport";
 
-import { buildRegistration } from "../../support/registrations.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
 
 const labels = {
   getColumnLabel: String,
   getTypeLabel: String,
   getFeelingLabel: String,
+  getActivityLabel: String,
   getBooleanLabel: String,
 };
 
@@ -36,6 +40,7 @@ test("writes every field, with the date and time where it was recorded", () => {
       occurredAt: "2024-02-09T21:15:00.000Z",
       utcOffsetMinutes: 540,
       feelings: ["calm", "tired"],
+      activities: ["work", "rest"],
       situation: "Home",
       thoughtRecord,
     },
@@ -53,6 +58,7 @@ test("writes every field, with the date and time where it was recorded", () => {
       situation: "Home",
       moodAfter: "7",
       isPrivate: "false",
+      activities: "work | rest",
     },
   ]);
 });
@@ -63,8 +69,17 @@ test.each(["=1+1", "+1", "- tea\n- jam", "@home", " =1", "\t1"])(
     const escaped = `'${text}`;
 
     expect(
-      exportRows([{ text, situation: text, feelings: [text] }]),
-    ).toMatchObject([{ text: escaped, situation: escaped, feelings: escaped }]);
+      exportRows([
+        { text, situation: text, feelings: [text], activities: [text] },
+      ]),
+    ).toMatchObject([
+      {
+        text: escaped,
+        situation: escaped,
+        feelings: escaped,
+        activities: escaped,
+      },
+    ]);
   },
 );
 

@@ -1,7 +1,7 @@
-import { EXPORT_FORMAT, EXPORT_VERSION } from "#domain/exportFormat";
-import { openJsonExport } from "#domain/jsonImport";
+import { EXPORT_FORMAT, EXPORT_VERSION } from "#domain/transfer/exportFormat";
+import { openJsonExport } from "#domain/transfer/jsonImport";
 
-import { buildRegistration } from "../../support/registrations.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
 
 function buildExport(registrations, version = EXPORT_VERSION) {
   return JSON.stringify({ format: EXPORT_FORMAT, version, registrations });

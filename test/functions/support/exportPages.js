@@ -19,3 +19,9 @@ export async function exportRecords(user) {
     pages.flatMap((page) => page.records),
   );
 }
+
+/** Returns the first page of one collection. */
+export async function exportCollection(user, collectionName) {
+  const input = { cursor: collectionName };
+  return (await callFunction(user, "exportUserData", input)).records;
+}

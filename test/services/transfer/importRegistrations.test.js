@@ -1,25 +1,21 @@
-import { Buffer } from "node:buffer";
+import { identity, noop, range } from "es-toolkit";
 
-import { noop, range } from "es-toolkit";
-
-import { getContent } from "#services/collections/recordContent";
-import { writeJsonExport } from "#services/export/writeJsonExport";
 import {
-  importCandidates,
-  pickImportFile,
-} from "#services/transfer/importRegistrations";
-import { MAX_IMPORT_BYTES } from "#services/transfer/readImportText";
+  buildExportHeader,
+  serializePages,
+} from "#domain/transfer/exportFormat";
+import { getContent } from "#services/collections/recordContent";
+import { writeJsonExport } from "#services/transfer/writeJsonExport";
+import { importFile } from "#services/transfer/importRegistrations";
+import { MAX_IMPORT_BYTES } from "#domain/transfer/importLimits";
 
 import { createMemoryFileSystem } from "../../../dev/standIns/memoryFileSystem.js";
-import { createClient } from "../../support/accounts.js";
-import { startServices } from "../../support/appServices.js";
-import {
-  selectInDocumentPicker,
-  writePickedFile,
-} from "../../support/attachments.js";
-import { buildDaylioCsv } from "../../support/daylio.js";
-import { buildRegistration } from "../../support/registrations.js";
-import { writeSyncedRecords } from "../../support/syncedRecords.js";
+import { createClient } from "../../support/account/accounts.js";
+import { startServices } from "../../support/app/appServices.js";
+import { buildDaylioCsv } from "../../support/transfer/daylio.js";
+import { pickFile } from "../../support/transfer/pickFile.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
+import { writeSyncedRecords } from "../../support/firebase/syncedRecords.js";
 import {
   createOneDevice,
   createTwoDevices,
@@ -28,25 +24,29 @@ import {
   readRegistrations,
   syncInOrder,
 } from "../sync/support/devices.js";
+import { createFirestoreServer } from "../sync/support/firestoreServer.js";
+import { createMemoryServer } from "../sync/support/memoryServer.js";
 
+const COLLECTION_NAMES = ["activities", "registrations"];
 const ROWS = [{ note: "First\nday" }, { note: "Second" }];
 const DAYLIO_CSV = buildDaylioCsv(ROWS);
 
 async function importText({ client, device }, text, options) {
   const fileSystem = createMemoryFileSystem();
-  selectInDocumentPicker(writePickedFile(fileSystem, Buffer.from(text)));
-  const userId = client.id;
-  const file = await pickImportFile(fileSystem, { onProgress: noop });
-  await importCandidates(
-    { collections: device.sync.collections, userId },
-    { ...file, isShared: false, ...options },
+  await importFile(
+    { collections: device.sync.collections, userId: client.id },
+    await pickFile(text, fileSystem),
+    { isShared: false, getActivityLabel: identity, ...options },
   );
   return fileSystem;
 }
 
-async function createImporter() {
-  const { client, phone } = await createOneDevice();
-  return { client, device: phone, collection: phone.registrations };
+async function createImporter(createServer = createMemoryServer) {
+  const { server, client, phone } = await createOneDevice(
+    createServer,
+    COLLECTION_NAMES,
+  );
+  return { server, client, device: phone, collection: phone.registrations };
 }
 
 /** Returns the JSON export of a new account with `registrations`. */
@@ -54,12 +54,25 @@ async function createJsonExport(registrations) {
   const account = await createClient();
   await writeSyncedRecords(account, "registrations", registrations);
   const { userServices, adapters } = await startServices({ account });
-  const uri = await writeJsonExport(userServices, {
+  const { uri } = await writeJsonExport(userServices, {
     fileSystem: adapters.fileSystem,
     signal: new AbortController().signal,
     onProgress: noop,
   });
   return new TextDecoder().decode(adapters.fileSystem.readFile(uri));
+}
+
+/** Returns the same format without a server. */
+async function serializeExport(recordsByName) {
+  const header = buildExportHeader("exporter", "2027-02-10T09:00:00.000Z");
+  const pages = Object.entries(recordsByName).map(
+    ([collectionName, records]) => ({ collectionName, records }),
+  );
+  let text = "";
+  for await (const part of serializePages(header, pages, noop)) {
+    text += part;
+  }
+  return text;
 }
 
 test("removes the picker's copy of the file", async () => {
@@ -99,18 +112,21 @@ test("keeps identical rows of one minute separate", async () => {
 });
 
 test("a device that has not pulled undoes no edit, deletion or privacy", async () => {
-  const { client, phone, tablet } = await createTwoDevices();
+  const { server, client, phone, tablet } = await createTwoDevices(
+    createMemoryServer,
+    COLLECTION_NAMES,
+  );
   await importText({ client, device: phone }, DAYLIO_CSV);
   const [edited, deleted] = phone.registrations.getRecords();
   await editRecord(phone.registrations, edited.id, { text: "Edited" });
   await phone.registrations.remove(deleted.id);
   await syncInOrder(phone);
-  const expected = await readRegistrations(client);
+  const expected = await readRegistrations(server);
 
   await importText({ client, device: tablet }, DAYLIO_CSV, { isShared: true });
   await syncInOrder(tablet);
 
-  expect(await readRegistrations(client)).toEqual(expected);
+  expect(await readRegistrations(server)).toEqual(expected);
   expect(tablet.registrations.getRecords()).toMatchObject([
     { text: "Edited", isPrivate: true },
   ]);
@@ -142,14 +158,14 @@ test("a JSON export gives another account the same registrations", async () => {
     buildRegistration({ id: "a", utcOffsetMinutes: 540, thoughtRecord }),
     buildRegistration({ id: "b", feelings: ["calm"], isPrivate: true }),
   ];
-  const importer = await createImporter();
+  const importer = await createImporter(createFirestoreServer);
 
   await importText(importer, await createJsonExport(registrations), {
     isShared: true,
   });
   await syncInOrder(importer.device);
 
-  expect(await readRegistrations(importer.client)).toMatchObject(
+  expect(await readRegistrations(importer.server)).toMatchObject(
     registrations.map((record) => ({
       ...record,
       clientId: importer.client.id,
@@ -162,7 +178,7 @@ test("a Daylio file adds nothing to a journal that moved to another account", as
   await importText(first, DAYLIO_CSV);
   const second = await createImporter();
   const registrations = first.collection.getRecords().map(getContent);
-  await importText(second, await createJsonExport(registrations));
+  await importText(second, await serializeExport({ registrations }));
 
   await importText(second, DAYLIO_CSV);
 
@@ -171,9 +187,10 @@ test("a Daylio file adds nothing to a journal that moved to another account", as
 
 test("imports a JSON export whose attachments take it over 20 MB", async () => {
   const text = 'Not the end: ],\n"tasks":[';
-  const jsonText = await createJsonExport([buildRegistration({ text })]);
-  const chunk = JSON.stringify({ data: "A".repeat(MAX_IMPORT_BYTES) });
-  const largeText = jsonText.replace('"chunks":[', `"chunks":[\n${chunk}`);
+  const largeText = await serializeExport({
+    registrations: [buildRegistration({ text })],
+    chunks: [{ data: "A".repeat(MAX_IMPORT_BYTES) }],
+  });
   const importer = await createImporter();
 
   await importText(importer, largeText);
