@@ -1,7 +1,7 @@
-import { DAY_MS } from "../../functions/src/config/durations.js";
-import { createEmail } from "../support/accounts.js";
-import { waitForMail } from "../support/mailInbox.js";
-import { readData } from "./support/database.js";
+import { DAY_MS, MINUTE_MS } from "../../functions/src/config/durations.js";
+import { createEmail } from "../support/account/accounts.js";
+import { waitForMail } from "../support/firebase/mailInbox.js";
+import { ageDocument, readData } from "./support/database.js";
 import {
   callFunction,
   expectRefusal,
@@ -9,13 +9,13 @@ import {
   functions,
   getOutcome,
 } from "./support/functions.js";
-import { setClock } from "./support/overrides.js";
 import {
-  createConnection,
-  createInvite,
-  registerClient,
-  registerTherapist,
-} from "./support/users.js";
+  seedClient,
+  seedConnection,
+  seedInvite,
+  seedTherapist,
+} from "./support/seededUsers.js";
+import { registerTherapist } from "./support/users.js";
 
 async function readStatus({ connectionId }) {
   return (await readData(`connections/${connectionId}`))?.status ?? "deleted";
@@ -23,7 +23,7 @@ async function readStatus({ connectionId }) {
 
 describe("createInvite", () => {
   test("returns eight characters without look-alikes", async () => {
-    const therapist = await registerTherapist();
+    const therapist = await seedTherapist();
 
     expect(
       await callFunction(therapist, "createInvite", { email: null }),
@@ -50,8 +50,8 @@ describe("createInvite", () => {
   });
 
   test("returns a working code when the mail fails", async () => {
-    const therapist = await registerTherapist();
-    const client = await registerClient();
+    const therapist = await seedTherapist();
+    const client = await seedClient();
 
     const { inviteCode, mailStatus } = await callFunction(
       therapist,
@@ -66,7 +66,7 @@ describe("createInvite", () => {
   });
 
   test("refuses a deactivated therapist", async () => {
-    const therapist = await registerTherapist();
+    const therapist = await seedTherapist();
     await firestore
       .doc(`therapistProfiles/${therapist.id}`)
       .update({ deactivatedAt: new Date() });
@@ -84,7 +84,7 @@ describe("revokeInvite", () => {
   }
 
   test("deletes the invite", async () => {
-    const invite = await createInvite();
+    const invite = await seedInvite();
 
     await revokeInvite(invite);
 
@@ -92,8 +92,8 @@ describe("revokeInvite", () => {
   });
 
   test("leaves another therapist's invite", async () => {
-    const invite = await createInvite();
-    const therapist = await registerTherapist();
+    const invite = await seedInvite();
+    const therapist = await seedTherapist();
 
     await expectRefusal(revokeInvite({ ...invite, therapist }), "not-found");
 
@@ -101,7 +101,7 @@ describe("revokeInvite", () => {
   });
 
   test("leaves an invite that was redeemed", async () => {
-    const connection = await createConnection();
+    const connection = await seedConnection();
 
     await expectRefusal(revokeInvite(connection), "not-found");
 
@@ -109,17 +109,60 @@ describe("revokeInvite", () => {
   });
 });
 
-describe("deleteExpiredInvites", () => {
+describe("an invite's expiry", () => {
+  let inviteCode;
+  let connectionId;
+
+  beforeEach(async () => {
+    ({ inviteCode } = await callFunction(
+      await seedTherapist(),
+      "createInvite",
+    ));
+    const { docs } = await firestore
+      .collection("connections")
+      .where("inviteCode", "==", inviteCode)
+      .get();
+    connectionId = docs[0].id;
+  });
+
+  const ageInvite = (ageMs) =>
+    ageDocument(`connections/${connectionId}`, ageMs);
+
   test.each([
-    ["an invite", 6, "pending", createInvite],
-    ["an invite", 8, "deleted", createInvite],
-    ["a redeemed invite", 8, "active", createConnection],
-  ])("%s of %i days old is %s", async (_, dayCount, expected, create) => {
-    const connection = await create();
-    setClock(Date.now() + dayCount * DAY_MS);
+    ["previewInvite", -1, "ok"],
+    ["previewInvite", 1, "invalid-invite"],
+    ["redeemInvite", -1, "ok"],
+    ["redeemInvite", 1, "invalid-invite"],
+  ])("%s at 7 days and %i minute gives %s", async (name, minutes, expected) => {
+    const client = await seedClient();
+
+    await ageInvite(7 * DAY_MS + minutes * MINUTE_MS);
+
+    expect(await getOutcome(callFunction(client, name, { inviteCode }))).toBe(
+      expected,
+    );
+  });
+
+  test.each([
+    [6, "pending"],
+    [8, "deleted"],
+  ])(
+    "after %i days, deleteExpiredInvites leaves it %s",
+    async (dayCount, expected) => {
+      await ageInvite(dayCount * DAY_MS);
+
+      await functions.deleteExpiredInvites.run();
+
+      expect(await readStatus({ connectionId })).toBe(expected);
+    },
+  );
+
+  test("deleteExpiredInvites keeps a redeemed one", async () => {
+    await callFunction(await seedClient(), "redeemInvite", { inviteCode });
+    await ageInvite(8 * DAY_MS);
 
     await functions.deleteExpiredInvites.run();
 
-    expect(await readStatus(connection)).toBe(expected);
+    expect(await readStatus({ connectionId })).toBe("active");
   });
 });

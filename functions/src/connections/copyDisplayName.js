@@ -3,6 +3,10 @@ import { onDocumentUpdated } from "firebase-functions/firestore";
 
 import { queryConnections } from "./queryConnections.js";
 
+const OPEN_STATUSES = ["pending", "active"];
+
+const isOpen = (connection) => OPEN_STATUSES.includes(connection.get("status"));
+
 /** Copies a changed display name into pending and active connections. */
 export const copyDisplayName = onDocumentUpdated(
   { document: "users/{userId}", retry: true },
@@ -19,13 +23,15 @@ export const copyDisplayName = onDocumentUpdated(
       if (!user) {
         return;
       }
-      const connections = await transaction.get(
-        queryConnections(firestore, user).where("status", "in", [
-          "pending",
-          "active",
-        ]),
+      // The query needs no lock: a later connection starts with the new name.
+      const { docs } = await queryConnections(firestore, user)
+        .where("status", "in", OPEN_STATUSES)
+        .select()
+        .get();
+      const connections = await Promise.all(
+        docs.map(({ ref }) => transaction.get(ref)),
       );
-      for (const { ref } of connections.docs) {
+      for (const { ref } of connections.filter(isOpen)) {
         transaction.update(ref, { [`${user.role}Name`]: user.displayName });
       }
     });

@@ -2,7 +2,7 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { createCallableError } from "../callables/errors.js";
 
-/** Returns the connection's snapshot. Someone else's counts as absent. */
+/** Returns the connection's snapshot. Throws "not-found" unless `user` is a member. */
 export async function requireOwnConnection(user, connectionId) {
   const connection = await getFirestore()
     .doc(`connections/${connectionId}`)

@@ -6,15 +6,15 @@ import { useTranslation } from "react-i18next";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ListRow } from "#components/lists/ListRow";
 import { ROUTES } from "#constants/routes";
-import { getOtherMember } from "#domain/connection";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { getOtherMember } from "#domain/connections/connection";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 import { useNextSessionLabel } from "#hooks/connections/useNextSessionLabel";
 
-/** Rows that open a connection's chat and sessions, below an optional `header` row. */
-export function ConnectionLinks({ connection, header }) {
+/** Rows that open a connection's chat and sessions, between optional `header` and `children` rows. */
+export function ConnectionLinks({ connection, header, children }) {
   const { t } = useTranslation("connections");
   const navigation = useNavigation();
-  const { userId } = useUserServices();
+  const { userId } = useCurrentUser();
   const nextSessionLabel = useNextSessionLabel(connection.id);
   const { name } = getOtherMember(connection, userId);
   const unreadCount = connection.unreadCounts[userId];
@@ -44,6 +44,7 @@ export function ConnectionLinks({ connection, header }) {
         value={accessLabel}
         onPress={() => navigation.navigate(ROUTES.CONNECTION_SESSIONS, params)}
       />
+      {children}
     </ListGroup>
   );
 }

@@ -8,7 +8,7 @@ import { useEndConnection } from "#hooks/connections/useEndConnection";
 export function DisconnectSheet({ connection, onClose }) {
   const { t } = useTranslation("connections");
   const showToast = useToast();
-  const ending = useEndConnection(connection.id, {
+  const endMutation = useEndConnection(connection.id, {
     onSuccess: () => {
       showToast({ message: t("disconnect.done") });
       // The ended connection may have unmounted the sheet already.
@@ -23,7 +23,7 @@ export function DisconnectSheet({ connection, onClose }) {
       title={t("disconnect.title", { name: connection.therapistName })}
       message={t("disconnect.message")}
       confirmLabel={t("disconnect.confirm")}
-      mutation={ending}
+      mutation={endMutation}
       messagesByReason={{ offline: t("disconnect.offline") }}
       onClose={onClose}
     />

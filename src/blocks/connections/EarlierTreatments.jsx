@@ -8,7 +8,7 @@ import { useListRowStyle } from "#components/lists/ListGroup";
 import { AppText } from "#components/texts/AppText";
 import { LabelWithDescription } from "#components/texts/LabelWithDescription";
 import { SectionHeader } from "#components/texts/SectionHeader";
-import { toDeviceDate } from "#domain/calendar";
+import { toDeviceDate } from "#domain/common/calendar";
 import { useFormatters } from "#hooks/locale/useFormatters";
 
 function TherapistRow({ connection }) {

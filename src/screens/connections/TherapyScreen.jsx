@@ -2,19 +2,20 @@ import { useTranslation } from "react-i18next";
 
 import { CurrentTreatment } from "#blocks/connections/CurrentTreatment";
 import { EarlierTreatments } from "#blocks/connections/EarlierTreatments";
-import { InviteCodeForm } from "#blocks/connections/InviteCodeForm";
+import { InviteCodeForm } from "#blocks/consent/InviteCodeForm";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
+import { OwnProgressSummary } from "#blocks/progress/ProgressSummary";
 import { LoadState } from "#components/states/LoadState";
 import { ROUTES } from "#constants/routes";
 import {
   listActiveConnections,
   listEndedConnections,
-} from "#domain/connection";
+} from "#domain/connections/connection";
 import { useConnections } from "#hooks/connections/useConnections";
 
 export function TherapyScreen({ navigation }) {
   const { t } = useTranslation("connections");
-  const { connections, status, retry } = useConnections();
+  const { data: connections, status, retry } = useConnections();
   const [connection] = listActiveConnections(connections);
   const isSelfGuided = status === "ready" && !connection;
 
@@ -31,7 +32,10 @@ export function TherapyScreen({ navigation }) {
         {connection ? (
           <CurrentTreatment connection={connection} />
         ) : (
-          <InviteCodeForm onPreview={openConsent} />
+          <>
+            <InviteCodeForm onPreview={openConsent} />
+            <OwnProgressSummary />
+          </>
         )}
         <EarlierTreatments connections={listEndedConnections(connections)} />
       </LoadState>

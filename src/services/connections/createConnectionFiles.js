@@ -1,10 +1,8 @@
-import { noop } from "es-toolkit";
-
 /**
  * Tracks the cache files of each connection, which are not encrypted. The cache
  * is cleared at each launch, so this needs no storage, and no retry.
  */
-export function createConnectionFiles({ fileSystem }) {
+export function createConnectionFiles({ fileSystem, reportError }) {
   const connectionIdsByUri = new Map();
   const removedConnectionIds = new Set();
 
@@ -13,7 +11,9 @@ export function createConnectionFiles({ fileSystem }) {
     for (const [uri, ownerId] of connectionIdsByUri) {
       if (ownerId === connectionId) {
         connectionIdsByUri.delete(uri);
-        fileSystem.removeFile(uri).catch(noop);
+        fileSystem
+          .removeFile(uri)
+          .catch((error) => reportError("connections.removeFile", error));
       }
     }
   }

@@ -1,10 +1,11 @@
 import { createConnectionsQuery } from "#services/connections/connectionQueries";
 
-import { createConnectedUsers } from "../../support/accounts.js";
-import { updateDocument } from "../../support/adminFirestore.js";
-import { getInstantDaysAgo } from "../../support/connections.js";
-import { createSignedInClient } from "../../support/firebaseClient.js";
-import { addTeardown } from "../../support/teardowns.js";
+import { createConnectedUsers } from "../../support/account/accounts.js";
+import { createCoreAdapters } from "../../support/app/testDevice.js";
+import { updateDocument } from "../../support/firebase/adminFirestore.js";
+import { getInstantDaysAgo } from "../../support/connections/connections.js";
+import { createSignedInClient } from "../../support/firebase/firebaseClient.js";
+import { addTeardown } from "../../support/common/teardowns.js";
 
 test.each([
   { role: "therapist", dayCount: 89, expectedCount: 1 },
@@ -20,7 +21,12 @@ test.each([
     });
     const { firestore } = await createSignedInClient(users[role]);
     const userId = users[role].id;
-    const { subscribe } = createConnectionsQuery({ firestore, userId, role });
+    const { subscribe } = createConnectionsQuery({
+      ...createCoreAdapters(),
+      firestore,
+      userId,
+      role,
+    });
 
     const connections = await new Promise((resolve, reject) => {
       addTeardown(subscribe(resolve, reject));

@@ -1,0 +1,5 @@
+import { Caseload } from "#blocks/caseload/Caseload";
+
+export function ClientsScreen() {
+  return <Caseload />;
+}
