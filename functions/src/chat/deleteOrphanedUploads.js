@@ -22,7 +22,7 @@ async function deleteUploadIfOrphaned(attachment) {
     async (transaction) => {
       const messages = await transaction.get(messageQuery);
       if (messages.empty) {
-        // Without the last chunk, the rules refuse a message that comes late.
+        // Without the last chunk, the rules deny a later message for it.
         transaction.delete(lastChunkRef);
       } else {
         transaction.update(attachment.ref, { hasMessage: true });
@@ -35,7 +35,7 @@ async function deleteUploadIfOrphaned(attachment) {
   }
 }
 
-/** Deletes uploads that never got a message, and marks the others as checked. */
+/** Deletes uploads that no message references, and sets `hasMessage` on the others. */
 export const deleteOrphanedUploads = onSchedule(DAILY_SCHEDULE, () => {
   const uncheckedUploads = getFirestore()
     .collectionGroup("attachments")

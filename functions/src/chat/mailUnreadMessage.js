@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
-
 import { clamp } from "es-toolkit/math";
 import { FieldValue } from "firebase-admin/firestore";
 
@@ -9,7 +7,7 @@ import { renderMail } from "../mail/renderMail.js";
 import { sendNotificationMail } from "../mail/sendNotificationMail.js";
 import { getOtherMemberId, queryUnreadMessages } from "./unreadMessages.js";
 
-// The time that an open chat gets to write its read receipt.
+// The maximum wait for the read receipt of an open chat.
 const READ_RECEIPT_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Returns the `sentAt` of the oldest unread message, or null. */
@@ -26,7 +24,9 @@ async function findMailRecipient(connection, senderId) {
   const user = await connection.ref.firestore
     .doc(`users/${getOtherMemberId(connection, senderId)}`)
     .get();
-  return user.get("preferences.isUnreadMailEnabled") ? user.data() : null;
+  const isMailAllowed =
+    user.get("preferences.isUnreadMailEnabled") && !user.get("suspendedAt");
+  return isMailAllowed ? user.data() : null;
 }
 
 /**
@@ -52,7 +52,10 @@ async function reserveMail(connectionRef, senderId) {
     : reserveMail(connectionRef, senderId);
 }
 
-async function waitForReadReceipt({ connection, recipient, unreadSince }) {
+async function waitForReadReceipt(
+  { connection, recipient, unreadSince },
+  sleep,
+) {
   const elapsedMs = Date.now() - unreadSince.toMillis();
   await sleep(
     clamp(READ_RECEIPT_TIMEOUT_MS - elapsedMs, 0, READ_RECEIPT_TIMEOUT_MS),
@@ -62,31 +65,29 @@ async function waitForReadReceipt({ connection, recipient, unreadSince }) {
 }
 
 /**
- * Mails the member other than `senderId` that a message is waiting: at most
+ * Mails the member other than `senderId` about an unread message: at most
  * once until they have read the chat, and not while they have it open.
+ * `sleep(delayMs)` is the wait for their read receipt.
  */
-export async function mailUnreadMessage(connectionRef, senderId) {
+export async function mailUnreadMessage(connectionRef, senderId, sleep) {
   const reservation = await reserveMail(connectionRef, senderId);
   if (!reservation) {
     return;
   }
-  const { isRead } = await waitForReadReceipt(reservation);
+  const { isRead } = await waitForReadReceipt(reservation, sleep);
   if (isRead) {
     // A message that arrived under this reservation can still be unread.
-    await mailUnreadMessage(connectionRef, senderId);
+    await mailUnreadMessage(connectionRef, senderId, sleep);
     return;
   }
   const { recipient, fieldPath } = reservation;
-  const isSent = await sendNotificationMail(
+  await sendNotificationMail(
     "mailUnreadMessage",
     { subject: `${connectionRef.id}/${recipient.id}` },
     {
       to: recipient.email,
       ...renderMail("unreadMessage", recipient.preferences.language),
     },
+    () => connectionRef.update({ [fieldPath]: FieldValue.delete() }),
   );
-  if (!isSent) {
-    // The next message tries again.
-    await connectionRef.update({ [fieldPath]: FieldValue.delete() });
-  }
 }

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { getFirestore } from "firebase-admin/firestore";
 import {
   onDocumentCreated,
@@ -21,7 +23,7 @@ export const handleNewMessage = onDocumentCreated(
   async (event) => {
     const connectionRef = getConnectionRef(event);
     await updateChatSummary(connectionRef);
-    await mailUnreadMessage(connectionRef, event.data.get("senderId"));
+    await mailUnreadMessage(connectionRef, event.data.get("senderId"), sleep);
   },
 );
 

@@ -9,7 +9,7 @@ async function countUnreadMessages(connection, readerId) {
 }
 
 async function calculateChatSummary(connection) {
-  const { clientId, therapistId } = connection.data();
+  const { clientId, therapistId, status } = connection.data();
   const [newestMessages, clientCount, therapistCount] = await Promise.all([
     connection.ref
       .collection("messages")
@@ -21,18 +21,22 @@ async function calculateChatSummary(connection) {
   ]);
   return {
     lastMessageAt: newestMessages.docs[0]?.get("sentAt") ?? null,
-    unreadCounts: { [clientId]: clientCount, [therapistId]: therapistCount },
+    unreadCounts: {
+      [clientId]: clientCount,
+      // Only the client can read the chat of an ended connection.
+      ...(status === "active" && { [therapistId]: therapistCount }),
+    },
   };
 }
 
 /**
- * Recomputes `lastMessageAt` and `unreadCounts` of an active connection until
- * the stored values are right, so repeated and reordered events do no harm.
- * A transaction would lock the messages, and delay whoever is sending one.
+ * Recomputes `lastMessageAt` and `unreadCounts` of a connection until
+ * the stored values match. Idempotent, and independent of the order of events.
+ * A transaction would lock the messages, and delay concurrent sends.
  */
 export async function updateChatSummary(connectionRef) {
   const connection = await connectionRef.get();
-  if (connection.get("status") !== "active") {
+  if (!connection.exists) {
     return;
   }
   const { lastMessageAt, unreadCounts } = connection.data();

@@ -5,7 +5,7 @@ import { Icon } from "#components/icons/Icon";
 import { AppText } from "#components/texts/AppText";
 import { spacing } from "#styles/tokens";
 
-/** Stands where an attachment is loading, or cannot be shown. */
+/** The placeholder of an attachment that is loading or unavailable. */
 export function AttachmentPlaceholder({ icon, text, style, children }) {
   return (
     <Stack gap="xs" style={[styles.placeholder, style]}>

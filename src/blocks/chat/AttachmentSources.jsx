@@ -11,7 +11,7 @@ import { AppText } from "#components/texts/AppText";
 import { useIsPhotoAccessDenied } from "#hooks/chat/useAttachmentPicker";
 
 /**
- * The choice between "photos" and "files". It is no sheet, because iOS cannot
+ * The choice between "photos" and "files". It is not a sheet, because iOS cannot
  * present a picker while a modal is closing.
  */
 export function AttachmentSources({ onSelect }) {

@@ -5,21 +5,23 @@ import { Image, StyleSheet, View } from "react-native";
 import { Row } from "#components/containers/Row";
 import { IconTile } from "#components/icons/IconTile";
 import { AppText } from "#components/texts/AppText";
+import { getThumbnailUri } from "#domain/chat/attachment";
 import { useFileSizeFormatter } from "#hooks/chat/useFileSizeFormatter";
 import { radii } from "#styles/tokens";
 
 const TILE_SIZE = 44;
 
 /** An attachment's thumbnail or icon, name and size, then `children`. */
-export function AttachmentSummary({ attachment, uri, children }) {
+export function AttachmentSummary({ attachment, children }) {
   const { t } = useTranslation("chat");
   const formatFileSize = useFileSizeFormatter();
   const size = formatFileSize(attachment.sizeBytes);
   const isImage = attachment.kind === "image";
+  const uri = getThumbnailUri(attachment);
 
   return (
     <Row gap="md">
-      {isImage ? (
+      {uri ? (
         <Image aria-hidden source={{ uri }} style={styles.thumbnail} />
       ) : (
         <IconTile icon={FileText} size={TILE_SIZE} />

@@ -1,29 +1,28 @@
+import truncate from "es-toolkit/compat/truncate";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
+import { AbsenceEditor } from "#blocks/chat/AbsenceEditor";
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
-import { Card } from "#components/containers/Card";
-import { Row } from "#components/containers/Row";
 import { useToast } from "#components/feedback/Toast";
-import { Icon } from "#components/icons/Icon";
-import { IconTile } from "#components/icons/IconTile";
+import { ListGroup } from "#components/lists/ListGroup";
+import { ListRow } from "#components/lists/ListRow";
 import { BottomSheet } from "#components/sheets/BottomSheet";
-import { AppText } from "#components/texts/AppText";
-import { MAX_AVAILABILITY_NOTE_LENGTH } from "#domain/message";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { MAX_AVAILABILITY_NOTE_LENGTH } from "#domain/chat/message";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 import {
   useAvailabilityForm,
   useAvailabilityNote,
 } from "#hooks/chat/useAvailabilityNote";
 
+const PREVIEW_OPTIONS = { length: 32, separator: " ", omission: "…" };
+
 function AvailabilitySheet({ savedNote, onClose }) {
   const { t } = useTranslation("chat");
   const showToast = useToast();
-  const { form, save } = useAvailabilityForm({
+  const { form, saveMutation } = useAvailabilityForm({
     savedNote,
     onSaved() {
       showToast({ message: t("availability.saved") });
@@ -42,43 +41,37 @@ function AvailabilitySheet({ savedNote, onClose }) {
         multiline
         autoFocus
       />
-      <SubmitButton form={form} mutation={save} label={t("common:save")} />
+      <SubmitButton
+        form={form}
+        mutation={saveMutation}
+        label={t("common:save")}
+      />
     </BottomSheet>
   );
 }
 
-/** Shows therapists the note that their clients see, and lets them edit it. */
+/** Shows therapists the note and absence that their clients see, with editors. */
 export function AvailabilityEditor() {
   const { t } = useTranslation("chat");
-  const savedNote = useAvailabilityNote(useUserServices().userId);
+  const savedNote = useAvailabilityNote(useCurrentUser().userId);
   const [isEditing, setIsEditing] = useState(false);
 
   if (savedNote === undefined) {
     return null;
   }
-  const description = savedNote || t("availability.prompt");
+  const description =
+    truncate(savedNote, PREVIEW_OPTIONS) || t("availability.prompt");
   return (
     <>
-      <Card
-        accessibilityLabel={t("availability.ownTitle")}
-        accessibilityHint={description}
-        onPress={() => setIsEditing(true)}
-      >
-        <Row gap="md">
-          <IconTile icon={CalendarClock} tone="accent" size={44} />
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong">{t("availability.ownTitle")}</AppText>
-            <AppText
-              variant="bodySmall"
-              color="secondaryText"
-              numberOfLines={savedNote ? 2 : undefined}
-            >
-              {description}
-            </AppText>
-          </View>
-          <Icon icon={Pencil} color="primary" size={18} />
-        </Row>
-      </Card>
+      <ListGroup>
+        <ListRow
+          icon={CalendarClock}
+          label={t("availability.ownTitle")}
+          description={description}
+          onPress={() => setIsEditing(true)}
+        />
+        <AbsenceEditor />
+      </ListGroup>
       {isEditing && (
         <AvailabilitySheet
           savedNote={savedNote}
@@ -88,7 +81,3 @@ export function AvailabilityEditor() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  texts: { flex: 1 },
-});

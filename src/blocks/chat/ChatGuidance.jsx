@@ -14,11 +14,8 @@ import { AppText } from "#components/texts/AppText";
 import { ROUTES } from "#constants/routes";
 import { useAvailabilityNote } from "#hooks/chat/useAvailabilityNote";
 import { getTintStyle } from "#styles/themes";
-import { spacing } from "#styles/tokens";
+import { MAX_BAR_TEXT_SCALE, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
-
-// The bar shares the screen with the keyboard. Its sheet has no such limit.
-const MAX_BAR_TEXT_SCALE = 1.3;
 
 /** Tells a client what to expect of the chat, and when they get an answer. */
 export function ChatGuidance({ connection: { therapistId, therapistName } }) {

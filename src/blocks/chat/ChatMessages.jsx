@@ -1,25 +1,18 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useContext, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ChatLoadState } from "#blocks/chat/ChatLoadState";
 import { MessageList } from "#blocks/chat/MessageList";
 import { RemoveMessageSheet } from "#blocks/chat/RemoveMessageSheet";
+import { useIsScreenVisible } from "#blocks/layout/useIsScreenVisible";
+import { ScrollingSection } from "#components/containers/ScrollingSection";
 import { Notice } from "#components/feedback/Notice";
-import { OverlayVisibilityContext } from "#components/sheets/OverlayVisibilityContext";
 import { EmptyState } from "#components/states/EmptyState";
-import { useIsAppActive } from "#hooks/app/useIsAppActive";
+import { LoadState } from "#components/states/LoadState";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 import { useMessageRows } from "#hooks/chat/useMessageRows";
 import { useMarkAsRead } from "#hooks/chat/useReadReceipts";
 import { spacing } from "#styles/tokens";
-
-function useIsScreenVisible() {
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-  const isUnlocked = useContext(OverlayVisibilityContext);
-  return isFocused && isAppActive && isUnlocked;
-}
 
 function LoadErrorNotice({ message, onRetry }) {
   const { t } = useTranslation("chat");
@@ -38,23 +31,30 @@ function LoadErrorNotice({ message, onRetry }) {
 /** A chat's messages, which count as read while the user can see them. */
 export function ChatMessages({ connectionId, connection, otherName }) {
   const { t } = useTranslation("chat");
-  const { rows, status, retry, olderPages, outboxStatus, reloadOutbox } =
-    useMessageRows(connectionId, connection);
+  const {
+    data: rows,
+    status,
+    retry,
+    olderPages,
+    outboxState,
+  } = useMessageRows(connectionId, connection);
   const [messageToRemove, setMessageToRemove] = useState(null);
   const isActive = connection?.status === "active";
+  const { userId } = useCurrentUser();
+  const hasUnreadMessages = connection?.unreadCounts[userId] > 0;
   const hasRows = rows.length > 0;
 
   useMarkAsRead(connectionId, {
     sentAt: rows.find(({ state }) => state === "received")?.message.sentAt,
-    isEnabled: useIsScreenVisible() && isActive,
+    isEnabled: useIsScreenVisible() && (isActive || hasUnreadMessages),
   });
 
   return (
     <>
-      {outboxStatus === "error" && (
+      {outboxState.status === "error" && (
         <LoadErrorNotice
           message={t("errors.outboxUnreadable")}
-          onRetry={reloadOutbox}
+          onRetry={outboxState.retry}
         />
       )}
       {hasRows && status === "error" && (
@@ -72,13 +72,17 @@ export function ChatMessages({ connectionId, connection, otherName }) {
           onRemovePress={setMessageToRemove}
         />
       ) : (
-        <ChatLoadState status={status} onRetry={retry}>
-          <EmptyState
-            illustration="chat"
-            title={isActive ? t("empty.title") : t("empty.endedTitle")}
-            message={isActive ? t("empty.message", { name: otherName }) : null}
-          />
-        </ChatLoadState>
+        <ScrollingSection hasTopPadding>
+          <LoadState status={status} onRetry={retry}>
+            <EmptyState
+              illustration="chat"
+              title={isActive ? t("empty.title") : t("empty.endedTitle")}
+              message={
+                isActive ? t("empty.message", { name: otherName }) : null
+              }
+            />
+          </LoadState>
+        </ScrollingSection>
       )}
       {messageToRemove && (
         <RemoveMessageSheet

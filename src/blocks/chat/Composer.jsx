@@ -3,18 +3,23 @@ import Paperclip from "lucide-react-native/icons/paperclip";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+} from "react-native";
 
 import { AttachmentSources } from "#blocks/chat/AttachmentSources";
 import { AttachmentSummary } from "#blocks/chat/AttachmentSummary";
+import { ReferenceSummary } from "#blocks/references/ReferenceSummary";
 import { IconButton } from "#components/buttons/IconButton";
 import { Row } from "#components/containers/Row";
 import { AppTextInput } from "#components/inputs/AppTextInput";
 import { FieldError } from "#components/inputs/FieldError";
-import { getErrorReason } from "#domain/errors";
+import { getErrorReason } from "#domain/common/errors";
 import { useComposer } from "#hooks/chat/useComposer";
 import { useFileSizeFormatter } from "#hooks/chat/useFileSizeFormatter";
-import { CONTROL_HEIGHT, spacing } from "#styles/tokens";
+import { CONTROL_HEIGHT, spacing, typography } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
 function PickerError({ error }) {
@@ -31,9 +36,12 @@ function PickerError({ error }) {
 export function Composer({ connectionId }) {
   const { t } = useTranslation("chat");
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const composer = useComposer(connectionId);
-  const { text, textErrorKey, picker, isBusy } = composer;
+  const { text, textErrorKey, picker, reference, isBusy } = composer;
   const [areSourcesVisible, setAreSourcesVisible] = useState(false);
+  const singleLineHeight =
+    CONTROL_HEIGHT + typography.body.lineHeight * Math.max(0, fontScale - 1);
 
   function handleSourceSelect(source) {
     setAreSourcesVisible(false);
@@ -49,8 +57,24 @@ export function Composer({ connectionId }) {
           color={colors.primary}
         />
       )}
-      {picker.selection && (
-        <AttachmentSummary {...picker.selection}>
+      {reference && (
+        <Row>
+          <ReferenceSummary
+            connectionId={connectionId}
+            reference={reference}
+            style={styles.reference}
+          />
+          <IconButton
+            icon={X}
+            label={t("composer.removeReference")}
+            color="secondaryText"
+            isDisabled={isBusy}
+            onPress={composer.removeReference}
+          />
+        </Row>
+      )}
+      {picker.attachment && (
+        <AttachmentSummary attachment={picker.attachment}>
           <IconButton
             icon={X}
             label={t("composer.removeAttachment")}
@@ -70,7 +94,7 @@ export function Composer({ connectionId }) {
           icon={Paperclip}
           label={t("composer.attach")}
           aria-expanded={areSourcesVisible}
-          isDisabled={picker.isPicking || picker.selection !== null}
+          isDisabled={picker.isPicking || picker.attachment !== null}
           onPress={() => setAreSourcesVisible(!areSourcesVisible)}
           style={[styles.button, styles.attachButton]}
         />
@@ -82,7 +106,7 @@ export function Composer({ connectionId }) {
           hasError={textErrorKey !== null}
           onChangeText={composer.setText}
           containerStyle={styles.inputContainer}
-          style={[styles.input, text === "" && styles.emptyInput]}
+          style={[styles.input, text === "" && { height: singleLineHeight }]}
         />
         <IconButton
           icon={ArrowUp}
@@ -100,11 +124,11 @@ export function Composer({ connectionId }) {
 const styles = StyleSheet.create({
   button: { marginBottom: 2 },
   attachButton: { marginHorizontal: -spacing.sm },
+  reference: { flex: 1 },
   inputContainer: { flex: 1 },
   input: {
     borderRadius: CONTROL_HEIGHT / 2,
     maxHeight: 144,
     paddingHorizontal: spacing.lg,
   },
-  emptyInput: { height: CONTROL_HEIGHT },
 });

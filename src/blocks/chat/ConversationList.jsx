@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
 import { AvailabilityEditor } from "#blocks/chat/AvailabilityEditor";
-import { ChatLoadState } from "#blocks/chat/ChatLoadState";
 import { ConversationRow } from "#blocks/chat/ConversationRow";
+import { ScrollingSection } from "#components/containers/ScrollingSection";
 import { Stack } from "#components/containers/Stack";
 import { SearchField } from "#components/inputs/SearchField";
 import { EmptyState } from "#components/states/EmptyState";
+import { LoadState } from "#components/states/LoadState";
 import { ROUTES } from "#constants/routes";
-import { filterClients } from "#domain/caseload";
+import { filterClients } from "#domain/caseload/caseload";
 import { useConversations } from "#hooks/chat/useConversations";
 import { spacing } from "#styles/tokens";
 
@@ -37,12 +38,16 @@ function NoConversations({ isFiltered }) {
 
 export function ConversationList() {
   const { t } = useTranslation("chat");
-  const { conversations, status, retry } = useConversations();
+  const { data: conversations, status, retry } = useConversations();
   const [searchText, setSearchText] = useState("");
   const hasConversations = conversations.length > 0;
 
   if (status !== "ready") {
-    return <ChatLoadState status={status} onRetry={retry} />;
+    return (
+      <ScrollingSection hasTopPadding>
+        <LoadState status={status} onRetry={retry} />
+      </ScrollingSection>
+    );
   }
   return (
     <FlatList

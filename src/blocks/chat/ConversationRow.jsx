@@ -2,36 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ClientCard } from "#blocks/connections/ClientCard";
+import { ClientCard } from "#blocks/clientDetail/ClientCard";
 import { Row } from "#components/containers/Row";
 import { CountBadge } from "#components/labels/CountBadge";
 import { AppText } from "#components/texts/AppText";
 import { ROUTES } from "#constants/routes";
-import { toDeviceDate, toDeviceTime } from "#domain/calendar";
+import { toDeviceDate, toDeviceTime } from "#domain/common/calendar";
 import { useToday } from "#hooks/app/useClock";
-import { useUserServices } from "#hooks/app/useUserServices";
-import { useLastMessage } from "#hooks/chat/useConversations";
-import { useFailedCount } from "#hooks/chat/useOutbox";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
+import { useConversationPreview } from "#hooks/chat/useConversationPreview";
 import { useFormatters } from "#hooks/locale/useFormatters";
-
-function usePreview(connection, userId) {
-  const { t } = useTranslation("chat");
-  const lastMessage = useLastMessage(connection);
-  const failedCount = useFailedCount(connection.id);
-
-  if (connection.status !== "active") {
-    return { text: t("conversations.ended") };
-  }
-  if (failedCount > 0) {
-    return { text: t("home.failed", { count: failedCount }), color: "danger" };
-  }
-  if (!lastMessage) {
-    return { text: connection.lastMessageAt ? " " : t("empty.title") };
-  }
-  const text = lastMessage.body ?? t("attachments.attachment");
-  const isOwn = lastMessage.senderId === userId;
-  return { text: isOwn ? t("conversations.ownPreview", { text }) : text };
-}
 
 function LastMessageTime({ instant, color }) {
   const { formatShortDay, formatTime } = useFormatters();
@@ -50,8 +30,8 @@ function LastMessageTime({ instant, color }) {
 export function ConversationRow({ connection }) {
   const { t } = useTranslation("chat");
   const navigation = useNavigation();
-  const { userId } = useUserServices();
-  const preview = usePreview(connection, userId);
+  const { userId } = useCurrentUser();
+  const preview = useConversationPreview(connection, userId);
   const name = connection.clientName ?? t("formerClient");
   const unreadCount = connection.unreadCounts[userId] ?? 0;
   const isUnread = unreadCount > 0;

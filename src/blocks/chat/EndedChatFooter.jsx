@@ -1,10 +1,14 @@
 import Lock from "lucide-react-native/icons/lock";
+import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { AttachmentSummary } from "#blocks/chat/AttachmentSummary";
 import { UnsentDraftActions } from "#blocks/forms/UnsentDraftActions";
+import { IconButton } from "#components/buttons/IconButton";
 import { Notice } from "#components/feedback/Notice";
 import { AppText } from "#components/texts/AppText";
+import { useAttachmentPicker } from "#hooks/chat/useAttachmentPicker";
 import { useChatDraft } from "#hooks/chat/useChatDraft";
 
 function UnsentDraft({ text, onDelete }) {
@@ -27,10 +31,21 @@ function UnsentDraft({ text, onDelete }) {
 export function EndedChatFooter({ connectionId }) {
   const { t } = useTranslation("chat");
   const { text, setText } = useChatDraft(connectionId);
+  const { attachment, discardSelection } = useAttachmentPicker(connectionId);
 
   return (
     <>
       {text ? <UnsentDraft text={text} onDelete={() => setText("")} /> : null}
+      {attachment && (
+        <AttachmentSummary attachment={attachment}>
+          <IconButton
+            icon={X}
+            label={t("composer.removeAttachment")}
+            color="secondaryText"
+            onPress={discardSelection}
+          />
+        </AttachmentSummary>
+      )}
       <Notice tone="neutral" icon={Lock} message={t("ended.notice")} />
     </>
   );

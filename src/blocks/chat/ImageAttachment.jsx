@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { pick } from "es-toolkit";
 import ImageIcon from "lucide-react-native/icons/image";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useTranslation } from "react-i18next";
@@ -8,33 +9,37 @@ import { AttachmentPlaceholder } from "#blocks/chat/AttachmentPlaceholder";
 import { Touchable } from "#components/buttons/Touchable";
 import { ProgressBar } from "#components/feedback/ProgressBar";
 import { ROUTES } from "#constants/routes";
+import { getThumbnailUri } from "#domain/chat/attachment";
 import { useImageUri } from "#hooks/chat/useAttachment";
 
-export function ImageAttachment({ message }) {
+function PictureButton({ message, uri }) {
   const { t } = useTranslation("chat");
   const navigation = useNavigation();
-  const { uri, progress, isReachable, isError, reload } = useImageUri(message);
+  const openViewer = () =>
+    navigation.navigate(ROUTES.IMAGE_VIEWER, {
+      message: pick(message, ["connectionId", "attachmentId", "attachment"]),
+      previewUri: uri,
+    });
 
-  if (uri) {
-    return (
-      <Touchable
-        aria-label={t("attachments.openPicture")}
-        onPress={() =>
-          navigation.navigate(ROUTES.IMAGE_VIEWER, {
-            connectionId: message.connectionId,
-            uri,
-          })
-        }
-      >
-        <Image
-          aria-label={t("attachments.picture")}
-          source={{ uri }}
-          style={styles.image}
-        />
-      </Touchable>
-    );
+  return (
+    <Touchable aria-label={t("attachments.openPicture")} onPress={openViewer}>
+      <Image
+        aria-label={t("attachments.picture")}
+        source={{ uri }}
+        style={styles.image}
+      />
+    </Touchable>
+  );
+}
+
+function DownloadedPicture({ message }) {
+  const { t } = useTranslation("chat");
+  const { data: uri, status, retry, progress } = useImageUri(message);
+
+  if (status === "ready") {
+    return <PictureButton message={message} uri={uri} />;
   }
-  if (!isReachable) {
+  if (status === "offline") {
     return (
       <AttachmentPlaceholder
         icon={ImageIcon}
@@ -43,12 +48,9 @@ export function ImageAttachment({ message }) {
       />
     );
   }
-  if (isError) {
+  if (status === "error") {
     return (
-      <Touchable
-        aria-label={t("attachments.reloadPicture")}
-        onPress={() => reload()}
-      >
+      <Touchable aria-label={t("attachments.reloadPicture")} onPress={retry}>
         <AttachmentPlaceholder
           icon={RotateCw}
           text={t("attachments.reloadPicture")}
@@ -65,6 +67,16 @@ export function ImageAttachment({ message }) {
     >
       <ProgressBar label={t("attachments.downloading")} progress={progress} />
     </AttachmentPlaceholder>
+  );
+}
+
+/** Shows a picture's thumbnail, or downloads a picture that has none. */
+export function ImageAttachment({ message, attachment }) {
+  const uri = getThumbnailUri(attachment);
+  return uri ? (
+    <PictureButton message={message} uri={uri} />
+  ) : (
+    <DownloadedPicture message={message} />
   );
 }
 

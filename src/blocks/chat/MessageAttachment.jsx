@@ -13,7 +13,7 @@ import { useTheme } from "#styles/useTheme";
 
 function AttachmentContent({ message }) {
   const { t } = useTranslation("chat");
-  const { attachment, status } = useAttachment(message);
+  const { data: attachment, status } = useAttachment(message);
 
   if (!attachment) {
     const textsByStatus = {
@@ -24,7 +24,7 @@ function AttachmentContent({ message }) {
     return <AttachmentPlaceholder icon={Paperclip} text={text} />;
   }
   return attachment.kind === "image" ? (
-    <ImageAttachment message={message} />
+    <ImageAttachment message={message} attachment={attachment} />
   ) : (
     <FileAttachment message={message} attachment={attachment} />
   );

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { MessageAttachment } from "#blocks/chat/MessageAttachment";
-import { AppText } from "#components/texts/AppText";
+import { MessageText } from "#blocks/chat/MessageText";
+import { ReferenceSummary } from "#blocks/references/ReferenceSummary";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
@@ -18,20 +19,18 @@ export function MessageBubble({ message, isOwn }) {
       style={[
         styles.bubble,
         isOwn ? styles.own : styles.received,
-        message.attachmentId && styles.withAttachment,
+        (message.attachmentId || message.reference) && styles.wide,
         themedStyle,
       ]}
     >
+      {message.reference && (
+        <ReferenceSummary
+          connectionId={message.connectionId}
+          reference={message.reference}
+        />
+      )}
       {message.attachmentId ? <MessageAttachment message={message} /> : null}
-      {message.body ? (
-        <AppText
-          selectable
-          color={isOwn ? "onPrimary" : "text"}
-          style={styles.body}
-        >
-          {message.body}
-        </AppText>
-      ) : null}
+      {message.body ? <MessageText body={message.body} isOwn={isOwn} /> : null}
     </View>
   );
 }
@@ -40,6 +39,5 @@ const styles = StyleSheet.create({
   bubble: { borderRadius: radii.lg, maxWidth: "80%", padding: 3 },
   own: { alignSelf: "flex-end", borderBottomRightRadius: spacing.xs },
   received: { alignSelf: "flex-start", borderBottomLeftRadius: spacing.xs },
-  withAttachment: { width: 280 },
-  body: { paddingHorizontal: 10, paddingVertical: 6 },
+  wide: { width: 280 },
 });

@@ -8,7 +8,7 @@ import { StyleSheet } from "react-native";
 import { Row } from "#components/containers/Row";
 import { Icon } from "#components/icons/Icon";
 import { AppText } from "#components/texts/AppText";
-import { toDeviceTime } from "#domain/calendar";
+import { toDeviceTime } from "#domain/common/calendar";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { spacing } from "#styles/tokens";
 

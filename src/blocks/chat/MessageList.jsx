@@ -9,10 +9,10 @@ import { Button } from "#components/buttons/Button";
 import { IconButton } from "#components/buttons/IconButton";
 import { spacing } from "#styles/tokens";
 
-// Within this many points of the newest message, the list follows new ones.
+// The maximum scroll offset, in points, at which a new message autoscrolls.
 const AUTOSCROLL_THRESHOLD = 160;
 
-function OlderPagesButton({ olderPages: { isLoading, error, load } }) {
+function OlderPagesButton({ olderPages: { isLoading, error, loadMore } }) {
   const { t } = useTranslation("chat");
 
   return (
@@ -22,7 +22,7 @@ function OlderPagesButton({ olderPages: { isLoading, error, load } }) {
         label={t("showEarlier")}
         variant="text"
         isBusy={isLoading}
-        onPress={load}
+        onPress={loadMore}
       />
     </View>
   );
@@ -61,7 +61,7 @@ export function MessageList({ rows, olderPages, ...rowProps }) {
           ) : null
         }
         // An error changes the list's height, which would start another load.
-        onEndReached={olderPages.error ? undefined : olderPages.load}
+        onEndReached={olderPages.error ? undefined : olderPages.loadMore}
         onEndReachedThreshold={0.5}
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > AUTOSCROLL_THRESHOLD)

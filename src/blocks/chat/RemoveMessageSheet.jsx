@@ -4,11 +4,11 @@ import { MutationSheet } from "#blocks/forms/MutationSheet";
 import { useToast } from "#components/feedback/Toast";
 import { useRemoveMessage } from "#hooks/chat/useOutbox";
 
-/** Removes an unsent `message`, and says so if it can no longer be stopped. */
+/** Removes an unsent `message`, and reports if its send cannot be cancelled. */
 export function RemoveMessageSheet({ message, otherName, onClose }) {
   const { t } = useTranslation("chat");
   const showToast = useToast();
-  const removal = useRemoveMessage(message.id, {
+  const removeMutation = useRemoveMessage(message.id, {
     onSuccess: (result) =>
       showToast({ message: t(`removal.results.${result}`) }),
   });
@@ -24,7 +24,7 @@ export function RemoveMessageSheet({ message, otherName, onClose }) {
           : t("removal.message")
       }
       confirmLabel={t("removal.confirm")}
-      mutation={removal}
+      mutation={removeMutation}
 
       onClose={onClose}
     />

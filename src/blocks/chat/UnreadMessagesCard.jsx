@@ -6,21 +6,18 @@ import { useTranslation } from "react-i18next";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ListRow } from "#components/lists/ListRow";
 import { ROUTES } from "#constants/routes";
+import { NOTICE_KINDS } from "#domain/notices/notice";
 import { useFailedCount } from "#hooks/chat/useOutbox";
-import {
-  useActiveConnection,
-  useUnreadCount,
-} from "#hooks/connections/useConnections";
+import { useConnections } from "#hooks/connections/useConnections";
+import { useNotices } from "#hooks/notices/useNotices";
 
-/** Home's link to the chat, while it has unread or failed messages. */
-export function UnreadMessagesCard() {
+function ChatLinks({ connection }) {
   const { t } = useTranslation("chat");
   const navigation = useNavigation();
-  const { connection } = useActiveConnection();
-  const unreadCount = useUnreadCount();
-  const failedCount = useFailedCount(connection?.id);
+  const unreadCount = connection.unreadCounts[connection.clientId] ?? 0;
+  const failedCount = useFailedCount(connection.id);
 
-  if (!connection || unreadCount + failedCount === 0) {
+  if (unreadCount + failedCount === 0) {
     return null;
   }
   const name = connection.therapistName;
@@ -48,4 +45,21 @@ export function UnreadMessagesCard() {
       )}
     </ListGroup>
   );
+}
+
+/**
+ * Home's link to each chat that has unread or failed messages, unless the notice
+ * of its ending shows them.
+ */
+export function UnreadMessagesCard() {
+  const { data: connections } = useConnections();
+  const announcedIds = useNotices()
+    .filter(({ kind }) => NOTICE_KINDS[kind] === "treatment")
+    .map(({ connectionId }) => connectionId);
+
+  return connections
+    .filter(({ id }) => !announcedIds.includes(id))
+    .map((connection) => (
+      <ChatLinks key={connection.id} connection={connection} />
+    ));
 }

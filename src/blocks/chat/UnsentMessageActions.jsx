@@ -1,18 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CopyTextButton } from "#blocks/forms/CopyTextButton";
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
-import { CopyTextButton } from "#components/buttons/CopyTextButton";
 import { LinkButton } from "#components/buttons/LinkButton";
 import { Row } from "#components/containers/Row";
 import { AppText } from "#components/texts/AppText";
 import { useRetryMessage } from "#hooks/chat/useOutbox";
 import { spacing } from "#styles/tokens";
 
-/** What the user can do with a failed message, or with a running upload. */
+/** The actions for a failed message or an upload in progress. */
 export function UnsentMessageActions({ message, canSend, onRemovePress }) {
   const { t } = useTranslation("chat");
-  const retry = useRetryMessage();
+  const retryMutation = useRetryMessage();
   const hasFailed = message.state === "failed";
 
   return (
@@ -32,11 +32,11 @@ export function UnsentMessageActions({ message, canSend, onRemovePress }) {
         {hasFailed && canSend && (
           <LinkButton
             label={t("common:retry")}
-            onPress={() => retry.mutate(message.id)}
+            onPress={() => retryMutation.mutate(message.id)}
           />
         )}
       </Row>
-      <ErrorNotice error={retry.error} />
+      <ErrorNotice error={retryMutation.error} />
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { useAppServices } from "#hooks/app/useAppServices";
 import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import { createAttachmentQuery } from "#services/chat/messageQueries";
-import { canOpenShareSheet, shareFile } from "#services/files/shareFile";
+import { canOpenShareSheet } from "#services/transfer/shareFile";
 
 /**
  * Returns the name, type and size of a message's attachment. An unsent message
@@ -14,10 +15,10 @@ import { canOpenShareSheet, shareFile } from "#services/files/shareFile";
 export function useAttachment(message) {
   const services = useUserServices();
   const [ownAttachment] = useState(message.attachment);
-  const { data, status } = useLiveQuery(
+  const { data, status, retry } = useLiveQuery(
     message.attachment ? null : createAttachmentQuery(services, message),
   );
-  return { attachment: ownAttachment ?? data, status };
+  return { data: ownAttachment ?? data, status, retry };
 }
 
 function useFileLoader({ connectionId, attachmentId, attachment }) {
@@ -47,27 +48,43 @@ export function useImageUri(message) {
     queryFn: loadUri,
     enabled: isReachable,
   });
-  return { uri: data, progress, isReachable, isError, reload: refetch };
+
+  function getStatus() {
+    if (data) {
+      return "ready";
+    }
+    if (!isReachable) {
+      return "offline";
+    }
+    return isError ? "error" : "loading";
+  }
+
+  return { data, status: getStatus(), retry: () => refetch(), progress };
 }
 
 /** Downloads a message's PDF on `open`, and hands it to the system. */
 export function useOpenFile(message, mime) {
+  const { sharing } = useAppServices().adapters;
   const services = useUserServices();
   const { loadUri, progress } = useFileLoader(message);
-  const share = useMutation({ mutationFn: (uri) => shareFile(uri, mime) });
-  const download = useMutation({ mutationFn: loadUri });
+  const openMutation = useMutation({
+    mutationFn: (uri) => sharing.openFile(uri, mime),
+  });
+  const downloadMutation = useMutation({ mutationFn: loadUri });
 
   function handleDownloaded(uri) {
-    if (canOpenShareSheet(services)) {
-      share.mutate(uri);
+    // Android refuses to start a second viewer.
+    if (canOpenShareSheet(services) && !openMutation.isPending) {
+      openMutation.mutate(uri);
     }
   }
 
   return {
     // React Query skips this `onSuccess` if the user has left the chat.
-    open: () => download.mutate(undefined, { onSuccess: handleDownloaded }),
-    isDownloading: download.isPending,
+    open: () =>
+      downloadMutation.mutate(undefined, { onSuccess: handleDownloaded }),
+    isDownloading: downloadMutation.isPending,
     progress,
-    error: download.error ?? share.error,
+    error: downloadMutation.error ?? openMutation.error,
   };
 }

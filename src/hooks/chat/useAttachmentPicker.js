@@ -1,10 +1,12 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { noop } from "es-toolkit";
-import { useState } from "react";
 
 import { useAppServices } from "#hooks/app/useAppServices";
 import { useIsAppActive } from "#hooks/app/useIsAppActive";
+import { useReportError } from "#hooks/app/useReportError";
 import { useUserServices } from "#hooks/app/useUserServices";
+import { useDraft } from "#hooks/drafts/useDraft";
+import { getChatDraftKey } from "#services/chat/chatDrafts";
+import { getAttachmentUri } from "#services/media/attachmentFiles";
 import {
   isPhotoAccessDenied,
   pickAttachment,
@@ -20,34 +22,40 @@ export function useIsPhotoAccessDenied() {
   return data ?? false;
 }
 
-/** Holds the `selection`, an `{ attachment, uri }`, for the next message. */
+/** Holds the `attachment` of a chat's next message, which is kept on the device. */
 export function useAttachmentPicker(connectionId) {
-  const { connectionFiles } = useUserServices();
+  const reportError = useReportError();
+  const { connectionFiles, outbox } = useUserServices();
   const { fileSystem } = useAppServices().adapters;
-  const [selection, setSelection] = useState(null);
+  const attachment =
+    useDraft(getChatDraftKey("attachment", connectionId)) ?? null;
   const { mutate, isPending, error, reset } = useMutation({
-    mutationFn: (source) => pickAttachment(fileSystem, source),
-    onSuccess(result) {
-      if (result) {
-        connectionFiles.addFile(connectionId, result.uri);
-        setSelection(result);
+    async mutationFn(source) {
+      const selection = await pickAttachment(fileSystem, source);
+      if (selection) {
+        await outbox.saveDraftAttachment(connectionId, selection.attachment);
+        connectionFiles.addFile(connectionId, selection.uri);
       }
     },
   });
 
   function clearSelection() {
-    setSelection(null);
+    if (attachment) {
+      outbox.removeDraftAttachment(connectionId);
+    }
     reset();
   }
 
   function discardSelection() {
     // After a failure, the next launch clears the cache.
-    fileSystem.removeFile(selection.uri).catch(noop);
+    fileSystem
+      .removeFile(getAttachmentUri(fileSystem, attachment))
+      .catch((error) => reportError("chat.discardAttachment", error));
     clearSelection();
   }
 
   return {
-    selection,
+    attachment,
     isPicking: isPending,
     error,
     pickFrom: mutate,

@@ -1,39 +1,26 @@
+import { difference } from "es-toolkit";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { useDraft } from "#hooks/app/useDraft";
 import { useUserServices } from "#hooks/app/useUserServices";
-
-const KEY_PREFIX = "chat/";
+import { useTextDraft } from "#hooks/drafts/useTextDraft";
+import {
+  getChatDraftKey,
+  selectDraftConnectionIds,
+} from "#services/chat/chatDrafts";
 
 /** Returns the text in a chat's composer, which is kept on the device. */
 export function useChatDraft(connectionId) {
-  const { drafts } = useUserServices();
-  const key = KEY_PREFIX + connectionId;
-  const text = useDraft(key) ?? "";
-
-  function setText(nextText) {
-    return nextText ? drafts.saveDraft(key, nextText) : drafts.removeDraft(key);
-  }
-
-  /** Removes `sentText`, and keeps what was typed while it was being saved. */
-  function removeSentText(sentText) {
-    const currentText = drafts.getDraft(key) ?? "";
-    if (currentText.startsWith(sentText)) {
-      setText(currentText.slice(sentText.length));
-    }
-  }
-
-  return { text, setText, removeSentText };
+  return useTextDraft(getChatDraftKey("text", connectionId));
 }
 
-/** Returns the ids of the connections with a draft, besides `excludedIds`. */
+/** Returns the ids of the connections with a draft text or file, besides `excludedIds`. */
 export function useDraftConnectionIds(excludedIds) {
   const { drafts } = useUserServices();
   const selectIds = (draftsByKey) =>
-    Object.keys(draftsByKey)
-      .filter((key) => key.startsWith(KEY_PREFIX))
-      .map((key) => key.slice(KEY_PREFIX.length))
-      .filter((id) => !excludedIds.includes(id));
+    difference(
+      selectDraftConnectionIds(draftsByKey, ["text", "attachment"]),
+      excludedIds,
+    );
   return useStore(drafts.store, useShallow(selectIds));
 }

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { difference, orderBy, union } from "es-toolkit";
 
-import { listActiveConnections } from "#domain/connection";
+import { listActiveConnections } from "#domain/connections/connection";
 import { useIsOnline } from "#hooks/app/useIsOnline";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useDraftConnectionIds } from "#hooks/chat/useChatDraft";
@@ -22,8 +22,8 @@ const DELETED_CONNECTION = {
  * ended or deleted ones for which this device holds a draft or unsent message.
  */
 export function useConversations() {
-  const { connections, status, retry } = useConnections();
-  const { records } = useRecords(useUserServices().outbox.collection);
+  const { data: connections, status, retry } = useConnections();
+  const { data: records } = useRecords(useUserServices().outbox.collection);
   const activeConnections = orderBy(
     listActiveConnections(connections),
     [({ lastMessageAt, connectedAt }) => lastMessageAt ?? connectedAt],
@@ -43,7 +43,7 @@ export function useConversations() {
   );
 
   return {
-    conversations: [...endedConnections, ...activeConnections],
+    data: [...endedConnections, ...activeConnections],
     status,
     retry,
   };

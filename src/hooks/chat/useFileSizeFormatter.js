@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { BYTES_PER_KB, BYTES_PER_MB } from "#domain/attachment";
+import { BYTES_PER_KB, BYTES_PER_MB } from "#domain/chat/attachment";
 
-/** Sizes round up, so a file over the limit never reads as the limit itself. */
+/** Rounds up, so a size above the limit is never formatted as the limit. */
 export function useFileSizeFormatter() {
   const { t } = useTranslation("chat");
 

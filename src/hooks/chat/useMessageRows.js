@@ -1,23 +1,29 @@
-import { intersectionBy, noop } from "es-toolkit";
+import { intersectionBy } from "es-toolkit";
 import { useEffect, useMemo, useState } from "react";
 
-import { canReadContent, getOtherMember } from "#domain/connection";
-import { listMessages } from "#domain/messageHistory";
-import { buildMessageRows } from "#domain/messageRows";
+import { canReadContent, getOtherMember } from "#domain/connections/connection";
+import { listMessages } from "#domain/chat/messageHistory";
+import { buildMessageRows } from "#domain/chat/messageRows";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
+import { useReportError } from "#hooks/app/useReportError";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useMessageHistory } from "#hooks/chat/useMessageHistory";
 import { useUnsentMessages } from "#hooks/chat/useOutbox";
 import { useReadAt } from "#hooks/chat/useReadReceipts";
 
-/** Takes a message out of the outbox when it has arrived without a reply. */
+/** Removes an outbox message that is in `serverMessages`: its response was lost. */
 function useDeliveryConfirmation(unsentMessages, serverMessages) {
+  const reportError = useReportError();
   const { outbox } = useUserServices();
 
   useEffect(() => {
     intersectionBy(unsentMessages, serverMessages, ({ id }) => id).forEach(
-      ({ id }) => outbox.confirmSent(id).catch(noop),
+      ({ id }) =>
+        outbox
+          .confirmSent(id)
+          .catch((error) => reportError("chat.confirmSent", error)),
     );
-  }, [outbox, unsentMessages, serverMessages]);
+  }, [outbox, unsentMessages, serverMessages, reportError]);
 }
 
 /**
@@ -25,13 +31,18 @@ function useDeliveryConfirmation(unsentMessages, serverMessages) {
  * `connection` is null if it has been deleted.
  */
 export function useMessageRows(connectionId, connection) {
-  const { userId } = useUserServices();
+  const { userId } = useCurrentUser();
   const isReadable = canReadContent(connection, userId);
-  const { history, ...historyState } = useMessageHistory(connectionId, {
+  const {
+    data: history,
+    newestPage,
+    ...historyState
+  } = useMessageHistory(connectionId, {
     isReadable,
     lastMessageAt: connection?.lastMessageAt,
   });
-  const { unsentMessages, ...outboxState } = useUnsentMessages(connectionId);
+  const { data: unsentMessages, ...outboxState } =
+    useUnsentMessages(connectionId);
   const recipientReadAt = useReadAt(
     connectionId,
     isReadable ? getOtherMember(connection, userId).id : null,
@@ -40,7 +51,7 @@ export function useMessageRows(connectionId, connection) {
     unreadCount: connection?.unreadCounts[userId] ?? 0,
     lastMessageAt: connection?.lastMessageAt,
   });
-  useDeliveryConfirmation(unsentMessages, history.newestPage);
+  useDeliveryConfirmation(unsentMessages, newestPage);
 
   const rows = useMemo(
     () =>
@@ -51,5 +62,5 @@ export function useMessageRows(connectionId, connection) {
       }),
     [history, unsentMessages, unreadAtOpening, userId, recipientReadAt],
   );
-  return { rows, ...historyState, ...outboxState };
+  return { data: rows, ...historyState, outboxState };
 }

@@ -26,7 +26,7 @@ function toUnsentMessage(record, { userId, timedOutIds }) {
 /** Returns a chat's messages that are in the outbox, with the newest first. */
 export function useUnsentMessages(connectionId) {
   const { outbox, userId } = useUserServices();
-  const { records, status, reload } = useRecords(outbox.collection);
+  const { data: records, status, retry } = useRecords(outbox.collection);
   const timedOutIds = useStore(outbox.sendStore, useShallow(selectTimedOutIds));
   const unsentMessages = useMemo(
     () =>
@@ -36,11 +36,11 @@ export function useUnsentMessages(connectionId) {
         .reverse(),
     [records, connectionId, userId, timedOutIds],
   );
-  return { unsentMessages, outboxStatus: status, reloadOutbox: reload };
+  return { data: unsentMessages, status, retry };
 }
 
 export function useFailedCount(connectionId) {
-  const { unsentMessages } = useUnsentMessages(connectionId);
+  const { data: unsentMessages } = useUnsentMessages(connectionId);
   return unsentMessages.filter(({ state }) => state === "failed").length;
 }
 

@@ -1,4 +1,3 @@
-import { noop } from "es-toolkit";
 import { useEffect } from "react";
 
 import { useIsOnline } from "#hooks/app/useIsOnline";
@@ -23,7 +22,12 @@ export function useMarkAsRead(connectionId, { sentAt, isEnabled }) {
   useEffect(() => {
     if (isEnabled && isOnline && sentAt) {
       // After a failure, the messages stay unread until they are shown again.
-      markAsRead(services, connectionId, sentAt).catch(noop);
+      markAsRead(services, connectionId, sentAt).catch((error) => {
+        // The rules deny a receipt once the connection has ended.
+        if (error.code !== "permission-denied") {
+          services.reportError("chat.markAsRead", error);
+        }
+      });
     }
   }, [services, connectionId, sentAt, isEnabled, isOnline]);
 }

@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 
-import { ZoomableImage } from "#blocks/chat/ZoomableImage";
+import { FullPicture } from "#blocks/chat/FullPicture";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
 import { EmptyState } from "#components/states/EmptyState";
-import { canReadContent } from "#domain/connection";
-import { useUserServices } from "#hooks/app/useUserServices";
+import { canReadContent } from "#domain/connections/connection";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 import { useConnection } from "#hooks/connections/useConnections";
 
 export function ImageViewerScreen({ route }) {
   const { t } = useTranslation("chat");
-  const { connectionId, uri } = route.params;
-  const { userId } = useUserServices();
-  const { connection } = useConnection(connectionId);
+  const { message, previewUri } = route.params;
+  const { userId } = useCurrentUser();
+  const { data: connection } = useConnection(message.connectionId);
 
   return (
     <ScreenLayout
@@ -20,7 +20,7 @@ export function ImageViewerScreen({ route }) {
       isScrollable={false}
     >
       {canReadContent(connection, userId) ? (
-        <ZoomableImage uri={uri} label={t("attachments.fullScreenPicture")} />
+        <FullPicture message={message} previewUri={previewUri} />
       ) : (
         <EmptyState title={t("attachments.unavailable")} />
       )}

@@ -1,6 +1,12 @@
 import { AbortError } from "es-toolkit";
-import { doc, runTransaction, serverTimestamp } from "firebase/firestore";
+import { serverTimestamp } from "firebase/firestore/lite";
 
+import { fetchDocument } from "#services/firebase/fetchDocuments";
+import {
+  getDocumentRef,
+  isRejection,
+  runTransaction,
+} from "#services/firebase/transactions";
 import { throwIfAborted } from "#services/sync/abort";
 
 /** Returns the message of an outbox `record`, with the device's time. */
@@ -12,19 +18,30 @@ export function toMessage(record, senderId) {
     senderId,
     body,
     attachmentId: attachment?.id ?? null,
+    ...(record.reference && { reference: record.reference }),
     sentAt: createdAt,
   };
 }
 
-/** Returns `sendMessage(record, signal)`, which is safe to repeat. */
+function getMessagePath({ id, connectionId }) {
+  return `connections/${connectionId}/messages/${id}`;
+}
+
+/** Returns the idempotent `sendMessage(record, signal)`. */
 export function createMessageSender({
   firestore,
+  timeouts,
   userId,
   getMediaStore,
-  queue,
+  outboxStore,
   files,
   onProgress,
 }) {
+  async function isDelivered(record, signal) {
+    const server = { app: firestore.app, timeouts, signal };
+    return (await fetchDocument(server, getMessagePath(record))) !== null;
+  }
+
   async function uploadAttachment({ id, connectionId, attachment }, signal) {
     const uri = await files.getUri(attachment);
     throwIfAborted(signal);
@@ -32,6 +49,7 @@ export function createMessageSender({
       { uri, name: attachment.fileName },
       {
         id: attachment.id,
+        thumbnail: attachment.thumbnail,
         signal,
         onProgress: (progress) => onProgress(id, progress),
       },
@@ -39,17 +57,17 @@ export function createMessageSender({
   }
 
   function createMessageUnlessExists(record, signal) {
-    const { id, connectionId } = record;
-    const path = `connections/${connectionId}/messages/${id}`;
+    const { id } = record;
+    const messageRef = getDocumentRef({ firestore }, getMessagePath(record));
 
     async function updateFunction(transaction) {
-      const message = await transaction.get(doc(firestore, path));
+      const message = await transaction.get(messageRef);
       if (message.exists()) {
         return;
       }
-      // This is the last moment at which a removal can stop the message.
+      // The last cancellation point before the commit.
       throwIfAborted(signal);
-      if (!(await queue.update(id, { hasCommitStarted: true }))) {
+      if (!(await outboxStore.update(id, { hasCommitStarted: true }))) {
         throw new AbortError();
       }
       transaction.set(message.ref, {
@@ -59,13 +77,24 @@ export function createMessageSender({
     }
 
     // The outbox schedules the next attempt.
-    return runTransaction(firestore, updateFunction, { maxAttempts: 1 });
+    return runTransaction({ firestore, timeouts }, updateFunction, {
+      signal,
+      maxAttempts: 1,
+    });
   }
 
   return async function sendMessage(record, signal) {
-    if (record.attachment) {
+    // On a full disk, a delivered record can outlive its file.
+    if (record.attachment && !(await isDelivered(record, signal))) {
       await uploadAttachment(record, signal);
     }
-    await createMessageUnlessExists(record, signal);
+    try {
+      await createMessageUnlessExists(record, signal);
+    } catch (error) {
+      // The rules deny this commit if a timed-out one has arrived meanwhile.
+      if (!isRejection(error) || !(await isDelivered(record, signal))) {
+        throw error;
+      }
+    }
   };
 }

@@ -1,16 +1,25 @@
-import { noop } from "es-toolkit";
+import { AbortError, noop, uniq } from "es-toolkit";
 import { FirebaseError } from "firebase/app";
 import { createStore } from "zustand/vanilla";
 
+import { captureOutboxChanges } from "#services/chat/captureOutboxChanges";
 import { createMessageSender } from "#services/chat/createMessageSender";
-import { createOutboxQueue } from "#services/chat/createOutboxQueue";
+import { createOutboxStore } from "#services/chat/createOutboxStore";
 import { createSendTracker } from "#services/chat/createSendTracker";
 import { createUnsentFileStore } from "#services/chat/createUnsentFileStore";
+import { isRejection } from "#services/firebase/transactions";
+import { createQueue } from "#services/queues/createQueue";
+import { createSchedulerGroup } from "#services/queues/createSchedulerGroup";
 import { runAbortable, throwIfAborted } from "#services/sync/abort";
 import { createScheduler } from "#services/sync/createScheduler";
 
 function isTransientError(error) {
-  return error instanceof FirebaseError && error.code !== "permission-denied";
+  return error instanceof FirebaseError && !isRejection(error);
+}
+
+/** True if the server rejected the message, or the user removed it. */
+function isPermanentFailure(error) {
+  return isRejection(error) || error instanceof AbortError;
 }
 
 /** Returns whether the server may have `record` without having confirmed it. */
@@ -19,36 +28,40 @@ export function isDeliveryUncertain({ hasCommitStarted, syncState }) {
 }
 
 /**
- * Sends messages in the order typed, whichever screen is open. A message that
- * has timed out keeps its position and is tried again; one that was refused
- * waits for `retry`, and does not hold up the others.
+ * A persistent queue of messages, FIFO within each chat. A timed-out message keeps
+ * its position and is retried; a rejected one waits for `retry` and blocks nothing.
  */
 export function createOutbox(dependencies) {
-  const { storage, connectivity, getMediaStore } = dependencies;
+  const { getMediaStore, reportError } = dependencies;
   const files = createUnsentFileStore(dependencies);
-  const queue = createOutboxQueue({ storage, files });
-  const { collection } = queue;
-  const tracker = createSendTracker();
+  const outboxStore = createOutboxStore({ ...dependencies, files });
+  const { collection } = outboxStore;
+  const tracker = createSendTracker(dependencies);
   const lastSentStore = createStore(() => null);
   const sendMessage = createMessageSender({
     ...dependencies,
-    queue,
+    outboxStore,
     files,
     onProgress: tracker.reportProgress,
   });
   const scheduler = createScheduler({
-    connectivity,
-    runTask: sendPendingRecords,
-    onError: noop,
+    ...dependencies,
+    runTask: resumeChats,
+    name: "outbox",
   });
-  let currentSend = null;
+  const chatSchedulers = createSchedulerGroup({
+    ...dependencies,
+    runTask: sendPendingRecords,
+    name: "outbox",
+  });
+  const abortSendById = new Map();
   let unsubscribe = noop;
 
   async function sendRecord(record, runSignal) {
     const controller = new AbortController();
     const { signal } = controller;
     const abort = () => controller.abort();
-    currentSend = { id: record.id, abort };
+    abortSendById.set(record.id, abort);
     runSignal.addEventListener("abort", abort);
     try {
       await runAbortable(() => sendMessage(record, signal), signal);
@@ -56,55 +69,78 @@ export function createOutbox(dependencies) {
       if (runSignal.aborted || isTransientError(error)) {
         throw error;
       }
-      await queue.update(record.id, { syncState: "failed" });
+      if (!isPermanentFailure(error)) {
+        reportError("chat.sendMessage", error);
+      }
+      await outboxStore.update(record.id, { syncState: "failed" });
       return;
     } finally {
+      abortSendById.delete(record.id);
       runSignal.removeEventListener("abort", abort);
     }
     lastSentStore.setState(record, true);
-    await queue.remove(record.id);
+    await outboxStore.removeSent(record.id);
   }
 
-  async function sendPendingRecords(signal) {
-    if ((await collection.load()) !== "ready") {
-      throw new Error("The outbox collection is unreadable");
-    }
-    while (queue.getPendingRecords().length > 0) {
+  async function sendPendingRecords(connectionId, signal) {
+    const getNextRecord = () =>
+      outboxStore
+        .getPendingRecords()
+        .find((record) => record.connectionId === connectionId);
+    while (getNextRecord()) {
       throwIfAborted(signal);
-      await sendRecord(queue.getPendingRecords()[0], signal);
+      await sendRecord(getNextRecord(), signal);
     }
+  }
+
+  async function sendAllChats() {
+    const connectionIds = uniq(
+      outboxStore.getPendingRecords().map(({ connectionId }) => connectionId),
+    );
+    const results = await Promise.all(
+      connectionIds.map(chatSchedulers.requestRun),
+    );
+    return results.every(Boolean);
+  }
+
+  async function resumeChats() {
+    await collection.load();
+    collection.assertLoaded();
+    // Not awaited: each chat's scheduler handles its own failures.
+    sendAllChats();
   }
 
   /** Resolves with the record once the message and its file are on disk. */
-  async function enqueue({ connectionId, body = null, attachment = null }) {
-    const record = await queue.add({ connectionId, body, attachment });
-    scheduler.requestRun();
+  async function enqueue(message) {
+    const record = await outboxStore.add(message);
+    chatSchedulers.requestRun(record.connectionId);
     return record;
   }
 
   async function retry(id) {
-    await collection.retry(id);
-    tracker.restartTimeouts();
-    scheduler.requestRun();
+    const record = await outboxStore.update(id, { syncState: "local" });
+    if (record) {
+      tracker.restartTimeouts();
+      chatSchedulers.requestRun(record.connectionId);
+    }
   }
 
   /**
-   * Takes a message out of the outbox. Resolves with "removed" if it will not
-   * arrive, "uncertain" if a commit went unanswered, or "sent" if it has left.
+   * Removes the message `id`. Resolves with "removed" if it will not be
+   * delivered, "uncertain" if a commit is unacknowledged, or "sent" if one is
+   * acknowledged.
    */
   async function remove(id) {
-    const record = await queue.remove(id);
+    const record = await outboxStore.remove(id);
     if (!record) {
       return "sent";
     }
-    if (currentSend?.id === id) {
-      currentSend.abort();
-    }
+    abortSendById.get(id)?.();
     if (record.attachment && !record.hasCommitStarted) {
       // If this fails, the server's daily cleanup deletes the upload.
       getMediaStore(record.connectionId)
         .remove(record.attachment.id)
-        .catch(noop);
+        .catch((error) => reportError("chat.removeUpload", error));
       await files.removeFromCache(record.attachment);
     }
     return isDeliveryUncertain(record) ? "uncertain" : "removed";
@@ -112,22 +148,28 @@ export function createOutbox(dependencies) {
 
   function start() {
     unsubscribe = collection.subscribe(() =>
-      tracker.setTrackedIds(queue.getPendingRecords().map(({ id }) => id)),
+      tracker.setTrackedIds(
+        outboxStore.getPendingRecords().map(({ id }) => id),
+      ),
     );
-    queue.removeUnusedFiles();
+    outboxStore.removeUnusedFiles();
+    chatSchedulers.start();
     scheduler.start();
   }
 
   async function stop() {
     unsubscribe();
     tracker.setTrackedIds([]);
-    await scheduler.stop();
-    await queue.waitForWrites();
+    await Promise.all([scheduler.stop(), chatSchedulers.stop()]);
+    await outboxStore.waitForWrites();
   }
 
-  async function countUnsent() {
-    await collection.load();
-    return collection.getRecords().length;
+  function getStatus() {
+    return {
+      unsyncedCount: collection.getRecords().length,
+      pendingCount: outboxStore.getPendingRecords().length,
+      hasFailed: chatSchedulers.hasFailed(),
+    };
   }
 
   return {
@@ -136,14 +178,26 @@ export function createOutbox(dependencies) {
     /** Calls a listener with each record that the server has confirmed. */
     subscribeToSent: lastSentStore.subscribe,
     getAttachmentUri: files.getUri,
-    confirmSent: queue.remove,
+    saveDraftAttachment: outboxStore.saveDraftAttachment,
+    removeDraftAttachment: outboxStore.removeDraftAttachment,
+    confirmSent: outboxStore.removeSent,
     enqueue,
     retry,
     remove,
-    start,
-    stop,
-    countUnsent,
-    // Nothing in the outbox is on the server, so a sign-out keeps all of it.
-    removeSyncedData: queue.getStorageKeys,
+    queue: createQueue({
+      kind: "messages",
+      scheduler,
+      stores: [collection.store, chatSchedulers.store],
+      getStatus,
+      load: collection.load,
+      start,
+      stop,
+      syncNow: async () => (await scheduler.requestRun()) && sendAllChats(),
+      // Every outbox record is unsynced, so a sign-out keeps all its storage
+      // keys.
+      removeSyncedData: outboxStore.getStorageKeys,
+      captureChanges: () =>
+        captureOutboxChanges({ ...dependencies, collection, files }),
+    }),
   };
 }

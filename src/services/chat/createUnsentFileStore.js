@@ -1,5 +1,6 @@
 import { difference } from "es-toolkit";
 
+import { AppError } from "#domain/common/errors";
 import {
   cacheAttachment,
   getAttachmentUri,
@@ -18,14 +19,18 @@ function getChunkKeys(attachment) {
 }
 
 /**
- * Keeps the files of unsent messages in the encrypted `storage`, because the
- * cache is cleared at each launch and sign-out.
+ * Keeps the files of drafts and unsent messages in the encrypted `storage`,
+ * because the cache is cleared at each launch and sign-out.
  */
 export function createUnsentFileStore({ storage, fileSystem }) {
-  /** Copies the cached file of `attachment` into the storage. */
+  /** Copies the chunks that the storage lacks from the cached file of `attachment`. */
   async function save(attachment) {
     const uri = getAttachmentUri(fileSystem, attachment);
-    for (const index of getChunkIndexes(attachment)) {
+    const storedKeys = await listStorageKeys();
+    const missingIndexes = getChunkIndexes(attachment).filter(
+      (index) => !storedKeys.includes(getChunkKey(attachment, index)),
+    );
+    for (const index of missingIndexes) {
       const chunk = await readChunk(fileSystem, uri, index);
       await storage.setItem(getChunkKey(attachment, index), chunk);
     }
@@ -33,9 +38,16 @@ export function createUnsentFileStore({ storage, fileSystem }) {
 
   /** Resolves with the file's URI in the cache, after restoring it if needed. */
   function getUri(attachment) {
-    return cacheAttachment(fileSystem, attachment, (index) =>
-      storage.getItem(getChunkKey(attachment, index)),
-    );
+    return cacheAttachment(fileSystem, attachment, async (index) => {
+      const chunk = await storage.getItem(getChunkKey(attachment, index));
+      if (chunk === null) {
+        throw new AppError(
+          "not-found",
+          `Unsent file ${attachment.id} lacks chunk ${index}`,
+        );
+      }
+      return chunk;
+    });
   }
 
   async function listStorageKeys() {

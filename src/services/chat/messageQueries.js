@@ -8,10 +8,10 @@ import {
   startAfter,
 } from "firebase/firestore";
 
-import { MESSAGE_PAGE_SIZE } from "#domain/messageHistory";
+import { MESSAGE_PAGE_SIZE } from "#domain/chat/messageHistory";
 import { assertOnline } from "#services/app/connectivity";
 import {
-  fetchDocuments,
+  fetchQueryFromServer,
   subscribeToDocument,
   subscribeToQuery,
 } from "#services/firebase/snapshots";
@@ -37,7 +37,8 @@ export function createNewestMessagesQuery({ firestore }, connectionId) {
 
 async function fetchMessages(services, connectionId, constraint) {
   assertOnline(services.connectivity);
-  return fetchDocuments(
+  return fetchQueryFromServer(
+    services,
     queryPage(services.firestore, connectionId, constraint),
   );
 }

@@ -1,8 +1,8 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { range } from "es-toolkit";
 
-import { getCachePathSegments } from "#domain/attachment";
-import { createId } from "#domain/ids";
+import { getCachePathSegments } from "#domain/chat/attachment";
+import { createId } from "#domain/common/ids";
 
 // As base64, a chunk fits a Firestore document and an AsyncStorage value.
 export const CHUNK_BYTES = 512 * 1024;
@@ -25,8 +25,8 @@ export function getAttachmentUri(fileSystem, attachment) {
 }
 
 /**
- * Returns the URI of `attachment` in the cache. An absent file is first built
- * from `loadChunk(index)`, and gets its name only once it is complete.
+ * Returns the URI of `attachment` in the cache. On a cache miss, it writes each
+ * `loadChunk(index)` to a temporary file, and then renames that file.
  */
 export async function cacheAttachment(fileSystem, attachment, loadChunk) {
   const uri = getAttachmentUri(fileSystem, attachment);

@@ -4,9 +4,10 @@ import {
   launchImageLibraryAsync,
 } from "expo-image-picker";
 
-import { PDF_MIME } from "#domain/attachment";
-import { createId } from "#domain/ids";
+import { PDF_MIME } from "#domain/chat/attachment";
+import { createId } from "#domain/common/ids";
 import { getAttachmentUri } from "#services/media/attachmentFiles";
+import { createThumbnail } from "#services/media/createThumbnail";
 import { detectMime, inspectFile } from "#services/media/inspectFile";
 import { reencodeImage } from "#services/media/reencodeImage";
 
@@ -26,6 +27,9 @@ async function moveToCache(fileSystem, file) {
       id: createId(),
       ...(await inspectFile(fileSystem, file)),
     };
+    if (attachment.kind === "image") {
+      attachment.thumbnail = await createThumbnail(fileSystem, file.uri);
+    }
     const uri = getAttachmentUri(fileSystem, attachment);
     // `moveFile` does not create directories.
     await fileSystem.createFile(uri);
@@ -48,7 +52,8 @@ export async function pickAttachment(fileSystem, source) {
   const [{ uri, name }] = assets;
   try {
     const mime = await detectMime(fileSystem, uri);
-    // An image loses its name too, which can hold a date or a place.
+    // An image's file name is replaced, because it can contain a date or a
+    // location.
     const file =
       mime === PDF_MIME || (await fileSystem.getSize(uri)) === 0
         ? { uri, name }

@@ -1,14 +1,14 @@
 import { HOUR_MS, SECOND_MS } from "../../../functions/src/config/durations.js";
 import { addMessage, setReadReceipt } from "./documents.js";
 import { functions } from "./functions.js";
-import { createConnection } from "./users.js";
+import { seedConnection } from "./seededUsers.js";
 
 /**
  * Returns a connection with chat actions that also run their triggers.
  * Messages are dated an hour back, so that no trigger waits for a receipt.
  */
-export async function createChat(users) {
-  const connection = await createConnection(users);
+export async function createChat() {
+  const connection = await seedConnection();
   const { connectionId } = connection;
   const params = { connectionId };
   let lastSentAt = new Date(Date.now() - HOUR_MS);

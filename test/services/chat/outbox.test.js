@@ -1,6 +1,14 @@
-import { updateDocument } from "../../support/adminFirestore.js";
-import { markConnectionEnded, readMessageBodies } from "../../support/chat.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { updateDocument } from "../../support/firebase/adminFirestore.js";
+import {
+  markConnectionEnded,
+  readMessageBodies,
+} from "../../support/chat/chat.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
+import {
+  interceptRequests,
+  matchCommit,
+} from "../../support/firebase/requestInterceptor.js";
+import { throwStorageError } from "../collections/testStorage.js";
 import { interceptNextCommit } from "../sync/support/commitInterceptor.js";
 import { createOutboxDevice } from "./outboxDevice.js";
 
@@ -82,16 +90,45 @@ test("does not send a message that could not be stored", async () => {
   expect(await readDeliveredBodies()).toEqual(["Two"]);
 });
 
-test("sends a refused message only on retry, and holds up no other", async () => {
+test("a denied message that is retried arrives after a later one", async () => {
   const id = await enqueueRefusedMessage("Refused");
   await device.enqueue({ body: "Later" });
-  await waitUntil(async () =>
-    expect(await device.outbox.countUnsent()).toBe(1),
-  );
+  await waitUntil(async () => expect(await device.countUnsent()).toBe(1));
 
   await device.outbox.retry(id);
 
   expect(await readDeliveredBodies()).toEqual(["Later", "Refused"]);
+});
+
+test("sends every stored message while the disk is full", async () => {
+  device.setOnline(false);
+  for (const body of ["One", "Two", "Three"]) {
+    await device.enqueue({ body });
+  }
+  device.keyValueStorage.beforeWrite = throwStorageError;
+
+  device.setOnline(true);
+
+  expect(await readDeliveredBodies()).toEqual(["One", "Two", "Three"]);
+});
+
+test("a message that gets INVALID_ARGUMENT fails alone", async () => {
+  const error = { code: 400, status: "INVALID_ARGUMENT" };
+  interceptRequests(
+    matchCommit("Invalid"),
+    async () => Response.json({ error }, { status: 400 }),
+    { maxCount: Infinity },
+  );
+
+  await device.enqueue({ body: "Invalid" });
+  await device.enqueue({ body: "Later" });
+
+  await waitUntil(() =>
+    expect(device.outbox.collection.getRecords()).toMatchObject([
+      { body: "Invalid", syncState: "failed" },
+    ]),
+  );
+  expect(await readMessageBodies(device.connectionId)).toEqual(["Later"]);
 });
 
 describe("remove", () => {
@@ -133,7 +170,7 @@ describe("remove", () => {
     expect(await readDeliveredBodies()).toEqual(["Kept"]);
   });
 
-  test("reports a message that has left as sent", async () => {
+  test("reports an acknowledged message as sent", async () => {
     const { id } = await device.enqueue({ body: "Hello" });
     await device.waitUntilEmpty();
 

@@ -1,30 +1,32 @@
+import { DEFAULT_TIMEOUTS } from "#constants/timeouts";
 import { createSendTracker } from "#services/chat/createSendTracker";
 
+import { createTestClock } from "../../fakes/testClock.js";
+
+let clock;
 let tracker;
 
 const isTimedOut = (id) => tracker.store.getState()[id].isTimedOut;
 
 beforeEach(() => {
-  jest.useFakeTimers();
-  tracker = createSendTracker();
+  clock = createTestClock();
+  tracker = createSendTracker({ clock, timeouts: DEFAULT_TIMEOUTS });
   tracker.setTrackedIds(["first"]);
 });
-
-afterEach(() => jest.useRealTimers());
 
 test.each([
   [29_999, false],
   [30_000, true],
 ])("after %i ms, isTimedOut is %s", (elapsedMs, expected) => {
-  jest.advanceTimersByTime(elapsedMs);
+  clock.advance(elapsedMs);
 
   expect(isTimedOut("first")).toBe(expected);
 });
 
 test("gives each message its own 30 seconds", () => {
-  jest.advanceTimersByTime(20_000);
+  clock.advance(20_000);
   tracker.setTrackedIds(["first", "second"]);
-  jest.advanceTimersByTime(10_000);
+  clock.advance(10_000);
 
   expect(["first", "second"].map(isTimedOut)).toEqual([true, false]);
 });
@@ -32,9 +34,9 @@ test("gives each message its own 30 seconds", () => {
 test("does not time out an advancing upload, or a message behind it", () => {
   tracker.setTrackedIds(["first", "second"]);
 
-  jest.advanceTimersByTime(20_000);
+  clock.advance(20_000);
   tracker.reportProgress("first", 0.5);
-  jest.advanceTimersByTime(20_000);
+  clock.advance(20_000);
 
   expect(["first", "second"].map(isTimedOut)).toEqual([false, false]);
 });
@@ -45,5 +47,5 @@ test("ignores late progress of a message that has left", () => {
   tracker.reportProgress("first", 0.5);
 
   expect(tracker.store.getState()).toEqual({});
-  expect(jest.getTimerCount()).toBe(0);
+  expect(clock.listTimerDelays()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { noop } from "es-toolkit";
 
-import { createUserServices } from "#services/app/createUserServices";
+import { createUserSession } from "#services/app/createUserSession";
 import { pickAttachment } from "#services/media/pickAttachment";
 
 import {
@@ -8,17 +8,17 @@ import {
   hashBytes,
   selectInDocumentPicker,
   writePickedFile,
-} from "../../support/attachments.js";
-import { createTestFirebaseClient } from "../../support/firebaseClient.js";
-import { createTestDevice } from "../../support/testDevice.js";
+} from "../../support/chat/attachments.js";
+import { createTestFirebaseClient } from "../../support/firebase/firebaseClient.js";
+import { createTestDevice } from "../../support/app/testDevice.js";
 
 const bytes = buildPdf();
 
 let adapters;
-let services;
+let userSession;
 
-async function openUserServices() {
-  const userServices = createUserServices({
+async function openUserSession() {
+  const loadedSession = createUserSession({
     firebase: createTestFirebaseClient(),
     adapters,
     connectivity: adapters.connectivity,
@@ -26,38 +26,41 @@ async function openUserServices() {
     role: "client",
     onAccessDenied: noop,
   });
-  await userServices.load();
-  return userServices;
+  await loadedSession.load();
+  return loadedSession;
 }
 
 beforeEach(async () => {
   ({ adapters } = createTestDevice());
-  services = await openUserServices();
+  userSession = await openUserSession();
   selectInDocumentPicker(writePickedFile(adapters.fileSystem, bytes));
   const { attachment } = await pickAttachment(adapters.fileSystem, "files");
-  await services.outbox.enqueue({ connectionId: "connection-1", attachment });
-  await services.dispose();
+  await userSession.userServices.outbox.enqueue({
+    connectionId: "connection-1",
+    attachment,
+  });
+  await userSession.dispose();
 });
 
 test("a sign-out leaves no unencrypted copy of an unsent attachment", async () => {
-  await services.removeSyncedData();
+  await userSession.removeSyncedData();
 
   expect(adapters.fileSystem.listUris()).toEqual([]);
 });
 
 test("an unsent attachment is back at the next sign-in", async () => {
-  await services.removeSyncedData();
+  await userSession.removeSyncedData();
 
-  const { outbox } = await openUserServices();
+  const { outbox, queues } = (await openUserSession()).userServices;
 
-  expect(await outbox.countUnsent()).toBe(1);
+  expect(await queues.countUnsynced()).toMatchObject({ messages: 1 });
   const [{ attachment }] = outbox.collection.getRecords();
   const uri = await outbox.getAttachmentUri(attachment);
   expect(hashBytes(adapters.fileSystem.readFile(uri))).toBe(hashBytes(bytes));
 });
 
 test("account deletion removes an unsent attachment", async () => {
-  await services.removeAllData();
+  await userSession.removeAllData();
 
   expect(await adapters.keyValueStorage.getAllKeys()).toEqual([]);
   expect(adapters.fileSystem.listUris()).toEqual([]);

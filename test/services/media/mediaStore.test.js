@@ -1,24 +1,33 @@
-import { MAX_ATTACHMENT_BYTES } from "#domain/attachment";
+import { Buffer } from "node:buffer";
+
+import { range } from "es-toolkit";
+
+import { DEFAULT_TIMEOUTS } from "#constants/timeouts";
+import { MAX_ATTACHMENT_BYTES } from "#domain/chat/attachment";
 import { CHUNK_BYTES } from "#services/media/attachmentFiles";
 import { createFirestoreMediaStore } from "#services/media/createFirestoreMediaStore";
 
 import { createMemoryFileSystem } from "../../../dev/standIns/memoryFileSystem.js";
 import { createMemoryMediaServer } from "../../fakes/memoryMediaStore.js";
-import { createConnectedUsers } from "../../support/accounts.js";
+import { createConnectedUsers } from "../../support/account/accounts.js";
 import {
   buildPdf,
   buildZip,
   hashBytes,
   writePickedFile,
-} from "../../support/attachments.js";
-import { createSignedInClient } from "../../support/firebaseClient.js";
-import { addTeardown } from "../../support/teardowns.js";
+} from "../../support/chat/attachments.js";
+import { writeDocuments } from "../../support/firebase/adminFirestore.js";
+import { createSignedInClient } from "../../support/firebase/firebaseClient.js";
 
 const id = "attachment-1";
 
 function createDevice(createMediaStore, dependencies) {
   const fileSystem = createMemoryFileSystem();
-  const store = createMediaStore({ ...dependencies, fileSystem });
+  const store = createMediaStore({
+    ...dependencies,
+    fileSystem,
+    timeouts: DEFAULT_TIMEOUTS,
+  });
   return {
     store,
     fileSystem,
@@ -29,8 +38,9 @@ function createDevice(createMediaStore, dependencies) {
   };
 }
 
-async function createFirestoreDevices() {
-  const { client, therapist, connectionId } = await createConnectedUsers();
+async function createFirestoreDevices(users) {
+  const { client, therapist, connectionId } =
+    users ?? (await createConnectedUsers());
   return Promise.all(
     [client, therapist].map(async (account) => {
       const { firestore } = await createSignedInClient(account);
@@ -65,16 +75,6 @@ describe.each([
     [sender, recipient] = await createDevices();
   });
 
-  test("delivers a file of exactly 20 MB to the other device", async () => {
-    const bytes = buildPdf(20 * 1_048_576);
-    // The emulator keeps every document in memory for the rest of the run.
-    addTeardown(() => sender.store.remove(id));
-
-    await sender.putBytes(bytes);
-
-    expect(await recipient.downloadHash()).toBe(hashBytes(bytes));
-  });
-
   test.each([
     ["too-large", () => buildPdf(MAX_ATTACHMENT_BYTES + 1)],
     ["empty", () => buildPdf(0)],
@@ -91,13 +91,19 @@ describe.each([
     },
   );
 
-  test("keeps a name with a path, and caches the file under a plain one", async () => {
+  test("keeps a file name that contains a path", async () => {
     const name = "../Café plan (1).pdf";
 
     const attachment = await sender.putBytes(buildPdf(), { name });
-    await recipient.store.getUrl(id);
 
     expect(attachment.fileName).toBe(name);
+  });
+
+  test("caches a file under a sanitized name", async () => {
+    await sender.putBytes(buildPdf(), { name: "../Café plan (1).pdf" });
+
+    await recipient.store.getUrl(id);
+
     expect(recipient.fileSystem.listUris()).toEqual([
       "file:///cache/attachments/attachment-1/_Cafe_plan_1_.pdf",
     ]);
@@ -159,5 +165,45 @@ describe.each([
     await sender.putBytes(otherBytes);
 
     expect(await recipient.downloadHash()).toBe(hashBytes(otherBytes));
+  });
+});
+
+describe("a file of exactly 20 MB", () => {
+  const SIZE_BYTES = 20 * 1_048_576;
+
+  test("is split into chunks and joined unchanged", async () => {
+    const [sender, recipient] = createMemoryDevices();
+    const bytes = buildPdf(SIZE_BYTES);
+
+    await sender.putBytes(bytes);
+
+    expect(await recipient.downloadHash()).toBe(hashBytes(bytes));
+  });
+
+  test("passes the rules up to its last chunk, and downloads in order", async () => {
+    const users = await createConnectedUsers();
+    const [sender, recipient] = await createFirestoreDevices(users);
+    const bytes = buildPdf(SIZE_BYTES);
+    const chunksPath = `connections/${users.connectionId}/attachments/${id}/chunks`;
+    // The emulator is slow with large documents, so these chunks hold one byte.
+    const middleIndexes = range(1, SIZE_BYTES / CHUNK_BYTES - 1);
+    await putFirstChunkOnly(sender, bytes);
+    await writeDocuments(
+      Object.fromEntries(
+        middleIndexes.map((index) => [
+          `${chunksPath}/${index}`,
+          { data: Buffer.of(index).toString("base64") },
+        ]),
+      ),
+    );
+
+    await sender.putBytes(bytes);
+
+    const expectedBytes = Buffer.concat([
+      bytes.subarray(0, CHUNK_BYTES),
+      Buffer.from(middleIndexes),
+      bytes.subarray(-CHUNK_BYTES),
+    ]);
+    expect(await recipient.downloadHash()).toBe(hashBytes(expectedBytes));
   });
 });

@@ -1,6 +1,9 @@
 import { Buffer } from "node:buffer";
 
-import { MAX_ATTACHMENT_BYTES } from "#domain/attachment";
+import {
+  MAX_ATTACHMENT_BYTES,
+  MAX_THUMBNAIL_LENGTH,
+} from "#domain/chat/attachment";
 import { pickAttachment } from "#services/media/pickAttachment";
 
 import { createMemoryFileSystem } from "../../../dev/standIns/memoryFileSystem.js";
@@ -13,7 +16,7 @@ import {
   selectInPhotoPicker,
   writePickedFile,
   writePickedImage,
-} from "../../support/attachments.js";
+} from "../../support/chat/attachments.js";
 
 let fileSystem;
 
@@ -65,9 +68,11 @@ test.each([
     { width: 800, height: 600 },
   ],
 ])("saves an image of %j at %j", async (size, expectedSize) => {
+  onImageSaved.mockClear();
+
   await pickPhoto(size);
 
-  expect(onImageSaved.mock.lastCall[0]).toMatchObject(expectedSize);
+  expect(onImageSaved.mock.calls[0][0]).toMatchObject(expectedSize);
 });
 
 test("deletes the picker's copy", async () => {
@@ -79,6 +84,7 @@ test("deletes the picker's copy", async () => {
 test.each([
   ["empty", () => buildPdf(0)],
   ["unsupported", buildZip],
+  ["unsupported", () => Buffer.from("<html>%PDF-1.7")],
   ["too-large", () => buildPdf(MAX_ATTACHMENT_BYTES + 1)],
 ])(
   "refuses a file that is %s, and keeps no copy",
@@ -91,5 +97,26 @@ test.each([
       reason,
     });
     expect(fileSystem.listUris()).toEqual([]);
+  },
+);
+
+test("shrinks a thumbnail until it fits its limit", async () => {
+  const { attachment } = await pickPhoto({ sizeBytes: 800_000 });
+
+  expect(attachment.thumbnail.length).toBeLessThanOrEqual(MAX_THUMBNAIL_LENGTH);
+});
+
+test.each(["\n", "\r\n\r\n", " \t", "\ufeff\n"])(
+  "accepts a PDF with %j before its header",
+  async (prefix) => {
+    const bytes = Buffer.concat([Buffer.from(prefix), buildPdf()]);
+    selectInDocumentPicker(writePickedFile(fileSystem, bytes));
+
+    const { attachment } = await pickAttachment(fileSystem, "files");
+
+    expect(attachment).toMatchObject({
+      mime: "application/pdf",
+      sizeBytes: bytes.length,
+    });
   },
 );

@@ -1,8 +1,8 @@
 import {
-  describeAttachment,
+  validateAttachment,
   getCachePathSegments,
   PDF_MIME,
-} from "#domain/attachment";
+} from "#domain/chat/attachment";
 
 test.each([
   ["../../secret.pdf", "_secret.pdf"],
@@ -25,5 +25,5 @@ test("does not use an attachment's id as a path", () => {
 test("shortens a name that the rules would refuse, at a whole character", () => {
   const file = { name: "🌊".repeat(200), mime: PDF_MIME, sizeBytes: 1 };
 
-  expect(describeAttachment(file).fileName).toBe("🌊".repeat(127));
+  expect(validateAttachment(file).fileName).toBe("🌊".repeat(127));
 });

@@ -1,5 +1,5 @@
-import { toInstant } from "#domain/calendar";
-import { buildMessageRows } from "#domain/messageRows";
+import { toInstant } from "#domain/common/calendar";
+import { buildMessageRows } from "#domain/chat/messageRows";
 
 const DATE = "2027-02-10";
 

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 
-import { toDeviceDate } from "#domain/calendar";
+import { toDeviceDate } from "#domain/common/calendar";
 
 function getState(message, { userId, recipientReadAt }) {
   if (message.senderId !== userId) {
@@ -10,7 +10,10 @@ function getState(message, { userId, recipientReadAt }) {
   return message.state ?? (isRead ? "read" : "sent");
 }
 
-function findFirstUnread(messages, { userId, unreadCount, lastMessageAt }) {
+function findFirstUnreadMessage(
+  messages,
+  { userId, unreadCount, lastMessageAt },
+) {
   const newestIndex = messages.findIndex(
     ({ sentAt }) => sentAt === lastMessageAt,
   );
@@ -36,7 +39,7 @@ function canShareFooter(row, newerRow) {
  * "received", "sending", "failed", "sent" or "read".
  */
 export function buildMessageRows(messages, context) {
-  const firstUnread = findFirstUnread(messages, context);
+  const firstUnread = findFirstUnreadMessage(messages, context);
   const rows = messages.map((message) => ({
     message,
     date: toDeviceDate(message.sentAt),

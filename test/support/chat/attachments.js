@@ -7,7 +7,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import {
   IMAGE_SIGNATURES,
   registerImage,
-} from "../fakes/expoImageManipulator.js";
+} from "../../fakes/expoImageManipulator.js";
 
 export const LOCATION_METADATA = "GPS 52.3676 N 4.9041 E";
 
@@ -27,7 +27,7 @@ export function hashBytes(bytes) {
   return createHash("sha256").update(bytes).digest("hex");
 }
 
-/** Writes `bytes` where a picker leaves its copy, and returns `{ uri, name }`. */
+/** Writes `bytes` to the picker's cache directory, and returns `{ uri, name }`. */
 export function writePickedFile(fileSystem, bytes, name = "Plan.pdf") {
   const uri = `file:///cache/DocumentPicker/${randomUUID()}`;
   fileSystem.writeFile(uri, bytes);

@@ -1,16 +1,18 @@
 import { deburr } from "es-toolkit";
 
-import { AppError } from "#domain/errors";
+import { AppError } from "#domain/common/errors";
 
 export const BYTES_PER_KB = 1024;
 export const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 export const MAX_ATTACHMENT_BYTES = 20 * BYTES_PER_MB;
 export const PDF_MIME = "application/pdf";
 
-const MAX_FILE_NAME_LENGTH = 255;
+// In base64 characters. Six thumbnails and a page of messages stay below 300 kB.
+export const MAX_THUMBNAIL_LENGTH = 36_000;
+export const MAX_FILE_NAME_LENGTH = 255;
 const MAX_PATH_SEGMENT_LENGTH = 100;
 
-const EXTENSIONS_BY_MIME = {
+export const EXTENSIONS_BY_MIME = {
   [PDF_MIME]: "pdf",
   "image/gif": "gif",
   "image/jpeg": "jpg",
@@ -27,7 +29,7 @@ export class AttachmentError extends AppError {
 }
 
 function shortenFileName(name) {
-  // The cut must not leave half of a surrogate pair.
+  // Truncation must not split a surrogate pair.
   return name.slice(0, MAX_FILE_NAME_LENGTH).replace(/[\ud800-\udbff]$/, "");
 }
 
@@ -35,7 +37,7 @@ function shortenFileName(name) {
  * Returns `{ kind, mime, sizeBytes, fileName }` for a file that may be sent,
  * and throws an AttachmentError for any other.
  */
-export function describeAttachment({ name, mime, sizeBytes }) {
+export function validateAttachment({ name, mime, sizeBytes }) {
   if (sizeBytes === 0) {
     throw new AttachmentError("empty", "sizeBytes is 0");
   }
@@ -55,6 +57,11 @@ export function describeAttachment({ name, mime, sizeBytes }) {
     sizeBytes,
     fileName: shortenFileName(name || `Tidenote.${EXTENSIONS_BY_MIME[mime]}`),
   };
+}
+
+/** Returns null for a PDF, and for a picture that release 1.0.0 sent. */
+export function getThumbnailUri({ thumbnail }) {
+  return thumbnail ? `data:image/jpeg;base64,${thumbnail}` : null;
 }
 
 function toPathSegment(text) {
