@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "#components/texts/AppText";
-import { toDeviceDate } from "#domain/calendar";
-import { getSessionStart } from "#domain/session";
+import { toDeviceDate } from "#domain/common/calendar";
+import { getSessionStart } from "#domain/sessions/session";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { getTintStyle, tones } from "#styles/themes";
 import { radii } from "#styles/tokens";

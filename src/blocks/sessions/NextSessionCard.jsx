@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
@@ -11,22 +10,8 @@ import { IconTile } from "#components/icons/IconTile";
 import { ListGroup } from "#components/lists/ListGroup";
 import { ListRow } from "#components/lists/ListRow";
 import { LabelWithDescription } from "#components/texts/LabelWithDescription";
-import { ROUTES } from "#constants/routes";
-import { useActiveConnection } from "#hooks/connections/useConnections";
 import { useFormatters } from "#hooks/locale/useFormatters";
-import { useNextSession } from "#hooks/sessions/useNextSession";
-
-function useHomeSession() {
-  const navigation = useNavigation();
-  const { connection } = useActiveConnection();
-  const session = useNextSession(connection?.id);
-  return {
-    session: connection && session,
-    name: connection?.therapistName,
-    openRoom: () =>
-      navigation.navigate(ROUTES.SESSION_ROOM, { sessionId: session.id }),
-  };
-}
+import { useHomeSession } from "#hooks/sessions/useHomeSession";
 
 /** Home's "Join", while a session is live. */
 export function LiveSessionCard() {

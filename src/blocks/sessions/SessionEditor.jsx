@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { RestoredDraftNotice } from "#blocks/forms/RestoredDraftNotice";
 import { SubmitButton } from "#blocks/forms/SubmitButton";
 import { ScreenLayout } from "#blocks/layout/ScreenLayout";
-import { CancelSessionButton } from "#blocks/sessions/CancelSessionButton";
+import { CancelSessionButtons } from "#blocks/sessions/CancelSessionButtons";
 import { SessionFields } from "#blocks/sessions/SessionFields";
 import { useToast } from "#components/feedback/Toast";
 import { FieldError } from "#components/inputs/FieldError";
@@ -15,20 +15,22 @@ import { useSessionForm } from "#hooks/sessions/useSessionForm";
  * The screen that edits `session`, or creates one. Without `connection`, it asks
  * for a client.
  */
-export function SessionEditor({ session, connection }) {
+export function SessionEditor({ session, connection, previousSession }) {
   const { t } = useTranslation("sessions");
   const closeScreen = useCloseScreen();
   const showToast = useToast();
-  const { connections } = useActiveConnections();
-  const { form, mutation, isDraftRestored, discardDraft } = useSessionForm({
-    session,
-    connectionId: connection?.id ?? null,
-    connections,
-    onSaved: () => {
-      showToast({ message: t("editor.saved") });
-      closeScreen();
-    },
-  });
+  const { data: connections } = useActiveConnections();
+  const { form, mutation, lastVideoUrl, isDraftRestored, discardDraft } =
+    useSessionForm({
+      session,
+      connectionId: connection?.id ?? null,
+      previousSession,
+      connections,
+      onSaved: () => {
+        showToast({ message: t("editor.saved") });
+        closeScreen();
+      },
+    });
 
   const footer = (
     <>
@@ -48,10 +50,11 @@ export function SessionEditor({ session, connection }) {
       {isDraftRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       <SessionFields
         form={form}
-        connections={connections}
+        lastVideoUrl={lastVideoUrl}
+        isNew={!session}
         isClientFixed={Boolean(connection)}
       />
-      {session && <CancelSessionButton sessionId={session.id} />}
+      {session && <CancelSessionButtons session={session} />}
     </ScreenLayout>
   );
 }

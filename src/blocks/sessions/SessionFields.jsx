@@ -1,59 +1,78 @@
+import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { DateTimeField } from "#blocks/forms/DateTimeField";
+import { FormPickerField } from "#blocks/forms/FormPickerField";
 import { FormTextField } from "#blocks/forms/FormTextField";
 import { ClientField } from "#blocks/sessions/ClientField";
+import { OptionField } from "#blocks/sessions/OptionField";
+import { ScheduleWarnings } from "#blocks/sessions/ScheduleWarnings";
+import { SeriesFields } from "#blocks/sessions/SeriesFields";
+import { VideoUrlField } from "#blocks/sessions/VideoUrlField";
 import { Row } from "#components/containers/Row";
-import { createId } from "#domain/ids";
-import { MAX_AGENDA_LENGTH } from "#domain/sessionForm";
+import { createId } from "#domain/common/ids";
+import {
+  DURATION_OPTIONS,
+  MAX_AGENDA_LENGTH,
+} from "#domain/sessions/sessionForm";
 import { useToday } from "#hooks/app/useClock";
+import { useScaledFlex } from "#styles/useScaledFlex";
 
-export function SessionFields({ form, connections, isClientFixed }) {
+export function SessionFields({ form, lastVideoUrl, isNew, isClientFixed }) {
   const { t } = useTranslation("sessions");
   const today = useToday();
+  const dateStyle = useScaledFlex(170, 3);
+  const timeStyle = useScaledFlex(140, 2);
 
-  function getPickerProps({ state: { value, meta }, handleChange }) {
-    const [error] = meta.errors;
-    return { value, error: error && t(error.message), onChange: handleChange };
-  }
-
-  // A save whose reply was lost may have used the id, for a session that one
-  // with another client or on another day must not replace.
-  const replaceId = () => form.setFieldValue("id", createId());
+  // A save with a lost response may have used the id. A new client, date or
+  // series needs a new id, so that it does not overwrite that session.
+  const idListeners = { onChange: () => form.setFieldValue("id", createId()) };
 
   return (
     <>
       {!isClientFixed && (
-        <form.Field name="connectionId" listeners={{ onChange: replaceId }}>
-          {(field) => (
-            <ClientField connections={connections} {...getPickerProps(field)} />
-          )}
-        </form.Field>
+        <FormPickerField
+          form={form}
+          name="connectionId"
+          listeners={idListeners}
+          Picker={ClientField}
+        />
       )}
       <Row align="flex-start" gap="lg" wrap>
-        <form.Field name="date" listeners={{ onChange: replaceId }}>
-          {(field) => (
-            <DateTimeField
-              mode="date"
-              label={t("editor.date")}
-              minimumDate={today}
-              style={styles.date}
-              {...getPickerProps(field)}
-            />
-          )}
-        </form.Field>
-        <form.Field name="time">
-          {(field) => (
-            <DateTimeField
-              mode="time"
-              label={t("editor.time")}
-              style={styles.time}
-              {...getPickerProps(field)}
-            />
-          )}
-        </form.Field>
+        <FormPickerField
+          form={form}
+          name="date"
+          listeners={isNew ? idListeners : undefined}
+          Picker={DateTimeField}
+          mode="date"
+          label={t("editor.date")}
+          minimumDate={today}
+          style={dateStyle}
+        />
+        <FormPickerField
+          form={form}
+          name="time"
+          Picker={DateTimeField}
+          mode="time"
+          label={t("editor.time")}
+          style={timeStyle}
+        />
       </Row>
+      <form.Subscribe selector={(state) => state.values}>
+        {(values) => <ScheduleWarnings values={values} />}
+      </form.Subscribe>
+      <FormPickerField
+        form={form}
+        name="durationMinutes"
+        Picker={OptionField}
+        icon={Hourglass}
+        label={t("editor.duration")}
+        options={DURATION_OPTIONS.map((minutes) => ({
+          value: minutes,
+          label: t("duration", { minutes }),
+        }))}
+      />
+      {isNew && <SeriesFields form={form} listeners={idListeners} />}
       <FormTextField
         form={form}
         name="agenda"
@@ -63,21 +82,7 @@ export function SessionFields({ form, connections, isClientFixed }) {
         hint={t("editor.agendaHint")}
         characterLimit={MAX_AGENDA_LENGTH}
       />
-      <FormTextField
-        form={form}
-        name="videoUrl"
-        label={t("editor.videoUrl")}
-        hint={t("editor.videoUrlHint")}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <VideoUrlField form={form} lastVideoUrl={lastVideoUrl} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexBasis: 170, flexGrow: 3 },
-  time: { flexBasis: 140, flexGrow: 2 },
-});

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet, View } from "react-native";
 
 import { ErrorNotice } from "#blocks/forms/ErrorNotice";
-import { CardLoadState } from "#blocks/sessions/CardLoadState";
 import { SessionRow } from "#blocks/sessions/SessionRow";
 import { Button } from "#components/buttons/Button";
 import { Stack } from "#components/containers/Stack";
@@ -15,7 +14,14 @@ function ListFooter({ olderPages, loadState }) {
   const { t } = useTranslation("sessions");
 
   if (loadState.status !== "ready") {
-    return <CardLoadState title={t("list.more")} {...loadState} />;
+    return (
+      <LoadState
+        isInline
+        title={t("list.more")}
+        status={loadState.status}
+        onRetry={loadState.retry}
+      />
+    );
   }
   return (
     olderPages.hasMore && (
@@ -25,7 +31,7 @@ function ListFooter({ olderPages, loadState }) {
           variant="text"
           label={t("list.loadOlder")}
           isBusy={olderPages.isLoading}
-          onPress={olderPages.load}
+          onPress={olderPages.loadMore}
         />
       </Stack>
     )
@@ -35,8 +41,12 @@ function ListFooter({ olderPages, loadState }) {
 /** The live, scheduled and ended sessions of one connection, or else of all. */
 export function SessionList({ connectionId = null, header, empty }) {
   const { t } = useTranslation("sessions");
-  const { sections, olderPages, ...loadState } =
-    useSessionSections(connectionId);
+  const {
+    data: sections,
+    loadLaterPage,
+    olderPages,
+    ...loadState
+  } = useSessionSections(connectionId);
 
   return (
     <SectionList
@@ -48,6 +58,15 @@ export function SessionList({ connectionId = null, header, empty }) {
           style={styles.sectionHeader}
         />
       )}
+      renderSectionFooter={({ section }) =>
+        section.key === "scheduled" && loadLaterPage ? (
+          <Button
+            variant="text"
+            label={t("list.loadLater")}
+            onPress={loadLaterPage}
+          />
+        ) : null
+      }
       renderItem={({ item }) => (
         <View style={styles.row}>
           <SessionRow {...item} isNameShown={connectionId === null} />

@@ -41,7 +41,9 @@ export function SessionRow({ session, connection, isNameShown }) {
             <AppText variant={isNameShown ? "label" : "bodyStrong"}>
               {time}
             </AppText>
-            {status === "overdue" && <SessionStatusBadge status={status} />}
+            {status !== session.status && (
+              <SessionStatusBadge status={status} />
+            )}
           </Row>
           {session.agenda ? (
             <AppText

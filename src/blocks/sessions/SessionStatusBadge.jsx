@@ -1,4 +1,5 @@
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import CalendarX from "lucide-react-native/icons/calendar-x";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
 import Radio from "lucide-react-native/icons/radio";
@@ -10,6 +11,9 @@ const BADGE_PROPS_BY_STATUS = {
   live: { tone: "success", icon: Radio },
   scheduled: { tone: "primary", icon: CalendarClock },
   overdue: { tone: "neutral", icon: Clock },
+  leftLive: { tone: "neutral", icon: Clock },
+  missed: { tone: "neutral", icon: CalendarX },
+  cancelled: { tone: "neutral", icon: CalendarX },
   ended: { tone: "neutral", icon: Check },
 };
 

@@ -1,9 +1,9 @@
-import { findNextSession } from "#domain/session";
+import { findNextSession } from "#domain/sessions/session";
 import { useCurrentMinute } from "#hooks/app/useClock";
 import { useUpcomingSessions } from "#hooks/sessions/useUpcomingSessions";
 
 /** Returns the live or else the next scheduled session of a connection, or null. */
 export function useNextSession(connectionId) {
-  const { sessions } = useUpcomingSessions(connectionId);
+  const { data: sessions } = useUpcomingSessions(connectionId);
   return findNextSession(sessions, useCurrentMinute());
 }

@@ -1,7 +1,8 @@
+import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { createId } from "#domain/ids";
+import { createId } from "#domain/common/ids";
 import {
   createSessionSchema,
   createSessionValues,
@@ -9,44 +10,50 @@ import {
   pickChanges,
   toSessionDetails,
   toSessionValues,
-} from "#domain/sessionForm";
+} from "#domain/sessions/sessionForm";
+import { listStartInstants } from "#domain/sessions/sessionSchedule";
 import { useToday } from "#hooks/app/useClock";
 import { useUserServices } from "#hooks/app/useUserServices";
-import { useSchemaForm } from "#hooks/forms/useSchemaForm";
+import { useDraftForm } from "#hooks/drafts/useDraftForm";
 import { useRequestReminderPermission } from "#hooks/reminders/useReminderPermission";
+import { useLastVideoUrl } from "#hooks/sessions/useLastSession";
 import { getFormDraftKey } from "#services/sessions/sessionDrafts";
 import { createSession, updateSession } from "#services/sessions/sessionWrites";
 
-function createBaseValues(session, connectionId) {
-  const now = new Date().toISOString();
+function createBaseValues(session, options) {
   return session
     ? toSessionValues(session)
-    : createSessionValues({ id: createId(), connectionId, now });
+    : createSessionValues({ id: createId(), ...options });
 }
 
 /**
  * Returns the form for `session`, or for a new session in one of `connections`,
- * with `connectionId` preselected. Once text is typed, it is kept as a draft.
+ * with `connectionId` and the slot of `previousSession` preselected. Once text
+ * is typed, it is kept as a draft.
  */
 export function useSessionForm({
   session,
   connectionId,
+  previousSession,
   connections,
   onSaved,
 }) {
   const services = useUserServices();
-  const { drafts } = services;
+  const { clock } = services;
   const today = useToday();
   const requestPermission = useRequestReminderPermission("session");
   const sessionId = session?.id ?? null;
-  const draftKey = getFormDraftKey({ sessionId, connectionId });
-  const [baseValues] = useState(() => createBaseValues(session, connectionId));
-  const [restoredValues, setRestoredValues] = useState(
-    () => drafts.getDraft(draftKey)?.values ?? null,
+  const [baseValues] = useState(() =>
+    createBaseValues(session, {
+      connectionId,
+      previousSession,
+      now: clock.getInstant(),
+    }),
   );
 
   function saveSession(values) {
-    const details = toSessionDetails(values);
+    const videoUrl = values.videoUrl ?? lastVideoUrl;
+    const details = toSessionDetails({ ...values, videoUrl });
     if (session) {
       const changes = pickChanges(details, toSessionDetails(baseValues));
       return updateSession(services, { sessionId, details: changes });
@@ -56,52 +63,40 @@ export function useSessionForm({
       sessionId: values.id,
       connection,
       details,
+      laterInstants: listStartInstants(values).slice(1),
     });
   }
 
   const mutation = useMutation({
     mutationFn: saveSession,
     onSuccess: () => {
-      drafts.removeDraft(draftKey);
+      closeDraft();
       requestPermission();
     },
   });
 
-  function saveDraft(values) {
+  function toDraft(values) {
     const changes = pickChanges(values, baseValues);
     const text = getTypedText(changes);
-    if (!text) {
-      return drafts.removeDraft(draftKey);
-    }
-    return drafts.saveDraft(draftKey, {
-      sessionId,
-      connectionId,
-      text,
-      values: session ? changes : values,
-    });
+    return text
+      ? { sessionId, connectionId, text, values: session ? changes : values }
+      : null;
   }
 
-  const form = useSchemaForm({
+  const { form, isDraftRestored, closeDraft, discardDraft } = useDraftForm({
+    draftKey: getFormDraftKey({ sessionId, connectionId }),
     schema: createSessionSchema({
       connectionIds: connections.map(({ id }) => id),
       today,
       savedDate: session ? baseValues.date : null,
     }),
-    defaultValues: { ...baseValues, ...restoredValues },
-    listeners: { onChange: ({ formApi }) => saveDraft(formApi.state.values) },
+    defaultValues: baseValues,
+    toDraft,
     onSubmit: (values) => mutation.mutate(values, { onSuccess: onSaved }),
   });
+  const lastVideoUrl = useLastVideoUrl(
+    useStore(form.store, ({ values }) => values.connectionId),
+  );
 
-  function discardDraft() {
-    drafts.removeDraft(draftKey);
-    setRestoredValues(null);
-    form.reset(baseValues);
-  }
-
-  return {
-    form,
-    mutation,
-    isDraftRestored: restoredValues !== null,
-    discardDraft,
-  };
+  return { form, mutation, lastVideoUrl, isDraftRestored, discardDraft };
 }

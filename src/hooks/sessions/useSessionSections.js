@@ -1,40 +1,72 @@
 import { keyBy, uniqBy } from "es-toolkit";
 
-import { canReadContent } from "#domain/connection";
+import { canReadContent } from "#domain/connections/connection";
+import { groupSessions } from "#domain/sessions/session";
+import { useCurrentMinute } from "#hooks/app/useClock";
+import { useCurrentUser } from "#hooks/app/useCurrentUser";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnections } from "#hooks/connections/useConnections";
 import { combineLoadStates } from "#hooks/query/combineLoadStates";
+import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import { useEndedSessions } from "#hooks/sessions/useEndedSessions";
 import { useUpcomingSessions } from "#hooks/sessions/useUpcomingSessions";
-
-const SECTION_STATUSES = ["live", "scheduled", "ended"];
+import {
+  createCancelledSessionsQuery,
+  createLiveSessionsQuery,
+} from "#services/sessions/sessionQueries";
 
 /**
  * Returns the sessions of one connection or, if `connectionId` is null, of all.
- * A section's `key` is a status, and its `data` are `{ session, connection }`.
+ * A section's `key` is that of groupSessions, and its `data` are
+ * `{ session, connection }`. `loadLaterPage` is null once all upcoming ones show.
  */
 export function useSessionSections(connectionId) {
-  const { userId } = useUserServices();
+  const { userId } = useCurrentUser();
+  const services = useUserServices();
   const upcoming = useUpcomingSessions(connectionId);
+  const live = useLiveQuery(
+    upcoming.hasMore ? createLiveSessionsQuery(services) : null,
+  );
   const ended = useEndedSessions(connectionId);
-  const { connections, ...connectionsState } = useConnections();
+  const cancelled = useLiveQuery(
+    createCancelledSessionsQuery(services, connectionId),
+  );
+  const now = useCurrentMinute();
+  const { data: connections, ...connectionsState } = useConnections();
   const connectionsById = keyBy(connections, ({ id }) => id);
 
-  // A session that has just ended can be in both queries for a moment.
-  const rows = uniqBy([...ended.sessions, ...upcoming.sessions], ({ id }) => id)
-    .map((session) => ({
-      session,
-      connection: connectionsById[session.connectionId],
-    }))
-    .filter(({ connection }) => canReadContent(connection, userId));
-  const sections = SECTION_STATUSES.map((status) => ({
-    key: status,
-    data: rows.filter(({ session }) => session.status === status),
-  })).filter(({ data }) => data.length > 0);
+  // A session that has just closed can be in two queries for a moment.
+  const readableSessions = uniqBy(
+    [
+      ...ended.data,
+      ...(cancelled.data ?? []),
+      ...upcoming.data,
+      ...(live.data ?? []),
+    ],
+    ({ id }) => id,
+  ).filter((session) =>
+    canReadContent(connectionsById[session.connectionId], userId),
+  );
+  const sections = groupSessions(readableSessions, now).map(
+    ({ key, sessions }) => ({
+      key,
+      data: sessions.map((session) => ({
+        session,
+        connection: connectionsById[session.connectionId],
+      })),
+    }),
+  );
 
   return {
-    sections,
+    data: sections,
+    loadLaterPage: upcoming.hasMore ? upcoming.loadMore : null,
     olderPages: ended.olderPages,
-    ...combineLoadStates([upcoming, ended, connectionsState]),
+    ...combineLoadStates([
+      upcoming,
+      ended,
+      connectionsState,
+      // Cancelled sessions are stored only once this list has been opened.
+      ...(cancelled.status === "offline" ? [] : [cancelled]),
+    ]),
   };
 }

@@ -1,16 +1,29 @@
 import { useMutation } from "@tanstack/react-query";
 
+import { videoUrlFormSchema } from "#domain/sessions/sessionForm";
 import { useUserServices } from "#hooks/app/useUserServices";
+import { useSchemaForm } from "#hooks/forms/useSchemaForm";
 import { getFormDraftKey } from "#services/sessions/sessionDrafts";
 import {
+  cancelSeries,
   cancelSession,
   endSession,
+  markSessionMissed,
   startSession,
+  updateVideoUrl,
 } from "#services/sessions/sessionWrites";
 
-export function useStartSession(sessionId) {
+/** Ends the same client's `liveSession` first, if there is one. */
+export function useStartSession(sessionId, liveSession) {
   const services = useUserServices();
-  return useMutation({ mutationFn: () => startSession(services, sessionId) });
+  return useMutation({
+    async mutationFn() {
+      if (liveSession) {
+        await endSession(services, liveSession.id);
+      }
+      await startSession(services, sessionId);
+    },
+  });
 }
 
 export function useEndSession(sessionId) {
@@ -18,14 +31,42 @@ export function useEndSession(sessionId) {
   return useMutation({ mutationFn: () => endSession(services, sessionId) });
 }
 
-/** `onSuccess` runs even if the deletion has unmounted the caller. */
-export function useCancelSession(sessionId, { onSuccess }) {
+export function useMarkSessionMissed(sessionId) {
   const services = useUserServices();
   return useMutation({
-    mutationFn: () => cancelSession(services, sessionId),
+    mutationFn: () => markSessionMissed(services, sessionId),
+  });
+}
+
+/**
+ * Cancels a session and the `laterSessionIds` of its series. `onSuccess` runs
+ * even if the cancellation has unmounted the caller.
+ */
+export function useCancelSession(sessionId, { laterSessionIds, onSuccess }) {
+  const services = useUserServices();
+  return useMutation({
+    mutationFn: () =>
+      laterSessionIds.length > 0
+        ? cancelSeries(services, [sessionId, ...laterSessionIds])
+        : cancelSession(services, sessionId),
     onSuccess: () => {
       services.drafts.removeDraft(getFormDraftKey({ sessionId }));
       onSuccess();
     },
   });
+}
+
+export function useVideoUrlForm(session, { onSaved }) {
+  const services = useUserServices();
+  const mutation = useMutation({
+    mutationFn: (videoUrl) =>
+      updateVideoUrl(services, { sessionId: session.id, videoUrl }),
+    onSuccess: onSaved,
+  });
+  const form = useSchemaForm({
+    schema: videoUrlFormSchema,
+    defaultValues: { videoUrl: session.videoUrl ?? "" },
+    onSubmit: ({ videoUrl }) => mutation.mutate(videoUrl || null),
+  });
+  return { form, mutation };
 }

@@ -1,34 +1,41 @@
 import { SessionEditor } from "#blocks/sessions/SessionEditor";
-import { UnavailableSession } from "#blocks/sessions/UnavailableSession";
+import { UnavailableSession } from "#blocks/sessionRoom/UnavailableSession";
 import { useConnection } from "#hooks/connections/useConnections";
 import { useSession } from "#hooks/sessions/useSession";
 
 function ExistingSessionEditor({ sessionId }) {
-  const { session, connection, ...loadState } = useSession(sessionId);
+  const { data: session, connection, ...loadState } = useSession(sessionId);
 
-  if (!session) {
+  if (!session || session.cancelledAt) {
     return <UnavailableSession sessionId={sessionId} {...loadState} />;
   }
   return <SessionEditor session={session} connection={connection} />;
 }
 
-function ConnectionSessionEditor({ connectionId }) {
-  const { connection, ...loadState } = useConnection(connectionId);
+function ConnectionSessionEditor({ connectionId, previousSession }) {
+  const { data: connection, ...loadState } = useConnection(connectionId);
 
   if (connection?.status !== "active") {
     return <UnavailableSession {...loadState} />;
   }
-  return <SessionEditor connection={connection} />;
+  return (
+    <SessionEditor connection={connection} previousSession={previousSession} />
+  );
 }
 
 export function SessionEditorScreen({ route }) {
-  const { sessionId, connectionId } = route.params ?? {};
+  const { sessionId, connectionId, previousSession } = route.params ?? {};
 
   if (sessionId) {
     return <ExistingSessionEditor sessionId={sessionId} />;
   }
   if (connectionId) {
-    return <ConnectionSessionEditor connectionId={connectionId} />;
+    return (
+      <ConnectionSessionEditor
+        connectionId={connectionId}
+        previousSession={previousSession}
+      />
+    );
   }
   return <SessionEditor />;
 }

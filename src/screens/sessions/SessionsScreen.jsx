@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { OrphanedDrafts } from "#blocks/sessions/OrphanedDrafts";
+import { OrphanedDrafts } from "#blocks/sessionNotes/OrphanedDrafts";
 import { SessionListLayout } from "#blocks/sessions/SessionListLayout";
 import { ROUTES } from "#constants/routes";
 import { useActiveConnections } from "#hooks/connections/useConnections";
 
 export function SessionsScreen({ navigation }) {
   const { t } = useTranslation("sessions");
-  const { connections } = useActiveConnections();
+  const { data: connections } = useActiveConnections();
 
   return (
     <SessionListLayout

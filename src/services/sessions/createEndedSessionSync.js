@@ -1,6 +1,6 @@
 import { noop } from "es-toolkit";
 
-import { ENDED_SESSION_PAGE_SIZE } from "#domain/session";
+import { ENDED_SESSION_PAGE_SIZE } from "#domain/sessions/session";
 import { subscribeWhileOnline } from "#services/app/connectivity";
 import {
   createEndedSessionsQuery,
@@ -8,7 +8,6 @@ import {
   createSessionQuery,
   createTopicsQuery,
 } from "#services/sessions/sessionQueries";
-import { runAbortable } from "#services/sync/abort";
 import { createScheduler } from "#services/sync/createScheduler";
 
 /**
@@ -17,17 +16,17 @@ import { createScheduler } from "#services/sync/createScheduler";
  * and a launch with nothing new costs one read.
  */
 export function createEndedSessionSync({ liveQueries, ...services }) {
-  const { connectivity } = services;
+  const { connectivity, reportError } = services;
   const scheduler = createScheduler({
-    connectivity,
+    ...services,
     runTask: storeEndedSessions,
-    onError: noop,
+    name: "endedSessions",
   });
   let lastSession = null;
   let unsubscribe = noop;
 
   async function storeQuery({ queryKey, fetchValue }, signal) {
-    const value = await runAbortable(fetchValue, signal);
+    const value = await fetchValue({ signal });
     liveQueries.setValue(queryKey, value);
     return value;
   }
@@ -65,6 +64,13 @@ export function createEndedSessionSync({ liveQueries, ...services }) {
     scheduler.requestRun();
   }
 
+  function handleListenerError(error) {
+    // After "unavailable", the listener stays open and recovers.
+    if (error.code !== "unavailable") {
+      reportError("sync.endedSessions", error);
+    }
+  }
+
   function start() {
     const { subscribe } = createEndedSessionsQuery(services, {
       connectionId: null,
@@ -72,7 +78,7 @@ export function createEndedSessionSync({ liveQueries, ...services }) {
     });
     scheduler.start();
     unsubscribe = subscribeWhileOnline(connectivity, () =>
-      subscribe(handleLastSession, noop),
+      subscribe(handleLastSession, handleListenerError),
     );
   }
 

@@ -20,7 +20,7 @@ export function selectSessionDraftKeys(draftsByKey) {
   return Object.keys(draftsByKey).filter((key) => key.startsWith(KEY_PREFIX));
 }
 
-/** Returns the note drafts, in the order in which they were begun. */
+/** Returns the note drafts, in creation order. */
 export function selectNoteDrafts(draftsByKey) {
   return Object.keys(draftsByKey)
     .filter((key) => key.startsWith(NOTE_KEY_PREFIX))

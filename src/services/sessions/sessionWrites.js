@@ -1,25 +1,29 @@
-// A reply can be lost, so each of these operations is safe to repeat.
-import { serverTimestamp } from "firebase/firestore";
+// Each operation is idempotent, because a response can be lost.
+import { serverTimestamp } from "firebase/firestore/lite";
 
-import { AppError } from "#domain/errors";
+import { AppError } from "#domain/common/errors";
+import { getSeriesSessionId } from "#domain/sessions/sessionSchedule";
 import { assertOnline } from "#services/app/connectivity";
 import {
   changeDocument,
   createDocumentUnlessExists,
+  getDocumentRef,
+  runTransaction,
 } from "#services/firebase/transactions";
+import { waitForPendingNoteWrites } from "#services/sessionNotes/waitForPendingNoteWrites";
 
-function changeSession(services, sessionId, write) {
+function runSessionTransaction(services, sessionId, write) {
   return changeDocument(services, `sessions/${sessionId}`, write);
 }
 
-function assertExists(session) {
-  if (!session.exists()) {
+function assertNotCancelled(session) {
+  if (!session.exists() || session.get("cancelledAt")) {
     throw new AppError("not-found");
   }
 }
 
 function assertScheduled(session) {
-  assertExists(session);
+  assertNotCancelled(session);
   if (session.get("status") !== "scheduled") {
     throw new AppError("session-started");
   }
@@ -31,43 +35,96 @@ function toDocumentFields({ scheduledAt, ...fields }) {
     : fields;
 }
 
-/** `details` is `{ scheduledAt, agenda, videoUrl }`. */
-export function createSession(services, { sessionId, connection, details }) {
-  return changeSession(services, sessionId, (transaction, session) => {
-    transaction.set(session.ref, {
-      id: sessionId,
-      connectionId: connection.id,
-      clientId: connection.clientId,
-      therapistId: services.userId,
-      activeTherapistId: services.userId,
-      status: "scheduled",
-      startedAt: null,
-      endedAt: null,
-      ...toDocumentFields(details),
-    });
+/**
+ * `details` is `{ scheduledAt, durationMinutes, agenda, videoUrl }`. With
+ * `laterInstants`, it creates a series, of which only the first has the agenda.
+ */
+export function createSession(
+  services,
+  { sessionId, connection, details, laterInstants = [] },
+) {
+  const detailsList = [
+    details,
+    ...laterInstants.map((scheduledAt) => ({
+      ...details,
+      scheduledAt,
+      agenda: "",
+    })),
+  ];
+  return runSessionTransaction(services, sessionId, (transaction) => {
+    for (const [index, sessionDetails] of detailsList.entries()) {
+      const id = getSeriesSessionId(sessionId, index);
+      transaction.set(getDocumentRef(services, `sessions/${id}`), {
+        id,
+        connectionId: connection.id,
+        clientId: connection.clientId,
+        therapistId: services.userId,
+        activeTherapistId: services.userId,
+        seriesId: laterInstants.length > 0 ? sessionId : null,
+        status: "scheduled",
+        startedAt: null,
+        endedAt: null,
+        ...toDocumentFields(sessionDetails),
+      });
+    }
   });
 }
 
 /** `details` holds only the changed fields. */
 export function updateSession(services, { sessionId, details }) {
-  return changeSession(services, sessionId, (transaction, session) => {
+  return runSessionTransaction(services, sessionId, (transaction, session) => {
     assertScheduled(session);
     transaction.update(session.ref, toDocumentFields(details));
   });
 }
 
+/** Unlike the other details, `videoUrl` can change while the session is live. */
+export function updateVideoUrl(services, { sessionId, videoUrl }) {
+  return runSessionTransaction(services, sessionId, (transaction, session) => {
+    transaction.update(session.ref, { videoUrl });
+  });
+}
+
 export function cancelSession(services, sessionId) {
-  return changeSession(services, sessionId, (transaction, session) => {
-    if (session.exists()) {
+  return runSessionTransaction(services, sessionId, (transaction, session) => {
+    if (!session.get("cancelledAt")) {
       assertScheduled(session);
-      transaction.delete(session.ref);
+      transaction.update(session.ref, {
+        status: "ended",
+        cancelledAt: serverTimestamp(),
+      });
     }
   });
 }
 
-function changeStatus(services, sessionId, { fromStatus, changes }) {
-  return changeSession(services, sessionId, (transaction, session) => {
-    assertExists(session);
+/**
+ * Atomically cancels those of `sessionIds` that are still scheduled. Each gets
+ * the first one's id as `cancelledFromId`, so that the client gets one notice.
+ */
+export async function cancelSeries(services, sessionIds) {
+  assertOnline(services.connectivity);
+  await runTransaction(services, async (transaction) => {
+    const sessions = await Promise.all(
+      sessionIds.map((id) =>
+        transaction.get(getDocumentRef(services, `sessions/${id}`)),
+      ),
+    );
+    const scheduledSessions = sessions.filter(
+      (session) => session.get("status") === "scheduled",
+    );
+    for (const session of scheduledSessions) {
+      transaction.update(session.ref, {
+        status: "ended",
+        cancelledAt: serverTimestamp(),
+        cancelledFromId: scheduledSessions[0].id,
+      });
+    }
+  });
+}
+
+function updateSessionStatus(services, sessionId, { fromStatus, changes }) {
+  return runSessionTransaction(services, sessionId, (transaction, session) => {
+    assertNotCancelled(session);
     if (session.get("status") === fromStatus) {
       transaction.update(session.ref, changes);
     }
@@ -75,19 +132,35 @@ function changeStatus(services, sessionId, { fromStatus, changes }) {
 }
 
 export function startSession(services, sessionId) {
-  return changeStatus(services, sessionId, {
+  return updateSessionStatus(services, sessionId, {
     fromStatus: "scheduled",
     changes: { status: "live", startedAt: serverTimestamp() },
   });
 }
 
-/** Sends the therapist's own notes first, and fails if that does. */
+/** Waits for both members' pending note writes. Rejects if the therapist's fail. */
 export async function endSession(services, sessionId) {
   assertOnline(services.connectivity);
   await services.noteSync.flush(sessionId);
-  await changeStatus(services, sessionId, {
+  await waitForPendingNoteWrites(services, sessionId);
+  await updateSessionStatus(services, sessionId, {
     fromStatus: "live",
     changes: { status: "ended", endedAt: serverTimestamp() },
+  });
+}
+
+/** A missed session is stored as a cancelled one with `isMissed`. */
+export async function markSessionMissed(services, sessionId) {
+  assertOnline(services.connectivity);
+  await services.noteSync.flush(sessionId);
+  await runSessionTransaction(services, sessionId, (transaction, session) => {
+    if (session.get("status") !== "ended") {
+      transaction.update(session.ref, {
+        status: "ended",
+        cancelledAt: serverTimestamp(),
+        isMissed: true,
+      });
+    }
   });
 }
 
@@ -103,6 +176,22 @@ export function addTopic(services, topic) {
     text: topic.text,
     createdAt: serverTimestamp(),
   });
+}
+
+/** Adds a topic that refers to a registration, and copies none of its text. */
+export function addEntryTopic(services, { sessionId, registrationId }) {
+  const topicId = `registration-${registrationId}`;
+  return createDocumentUnlessExists(
+    services,
+    getTopicPath({ sessionId, topicId }),
+    {
+      id: topicId,
+      authorId: services.userId,
+      text: "",
+      registrationId,
+      createdAt: serverTimestamp(),
+    },
+  );
 }
 
 export function removeTopic(services, { sessionId, topicId }) {

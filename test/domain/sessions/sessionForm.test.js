@@ -1,15 +1,18 @@
-import { toInstant } from "#domain/calendar";
+import { toInstant } from "#domain/common/calendar";
 import {
   createSessionSchema,
   createSessionValues,
   toSessionDetails,
-} from "#domain/sessionForm";
+} from "#domain/sessions/sessionForm";
 
 const VALUES = {
   id: "session",
   connectionId: "active",
   date: "2027-02-10",
   time: "09:00",
+  durationMinutes: 45,
+  repeat: "none",
+  sessionCount: 12,
   agenda: "",
   videoUrl: "",
 };
@@ -60,5 +63,25 @@ test("a new session is at the next full hour, also across midnight", () => {
   expect(createSessionValues({ now })).toMatchObject({
     date: "2027-02-11",
     time: "00:00",
+  });
+});
+
+test.each([
+  ["2027-02-10", "2027-02-17"],
+  ["2027-01-19", "2027-02-16"],
+  ["2027-03-01", "2027-03-08"],
+])("on 10 February, the session after %s is on %s", (date, expectedDate) => {
+  const values = createSessionValues({
+    previousSession: {
+      scheduledAt: toInstant(date, "14:30"),
+      durationMinutes: 60,
+    },
+    now: toInstant("2027-02-10", "15:00"),
+  });
+
+  expect(values).toMatchObject({
+    date: expectedDate,
+    time: "14:30",
+    durationMinutes: 60,
   });
 });

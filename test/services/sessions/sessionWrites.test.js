@@ -1,20 +1,31 @@
 import { randomUUID } from "node:crypto";
 
-import { MAX_NOTE_LENGTH } from "#domain/sessionNotes";
+import { MAX_NOTE_LENGTH } from "#domain/sessionNotes/sessionNotes";
+import {
+  createCancelledSessionsQuery,
+  createEndedSessionsQuery,
+  createUpcomingSessionsQuery,
+} from "#services/sessions/sessionQueries";
 import {
   addTopic,
+  cancelSeries,
   cancelSession,
   createSession,
   endSession,
+  markSessionMissed,
   startSession,
   updateSession,
 } from "#services/sessions/sessionWrites";
 
-import { readCollection, readDocument } from "../../support/adminFirestore.js";
+import { createConnectedUsers } from "../../support/account/accounts.js";
+import {
+  readCollection,
+  readDocument,
+} from "../../support/firebase/adminFirestore.js";
 import {
   createUsersWithSession,
   readNoteTexts,
-} from "../../support/sessions.js";
+} from "../../support/sessions/sessions.js";
 import { createSessionServices } from "./createSessionServices.js";
 
 async function signInToSession(role, status) {
@@ -26,10 +37,8 @@ async function signInToSession(role, status) {
 }
 
 test("a repeated create leaves one session with the last details", async () => {
-  const { services, client, connectionId } = await signInToSession(
-    "therapist",
-    "ended",
-  );
+  const { client, therapist, connectionId } = await createConnectedUsers();
+  const services = await createSessionServices(therapist);
   const sessionId = randomUUID();
   const saveAgenda = (agenda) =>
     createSession(services, {
@@ -50,7 +59,7 @@ test("a repeated create leaves one session with the last details", async () => {
   });
 });
 
-test("Start and End are safe to repeat", async () => {
+test("Start and End are idempotent", async () => {
   const { services, sessionId, readStatus } = await signInToSession(
     "therapist",
     "scheduled",
@@ -111,6 +120,39 @@ test.each([
   });
 });
 
+test("a session can be cancelled twice, and then not be started", async () => {
+  const { services, sessionId } = await signInToSession(
+    "therapist",
+    "scheduled",
+  );
+
+  await cancelSession(services, sessionId);
+  await cancelSession(services, sessionId);
+
+  await expect(startSession(services, sessionId)).rejects.toMatchObject({
+    reason: "not-found",
+  });
+});
+
+// Reminders and the next session derive from the upcoming sessions.
+test("a cancelled session is neither upcoming nor the last one held", async () => {
+  const { services, sessionId } = await signInToSession(
+    "therapist",
+    "scheduled",
+  );
+
+  await cancelSession(services, sessionId);
+
+  const results = await Promise.all(
+    [
+      createUpcomingSessionsQuery(services),
+      createEndedSessionsQuery(services, { connectionId: null, maxCount: 1 }),
+      createCancelledSessionsQuery(services, null),
+    ].map(({ fetchValue }) => fetchValue()),
+  );
+  expect(results).toMatchObject([[], [], [{ id: sessionId }]]);
+});
+
 test("saving a session without changes succeeds", async () => {
   const { services, sessionId, readStatus } = await signInToSession(
     "therapist",
@@ -132,4 +174,66 @@ test("a repeated topic is added once, also during the session", async () => {
   expect(
     await readCollection(`sessions/${sessionId}/agendaTopics`),
   ).toMatchObject([{ text: "Work" }]);
+});
+
+describe("a series", () => {
+  const INSTANTS = ["01", "08", "15"].map(
+    (day) => `2099-03-${day}T10:00:00.000Z`,
+  );
+
+  async function bookSeries() {
+    const { client, therapist, connectionId } = await createConnectedUsers();
+    const services = await createSessionServices(therapist);
+    const [scheduledAt, ...laterInstants] = INSTANTS;
+    const series = {
+      sessionId: randomUUID(),
+      connection: { id: connectionId, clientId: client.id },
+      details: {
+        scheduledAt,
+        durationMinutes: 60,
+        agenda: "Sleep",
+        videoUrl: null,
+      },
+      laterInstants,
+    };
+    await createSession(services, series);
+    const { fetchValue: fetchUpcoming } = createUpcomingSessionsQuery(services);
+    return { services, series, fetchUpcoming };
+  }
+
+  test("is booked idempotently", async () => {
+    const { services, series, fetchUpcoming } = await bookSeries();
+
+    await createSession(services, series);
+
+    expect(await fetchUpcoming()).toMatchObject(
+      ["Sleep", "", ""].map((agenda) => ({
+        agenda,
+        seriesId: series.sessionId,
+      })),
+    );
+  });
+
+  test("has its later sessions cancelled idempotently", async () => {
+    const { services, series, fetchUpcoming } = await bookSeries();
+    const laterIds = (await fetchUpcoming()).slice(1).map(({ id }) => id);
+
+    await cancelSeries(services, laterIds);
+    await cancelSeries(services, laterIds);
+
+    expect(await fetchUpcoming()).toMatchObject([{ id: series.sessionId }]);
+  });
+});
+
+test("a session can be marked as missed twice, and does not count as held", async () => {
+  const { services, sessionId } = await signInToSession("therapist", "live");
+
+  await markSessionMissed(services, sessionId);
+  await markSessionMissed(services, sessionId);
+
+  expect(await readDocument(`sessions/${sessionId}`)).toMatchObject({
+    status: "ended",
+    isMissed: true,
+    endedAt: null,
+  });
 });

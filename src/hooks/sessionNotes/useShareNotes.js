@@ -1,0 +1,23 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { createId } from "#domain/common/ids";
+import { useAppServices } from "#hooks/app/useAppServices";
+import { useUserServices } from "#hooks/app/useUserServices";
+import { writeTextFile } from "#services/transfer/shareFile";
+
+/** Returns a mutation that shares a result of useNotesFile. */
+export function useShareNotes(connectionId) {
+  const { fileSystem, sharing } = useAppServices().adapters;
+  const { connectionFiles } = useUserServices();
+
+  async function shareNotes(file) {
+    // Two clients' notes of one day have the same `fileName`, and the receiving
+    // app may read the first after the second has been written.
+    const directoryName = createId();
+    const uri = await writeTextFile(fileSystem, { ...file, directoryName });
+    connectionFiles.addFile(connectionId, uri);
+    await sharing.shareFile(uri, "text/plain");
+  }
+
+  return useMutation({ mutationFn: shareNotes });
+}
