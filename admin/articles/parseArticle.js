@@ -1,35 +1,23 @@
-import { isUtf8 } from "node:buffer";
 import { parse } from "node:path";
 
-import { isString } from "es-toolkit";
+import { isString, without } from "es-toolkit";
 
-import { articleFileSchema } from "./articleSchema.js";
+import { LANGUAGES } from "#domain/common/language";
+import { SOURCE_LANGUAGE } from "#domain/library/article";
+
+import { decodeText } from "../files.js";
+import { articleFileSchema, translationFileSchema } from "./articleSchema.js";
 import { splitFrontMatter } from "./splitFrontMatter.js";
 
 const MAX_FILE_BYTES = 100_000;
 const WORDS_PER_MINUTE = 200;
 const ID_PATTERN = /^[a-z\d][a-z\d-]{0,127}$/;
+const TRANSLATION_LANGUAGES = without(LANGUAGES, SOURCE_LANGUAGE);
 
 /** Counts the words of `markdown`, without marks such as "##" and "-". */
 export function countWords(markdown) {
   return markdown.split(/\s+/).filter((word) => /[\p{L}\p{N}]/u.test(word))
     .length;
-}
-
-function decodeText(bytes) {
-  if (bytes.length === 0) {
-    throw new Error("the file is empty");
-  }
-  if (bytes.length > MAX_FILE_BYTES) {
-    throw new Error(`the file is larger than ${MAX_FILE_BYTES} bytes`);
-  }
-  if (!isUtf8(bytes)) {
-    throw new Error("the file is not UTF-8: save it with that encoding");
-  }
-  if (bytes.includes(0)) {
-    throw new Error("the file has a NUL byte: save it as plain UTF-8 text");
-  }
-  return new TextDecoder().decode(bytes);
 }
 
 /** Removes the invisible differences between editors and operating systems. */
@@ -45,18 +33,37 @@ function normalizeText(text) {
   );
 }
 
-/**
- * Returns the article in a markdown file, whose id is `fileName` without its
- * extension. Throws an error that names each cause.
- */
-export function parseArticle(fileName, bytes) {
-  const id = parse(fileName).name;
+function parseFileName(fileName) {
+  const { name: id, ext: suffix } = parse(parse(fileName).name);
   if (!ID_PATTERN.test(id)) {
     throw new Error(
       "the file name must be at most 128 lower-case letters, digits and dashes",
     );
   }
-  const { data, error } = articleFileSchema.safeParse(
+  if (!suffix) {
+    return { id };
+  }
+  const language = suffix.slice(1).toLowerCase();
+  if (!TRANSLATION_LANGUAGES.includes(language)) {
+    throw new Error(
+      `"${language}" in the file name is not a translation language: ${TRANSLATION_LANGUAGES.join(", ")}`,
+    );
+  }
+  return { id, language };
+}
+
+/**
+ * Returns the article in a markdown file named "ID.md", or the translation,
+ * with its `language`, in "ID.LANGUAGE.md". Throws an error that names each
+ * cause.
+ */
+export function parseArticle(fileName, bytes) {
+  const identity = parseFileName(fileName);
+  if (bytes.length > MAX_FILE_BYTES) {
+    throw new Error(`the file is larger than ${MAX_FILE_BYTES} bytes`);
+  }
+  const schema = identity.language ? translationFileSchema : articleFileSchema;
+  const { data, error } = schema.safeParse(
     splitFrontMatter(normalizeText(decodeText(bytes))),
   );
   if (error) {
@@ -68,5 +75,5 @@ export function parseArticle(fileName, bytes) {
   }
   const { frontMatter, body } = data;
   const readingMinutes = Math.ceil(countWords(body) / WORDS_PER_MINUTE);
-  return { id, ...frontMatter, body, readingMinutes };
+  return { ...identity, ...frontMatter, body, readingMinutes };
 }

@@ -1,11 +1,13 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 
+import { partition } from "es-toolkit";
+
 import { parseArticle } from "./parseArticle.js";
 
 export const DEFAULT_ARTICLE_DIRECTORY = "content/articles";
 
-// Leaves out hidden files, such as the "._name.md" that macOS adds.
+// Excludes hidden files, such as the "._name.md" that macOS adds.
 const MARKDOWN_FILE_PATTERN = /^[^.].*\.(md|markdown)$/i;
 
 function listMarkdownFiles(directory) {
@@ -21,33 +23,63 @@ function listMarkdownFiles(directory) {
   return fileNames.sort();
 }
 
-/**
- * Returns the articles in `directory`, but not in its subdirectories. If any
- * file is invalid, throws one error with the name and cause of each.
- */
-export function readArticles(directory) {
-  const fileNames = listMarkdownFiles(directory);
-  const articlesById = new Map();
+function formatFailures(failures, fileCount) {
+  const lines = failures.map(
+    ({ fileName, cause }) => `  ${fileName}: ${cause}`,
+  );
+  return `nothing was published. Invalid files (${lines.length} of ${fileCount}):\n${lines.join("\n")}`;
+}
+
+function parseFiles(directory, fileNames) {
+  const filesByKey = new Map();
   const failures = [];
 
   for (const fileName of fileNames) {
     try {
-      const article = parseArticle(
+      const { id, language, ...fields } = parseArticle(
         fileName,
         readFileSync(join(directory, fileName)),
       );
-      if (articlesById.has(article.id)) {
-        throw new Error(`another file also has the id "${article.id}"`);
+      const key = language ? `${id}.${language}` : id;
+      if (filesByKey.has(key)) {
+        throw new Error(`another file also has the id "${key}"`);
       }
-      articlesById.set(article.id, article);
+      filesByKey.set(key, { fileName, id, language, fields });
     } catch (error) {
-      failures.push(`  ${fileName}: ${error.message}`);
+      failures.push({ fileName, cause: error.message });
     }
   }
   if (failures.length > 0) {
-    throw new Error(
-      `nothing was published. Invalid files (${failures.length} of ${fileNames.length}):\n${failures.join("\n")}`,
-    );
+    throw new Error(formatFailures(failures, fileNames.length));
+  }
+  return [...filesByKey.values()];
+}
+
+/**
+ * Returns the articles in `directory`, but not in its subdirectories, each
+ * with its `translations` by language if it has any. If any file is invalid,
+ * throws one error with the name and cause of each.
+ */
+export function readArticles(directory) {
+  const files = parseFiles(directory, listMarkdownFiles(directory));
+  const [translations, sources] = partition(files, ({ language }) =>
+    Boolean(language),
+  );
+  const articlesById = new Map(
+    sources.map(({ id, fields }) => [id, { id, ...fields }]),
+  );
+  const failures = [];
+
+  for (const { fileName, id, language, fields } of translations) {
+    const article = articlesById.get(id);
+    if (article) {
+      article.translations = { ...article.translations, [language]: fields };
+    } else {
+      failures.push({ fileName, cause: `its original, ${id}.md, is missing` });
+    }
+  }
+  if (failures.length > 0) {
+    throw new Error(formatFailures(failures, files.length));
   }
   return [...articlesById.values()];
 }

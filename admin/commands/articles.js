@@ -1,27 +1,19 @@
-import { resolve } from "node:path";
-
 import { countBy, difference } from "es-toolkit";
 
-import {
-  publishArticles,
-  unpublishArticle,
-} from "../articles/publishArticles.js";
+import { ARTICLE_FORMAT_HELP } from "../articles/articleSchema.js";
 import {
   DEFAULT_ARTICLE_DIRECTORY,
   readArticles,
 } from "../articles/readArticles.js";
 import { createAction } from "../createAction.js";
+import { resolveArgumentPath } from "../files.js";
+import {
+  formatPublishResult,
+  publishDocuments,
+  unpublishDocument,
+} from "../publishing.js";
 
 const OUTCOMES = ["added", "updated", "unchanged", "skipped"];
-
-// npm runs scripts in the package root, and keeps the shell's directory in INIT_CWD.
-const resolveDirectory = (path) => resolve(process.env.INIT_CWD ?? "", path);
-
-function formatResult({ id, outcome }) {
-  return outcome === "skipped"
-    ? `skipped ${id}: it was unpublished. To restore it, pass --republish ${id}`
-    : `${outcome} ${id}`;
-}
 
 async function publishDirectory(firestore, directory, options) {
   const { dryRun: isDryRun, republish: republishedIds = [] } = options;
@@ -34,22 +26,26 @@ async function publishDirectory(firestore, directory, options) {
     throw new Error(`--republish "${unknownId}" has no file in ${directory}`);
   }
 
-  const results = await publishArticles(firestore, articles, {
-    isDryRun,
-    republishedIds,
-  });
+  const results = await publishDocuments(
+    firestore.collection("articles"),
+    articles,
+    {
+      isDryRun,
+      republishedIds,
+    },
+  );
   const counts = countBy(results, ({ outcome }) => outcome);
   const totals = OUTCOMES.map((name) => `${counts[name] ?? 0} ${name}`);
   return [
     ...results
       .filter(({ outcome }) => outcome !== "unchanged")
-      .map(formatResult),
+      .map(formatPublishResult),
     `${isDryRun ? "Dry run, nothing written" : "Published"}: ${totals.join(", ")}.`,
   ];
 }
 
 async function unpublishById(firestore, id) {
-  await unpublishArticle(firestore, id);
+  await unpublishDocument(firestore.collection("articles"), id);
   return [`Unpublished ${id}.`];
 }
 
@@ -64,7 +60,7 @@ export function addArticleCommands(program) {
     .argument(
       "[directory]",
       "directory of .md files",
-      resolveDirectory,
+      resolveArgumentPath,
       DEFAULT_ARTICLE_DIRECTORY,
     )
     .option("--dry-run", "show what would change, and write nothing")
@@ -73,6 +69,7 @@ export function addArticleCommands(program) {
       "restore this unpublished article; can be repeated",
       (id, earlierIds = []) => [...earlierIds, id],
     )
+    .addHelpText("after", ARTICLE_FORMAT_HELP)
     .action(createAction(publishDirectory));
 
   articles

@@ -2,8 +2,9 @@ import { range } from "es-toolkit";
 
 import {
   buildArticleFile,
+  buildTranslationFile,
   writeArticleDirectory,
-} from "../support/articleFiles.js";
+} from "../support/admin/articleFiles.js";
 import { createBackOffice } from "./support/backOffice.js";
 
 const FILES = { "rest.md": buildArticleFile(), "walk.md": buildArticleFile() };
@@ -40,7 +41,7 @@ test("publish gives each article its own revision", async () => {
 test("publish reads content/articles by default", async () => {
   await runCommand("articles", "publish");
 
-  expect(await readRevision()).toBeGreaterThanOrEqual(48);
+  expect(await readRevision()).toBeGreaterThanOrEqual(72);
 });
 
 test("publish writes only the articles that changed", async () => {
@@ -106,6 +107,36 @@ test("publish leaves out a subdirectory", async () => {
 
 test("publish refuses a directory without articles", async () => {
   await expect(publishFiles({})).rejects.toThrow("has no .md files");
+});
+
+test("publish stores a translation in its article's document", async () => {
+  await publishFiles({ ...FILES, "rest.nl.md": buildTranslationFile() });
+
+  expect((await readData("articles/rest")).translations).toEqual({
+    nl: {
+      title: "Over rusten",
+      summary: "Waarom een pauze helpt.",
+      body: "Rust telt ook.",
+      readingMinutes: 1,
+      translatedBy: "model",
+    },
+  });
+  expect(await readRevision()).toBe(2);
+});
+
+test("publish removes a translation whose file is gone", async () => {
+  await publishFiles({ ...FILES, "rest.nl.md": buildTranslationFile() });
+
+  expect(await publishFiles(FILES)).toContain("updated rest");
+  expect(await readData("articles/rest")).not.toHaveProperty("translations");
+});
+
+test("publish refuses a translation without its original", async () => {
+  const files = { ...FILES, "nap.nl.md": buildTranslationFile() };
+
+  await expect(publishFiles(files)).rejects.toThrow(
+    "nap.nl.md: its original, nap.md, is missing",
+  );
 });
 
 describe("after unpublish", () => {

@@ -1,12 +1,14 @@
-import { once } from "es-toolkit";
+import { memoize, once } from "es-toolkit";
 import { openURL } from "expo-linking";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
 import Markdown, { MarkdownIt } from "react-native-markdown-display";
 
+import { ArticleTable, ArticleTableCell } from "#blocks/library/ArticleTable";
 import { useToast } from "#components/feedback/Toast";
-import { ARTICLE_LANGUAGE, isAllowedLink } from "#domain/article";
+import { isAllowedLink } from "#domain/library/article";
+import { useReportError } from "#hooks/app/useReportError";
 import { createMarkdownStyles } from "#styles/markdownStyles";
 import { useTheme } from "#styles/useTheme";
 
@@ -18,13 +20,15 @@ const getParser = once(() => {
 });
 
 function ArticleLink({ url, children }) {
+  const reportError = useReportError();
   const { t } = useTranslation("library");
   const showToast = useToast();
 
   function handlePress() {
-    openURL(url).catch(() =>
-      showToast({ message: t("article.linkError", { url }) }),
-    );
+    openURL(url).catch((error) => {
+      reportError("system.openUrl", error);
+      showToast({ message: t("article.linkError", { url }) });
+    });
   }
 
   return (
@@ -42,12 +46,12 @@ function renderLink(node, children) {
   );
 }
 
-function renderTextGroup(node, children, [parent]) {
+function renderTextGroup({ node, children, parent, language }) {
   return (
     <Text
       key={node.key}
       role={parent.type.startsWith("heading") ? "heading" : undefined}
-      accessibilityLanguage={ARTICLE_LANGUAGE}
+      accessibilityLanguage={language}
       selectable
     >
       {children}
@@ -55,11 +59,29 @@ function renderTextGroup(node, children, [parent]) {
   );
 }
 
-const RULES = {
-  textgroup: renderTextGroup,
+function renderTableCell(node, children, parents) {
+  return (
+    <ArticleTableCell
+      key={node.key}
+      tableNode={parents.find(({ type }) => type === "table")}
+      columnIndex={node.index}
+    >
+      {children}
+    </ArticleTableCell>
+  );
+}
+
+const getRules = memoize((language) => ({
+  textgroup: (node, children, [parent]) =>
+    renderTextGroup({ node, children, parent, language }),
+  table: (node, children) => (
+    <ArticleTable key={node.key}>{children}</ArticleTable>
+  ),
+  th: renderTableCell,
+  td: renderTableCell,
   link: renderLink,
   blocklink: renderLink,
-  // Loading an image would tell its server who reads which article.
+  // An image request would leak the reader's IP address and article to its host.
   image: () => null,
   // The library's own rule breaks the line wherever the source file does.
   softbreak: (node, children, parents, styles, inheritedStyle) => (
@@ -67,15 +89,15 @@ const RULES = {
       {" "}
     </Text>
   ),
-};
+}));
 
-export const ArticleBody = memo(function ArticleBody({ markdown }) {
+export const ArticleBody = memo(function ArticleBody({ markdown, language }) {
   const theme = useTheme();
 
   return (
     <Markdown
       markdownit={getParser()}
-      rules={RULES}
+      rules={getRules(language)}
       style={createMarkdownStyles(theme)}
       mergeStyle={false}
     >

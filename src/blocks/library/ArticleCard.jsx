@@ -50,7 +50,7 @@ export const ArticleCard = memo(function ArticleCard({
   variant = "row",
   style,
 }) {
-  const { t } = useTranslation("library");
+  const { t, i18n } = useTranslation("library");
   const navigation = useNavigation();
   const { id, title, summary, category, readingMinutes } = article;
   const isBookmarked = useIsBookmarked(id);
@@ -58,6 +58,7 @@ export const ArticleCard = memo(function ArticleCard({
   const categoryLabel = t(`categories.${category}.name`);
   const details = compact([
     t("readingTime", { minutes: readingMinutes }),
+    article.language !== i18n.language && t("language.english"),
     isRead && t("opened"),
   ]);
 

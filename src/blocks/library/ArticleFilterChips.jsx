@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { Chip } from "#components/inputs/Chip";
 import { ChipGroup } from "#components/inputs/ChipGroup";
-import { ARTICLE_CATEGORIES } from "#domain/article";
-import { ALL_FILTER, SAVED_FILTER } from "#domain/articleFilters";
+import { ARTICLE_CATEGORIES } from "#domain/library/article";
+import { ALL_FILTER, SAVED_FILTER } from "#domain/library/articleFilters";
 
 // In points. Leaves part of the previous chip visible beside the selected one.
 const SCROLL_MARGIN = 96;

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ArticleBody } from "#blocks/library/ArticleBody";
-import { BookmarkButton } from "#blocks/library/BookmarkButton";
 import { LanguageNote } from "#blocks/library/LanguageNote";
 import { Divider } from "#components/containers/Divider";
 import { Row } from "#components/containers/Row";
@@ -12,41 +11,40 @@ import { Icon } from "#components/icons/Icon";
 import { ArticleCover } from "#components/illustrations/ArticleCover";
 import { Badge } from "#components/labels/Badge";
 import { AppText } from "#components/texts/AppText";
-import { ARTICLE_LANGUAGE } from "#domain/article";
 import { useMarkArticleRead } from "#hooks/library/useReadArticles";
 import { fontFamilies, radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
-function ArticleHeader({ article }) {
+function ArticleHeader({ article, bookmarkButton }) {
   const { t } = useTranslation("library");
 
   return (
     <Stack>
       <Badge label={t(`categories.${article.category}.name`)} />
-      <AppText variant="title" accessibilityLanguage={ARTICLE_LANGUAGE}>
+      <AppText variant="title" accessibilityLanguage={article.language}>
         {article.title}
       </AppText>
       <AppText
         variant="article"
         color="secondaryText"
-        accessibilityLanguage={ARTICLE_LANGUAGE}
+        accessibilityLanguage={article.language}
         style={styles.summary}
       >
         {article.summary}
       </AppText>
-      <LanguageNote />
+      <LanguageNote article={article} />
       <Row justify="space-between" wrap>
         <AppText variant="label" color="secondaryText">
           {t("readingTime", { minutes: article.readingMinutes })}
         </AppText>
-        <BookmarkButton articleId={article.id} />
+        {bookmarkButton}
       </Row>
       <Divider />
     </Stack>
   );
 }
 
-function ArticleFooter({ article }) {
+function ArticleFooter({ bookmarkButton }) {
   const { t } = useTranslation("library");
 
   return (
@@ -55,13 +53,16 @@ function ArticleFooter({ article }) {
       <AppText variant="bodySmall" color="secondaryText" align="center">
         {t("article.disclaimer")}
       </AppText>
-      <BookmarkButton articleId={article.id} />
+      {bookmarkButton}
     </Stack>
   );
 }
 
-/** The whole of `article` on one page. Showing it marks it as read. */
-export function ArticleReader({ article }) {
+/**
+ * The whole of `article` on one page. Showing it marks it as read. Both button
+ * elements are optional.
+ */
+export function ArticleReader({ article, bookmarkButton, exerciseButton }) {
   const { colors } = useTheme();
   useMarkArticleRead(article.id);
 
@@ -73,9 +74,10 @@ export function ArticleReader({ article }) {
         height={168}
       />
       <Stack gap="xl" style={styles.column}>
-        <ArticleHeader article={article} />
-        <ArticleBody markdown={article.body} />
-        <ArticleFooter article={article} />
+        <ArticleHeader article={article} bookmarkButton={bookmarkButton} />
+        <ArticleBody markdown={article.body} language={article.language} />
+        {exerciseButton}
+        <ArticleFooter bookmarkButton={bookmarkButton} />
       </Stack>
     </View>
   );

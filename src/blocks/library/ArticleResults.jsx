@@ -13,15 +13,27 @@ function renderRow({ item }) {
   return <ArticleCard article={item} style={styles.row} />;
 }
 
-/** A counted list of `articles`. While `isSearching`, more may follow. */
-export function ArticleResults({ articles, isSearching, empty }) {
+function ResultsHeader({ count, isSearching, isGuess }) {
   const { t } = useTranslation("library");
-  const header = (
+  const summary = isGuess
+    ? t("search.guesses", { count })
+    : t("articleCount", { count });
+
+  return (
     <LiveText variant="label" color="secondaryText" style={styles.header}>
-      {isSearching
-        ? t("search.inProgress")
-        : t("articleCount", { count: articles.length })}
+      {isSearching ? t("search.inProgress") : summary}
     </LiveText>
+  );
+}
+
+/** A list of `articles`, under their count or a label that they are guesses. */
+export function ArticleResults({ articles, isSearching, isGuess, empty }) {
+  const header = (
+    <ResultsHeader
+      count={articles.length}
+      isSearching={isSearching}
+      isGuess={isGuess}
+    />
   );
 
   return (

@@ -15,7 +15,7 @@ function renderTile({ item }) {
   return <ArticleCard article={item} variant="tile" style={styles.tile} />;
 }
 
-/** A category's heading, and its first `articles` in a sideways list. */
+/** A category's heading, and its first `articles` in a horizontal list. */
 export const CategorySection = memo(function CategorySection({
   category,
   articles,

@@ -5,20 +5,22 @@ import { StyleSheet } from "react-native";
 import { Row } from "#components/containers/Row";
 import { Icon } from "#components/icons/Icon";
 import { AppText } from "#components/texts/AppText";
-import { ARTICLE_LANGUAGE } from "#domain/article";
 
-/** Names the articles' language, if the app is in another one. */
-export function LanguageNote() {
+/** Says if `article` lacks the app's language, or is model-translated. */
+export function LanguageNote({ article }) {
   const { t, i18n } = useTranslation("library");
+  const isUntranslated = article.language !== i18n.language;
 
-  if (i18n.language === ARTICLE_LANGUAGE) {
+  if (!isUntranslated && article.translatedBy !== "model") {
     return null;
   }
   return (
     <Row>
       <Icon icon={Languages} color="secondaryText" size={16} />
       <AppText variant="bodySmall" color="secondaryText" style={styles.text}>
-        {t("languageNote")}
+        {isUntranslated
+          ? t("language.untranslated")
+          : t("language.modelTranslated")}
       </AppText>
     </Row>
   );

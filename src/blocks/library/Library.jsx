@@ -9,7 +9,7 @@ import { LibraryOverview } from "#blocks/library/LibraryOverview";
 import { NoResults } from "#blocks/library/NoResults";
 import { Stack } from "#components/containers/Stack";
 import { Notice } from "#components/feedback/Notice";
-import { ALL_FILTER, filterArticles } from "#domain/articleFilters";
+import { ALL_FILTER, filterArticles } from "#domain/library/articleFilters";
 import { useArticles } from "#hooks/library/useArticles";
 import { useArticleSearch } from "#hooks/library/useArticleSearch";
 import { useBookmarks } from "#hooks/library/useBookmarks";
@@ -18,28 +18,35 @@ import { spacing } from "#styles/tokens";
 /** Search and filters, above the overview or their results. */
 export function Library() {
   const { t } = useTranslation("library");
-  const { articles, status, reload } = useArticles();
-  const bookmarks = useBookmarks();
+  const { data: articles, status, retry } = useArticles();
+  const { data: bookmarks } = useBookmarks();
   const [filter, setFilter] = useState(ALL_FILTER);
   const [searchText, setSearchText] = useState("");
+  const [searchResetCount, setSearchResetCount] = useState(0);
   const hasSearchText = searchText !== "";
-  const { matchIds, isComplete } = useArticleSearch(articles, searchText);
+  const { matchIds, isGuess, isReady } = useArticleSearch(articles, searchText);
   const results = useMemo(
     () => filterArticles({ articles, bookmarks, filter, matchIds }),
     [articles, bookmarks, filter, matchIds],
   );
 
+  function replaceSearchWithCategory(category) {
+    setSearchResetCount(searchResetCount + 1);
+    setSearchText("");
+    setFilter(category);
+  }
+
   return (
     <>
       <Stack gap="sm" style={styles.controls}>
-        <ArticleSearchField onSearch={setSearchText} />
+        <ArticleSearchField key={searchResetCount} onSearch={setSearchText} />
         <ArticleFilterChips filter={filter} onChange={setFilter} />
         {status === "error" && (
           <Notice
             tone="danger"
             message={t("readError")}
             actionLabel={t("common:retry")}
-            onActionPress={reload}
+            onActionPress={retry}
           />
         )}
       </Stack>
@@ -47,15 +54,17 @@ export function Library() {
         <LibraryOverview articles={articles} onCategoryPress={setFilter} />
       ) : (
         <ArticleResults
-          // A new key starts each list of results at its top.
+          // A new `key` remounts the list, which resets its scroll offset.
           key={`${filter}/${searchText}`}
           articles={results}
-          isSearching={hasSearchText && !isComplete}
+          isSearching={hasSearchText && !isReady}
+          isGuess={isGuess}
           empty={
             <NoResults
               filter={filter}
               hasSearchText={hasSearchText}
               onFilterChange={setFilter}
+              onCategoryPress={replaceSearchWithCategory}
             />
           }
         />

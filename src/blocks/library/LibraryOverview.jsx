@@ -3,14 +3,14 @@ import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { RelaxationLinks } from "#blocks/relaxation/RelaxationLinks";
 import { ArticleCard } from "#blocks/library/ArticleCard";
 import { CategorySection } from "#blocks/library/CategorySection";
-import { LanguageNote } from "#blocks/library/LanguageNote";
 import { LibraryList } from "#blocks/library/LibraryList";
 import { Stack } from "#components/containers/Stack";
 import { SectionHeader } from "#components/texts/SectionHeader";
-import { ARTICLE_CATEGORIES, sortArticles } from "#domain/article";
-import { selectFeaturedArticle } from "#domain/articleSuggestion";
+import { ARTICLE_CATEGORIES, sortArticles } from "#domain/library/article";
+import { selectFeaturedArticle } from "#domain/library/articleSuggestion";
 import { useToday } from "#hooks/app/useClock";
 import { spacing } from "#styles/tokens";
 
@@ -32,8 +32,10 @@ export const LibraryOverview = memo(function LibraryOverview({
 
   const header = (
     <Stack gap="sm" style={styles.header}>
-      {featuredArticle && <SectionHeader title={t("featured")} />}
-      <LanguageNote />
+      <RelaxationLinks />
+      {featuredArticle && (
+        <SectionHeader title={t("featured")} style={styles.featuredTitle} />
+      )}
       {featuredArticle && (
         <ArticleCard article={featuredArticle} variant="featured" />
       )}
@@ -59,5 +61,6 @@ export const LibraryOverview = memo(function LibraryOverview({
 });
 
 const styles = StyleSheet.create({
+  featuredTitle: { paddingTop: spacing.sm },
   header: { paddingBottom: spacing.sm },
 });

@@ -1,26 +1,34 @@
 import { useTranslation } from "react-i18next";
 
-import { LibraryLoadGate } from "#blocks/library/LibraryLoadGate";
+import { CategoryLinks } from "#blocks/library/CategoryLinks";
 import { EmptyState } from "#components/states/EmptyState";
-import { ALL_FILTER, SAVED_FILTER } from "#domain/articleFilters";
+import { LoadState } from "#components/states/LoadState";
+import { ALL_FILTER, SAVED_FILTER } from "#domain/library/articleFilters";
+import { useLibraryLoadProps } from "#hooks/library/useLibraryLoadProps";
 
-function getCause({ filter, hasSearchText }) {
+function getEmptyReason({ filter, hasSearchText }) {
   if (hasSearchText) {
     return filter === ALL_FILTER ? "search" : "filteredSearch";
   }
   return filter === SAVED_FILTER ? "saved" : "category";
 }
 
-/** Says why a search or filter shows no articles. */
-export function NoResults({ filter, hasSearchText, onFilterChange }) {
+/** The empty or load state of a search or filter. */
+export function NoResults({
+  filter,
+  hasSearchText,
+  onFilterChange,
+  onCategoryPress,
+}) {
   const { t } = useTranslation("library");
-  const cause = getCause({ filter, hasSearchText });
+  const cause = getEmptyReason({ filter, hasSearchText });
   const actionLabel = hasSearchText ? t("searchAll") : t("browseAll");
+  const loadProps = useLibraryLoadProps(
+    filter === SAVED_FILTER ? "bookmarks" : "articles",
+  );
 
   return (
-    <LibraryLoadGate
-      collectionName={filter === SAVED_FILTER ? "bookmarks" : "articles"}
-    >
+    <LoadState {...loadProps}>
       <EmptyState
         illustration={hasSearchText ? "search" : "library"}
         title={t(`noResults.${cause}.title`)}
@@ -29,6 +37,9 @@ export function NoResults({ filter, hasSearchText, onFilterChange }) {
         actionVariant="secondary"
         onActionPress={() => onFilterChange(ALL_FILTER)}
       />
-    </LibraryLoadGate>
+      {cause === "search" && (
+        <CategoryLinks onCategoryPress={onCategoryPress} />
+      )}
+    </LoadState>
   );
 }

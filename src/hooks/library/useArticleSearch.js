@@ -1,17 +1,27 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { useClock } from "#hooks/app/useClock";
 import { createArticleSearch } from "#services/library/createArticleSearch";
 
+const NO_SEARCH = { ids: null, isGuess: false };
+
 /**
- * Returns `matchIds`, best first, or null for an empty `searchText`. The index
- * builds only while the calling screen is focused. Until `isComplete`, some
- * matches may be missing.
+ * Returns `matchIds`, best first, or null for an empty `searchText`, and
+ * whether they are guesses. The index builds only while the calling screen is
+ * focused, and nothing matches until `isReady`.
  */
 export function useArticleSearch(articles, searchText) {
-  const [search] = useState(createArticleSearch);
-  const { findIds, isComplete } = useStore(search.store);
+  const clock = useClock();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const search = useMemo(
+    () => createArticleSearch({ clock, language, t }),
+    [clock, language, t],
+  );
+  const { findArticles, isReady } = useStore(search.store);
 
   useFocusEffect(
     useCallback(() => {
@@ -21,9 +31,9 @@ export function useArticleSearch(articles, searchText) {
     }, [search, articles]),
   );
 
-  const matchIds = useMemo(
-    () => (searchText ? findIds(searchText) : null),
-    [findIds, searchText],
+  const { ids, isGuess } = useMemo(
+    () => (searchText ? findArticles(searchText) : NO_SEARCH),
+    [findArticles, searchText],
   );
-  return { matchIds, isComplete };
+  return { matchIds: ids, isGuess, isReady };
 }

@@ -1,19 +1,29 @@
-import { useUserServices } from "#hooks/app/useUserServices";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { localizeArticle } from "#domain/library/article";
+import { useCollection } from "#hooks/collections/useCollection";
 import { useRecord } from "#hooks/collections/useRecord";
-import { useRecords } from "#hooks/collections/useRecords";
+import { useSyncServices } from "#hooks/collections/useSyncServices";
 
 const NO_ARTICLES = [];
 
-/** Returns the articles on this device, in no particular order. */
+/** Returns this device's articles in the app's language, in no particular order. */
 export function useArticles() {
-  const { collections } = useUserServices();
-  const { records, status, reload } = useRecords(collections.articles);
-  const articles = status === "loading" ? NO_ARTICLES : records;
-  return { articles, status, reload };
+  const { language } = useTranslation().i18n;
+  const { data, status, retry } = useCollection("articles");
+  const records = status === "loading" ? NO_ARTICLES : data;
+  const articles = useMemo(
+    () => records.map((record) => localizeArticle(record, language)),
+    [records, language],
+  );
+  return { data: articles, status, retry };
 }
 
-/** Returns null once the article is unpublished. */
+/** Returns an article in the app's language, or null once it is unpublished. */
 export function useArticle(articleId) {
-  const { collections } = useUserServices();
-  return useRecord(collections.articles, articleId).record;
+  const { language } = useTranslation().i18n;
+  const { collections } = useSyncServices();
+  const record = useRecord(collections.articles, articleId).data;
+  return record && localizeArticle(record, language);
 }

@@ -1,22 +1,21 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { useUserServices } from "#hooks/app/useUserServices";
+import { useCollection } from "#hooks/collections/useCollection";
 import { useRecord } from "#hooks/collections/useRecord";
-import { useRecords } from "#hooks/collections/useRecords";
+import { useSyncServices } from "#hooks/collections/useSyncServices";
 
 export function useBookmarks() {
-  const { collections } = useUserServices();
-  return useRecords(collections.bookmarks).records;
+  return useCollection("bookmarks");
 }
 
 export function useIsBookmarked(articleId) {
-  const { collections } = useUserServices();
-  return useRecord(collections.bookmarks, articleId).record !== null;
+  const { collections } = useSyncServices();
+  return useRecord(collections.bookmarks, articleId).data !== null;
 }
 
 /** Returns a mutation that takes whether the article should be bookmarked. */
 export function useSetBookmark(articleId) {
-  const { collections, userId } = useUserServices();
+  const { collections, userId, clock } = useSyncServices();
   return useMutation({
     mutationFn: (isBookmarked) =>
       isBookmarked
@@ -24,7 +23,7 @@ export function useSetBookmark(articleId) {
             id: articleId,
             userId,
             articleId,
-            savedAt: new Date().toISOString(),
+            savedAt: clock.getInstant(),
           })
         : collections.bookmarks.remove(articleId),
   });

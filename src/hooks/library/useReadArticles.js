@@ -1,7 +1,7 @@
-import { noop } from "es-toolkit";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
+import { useReportError } from "#hooks/app/useReportError";
 import { useUserServices } from "#hooks/app/useUserServices";
 
 /** Returns the ids of the articles opened on this device. They never sync. */
@@ -11,6 +11,7 @@ export function useReadArticleIds() {
 }
 
 export function useMarkArticleRead(articleId) {
+  const reportError = useReportError();
   const { settings } = useUserServices();
   useEffect(() => {
     const { readArticleIds } = settings.getValues();
@@ -18,7 +19,7 @@ export function useMarkArticleRead(articleId) {
       // After a failed write, the article is merely suggested again.
       settings
         .update({ readArticleIds: [...readArticleIds, articleId] })
-        .catch(noop);
+        .catch((error) => reportError("library.markRead", error));
     }
-  }, [settings, articleId]);
+  }, [settings, articleId, reportError]);
 }

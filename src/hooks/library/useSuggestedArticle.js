@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { suggestArticle } from "#domain/articleSuggestion";
+import { suggestArticle } from "#domain/library/articleSuggestion";
 import { useToday } from "#hooks/app/useClock";
 import { useRegistrations } from "#hooks/journal/useRegistrations";
 import { useArticles } from "#hooks/library/useArticles";
@@ -8,8 +8,8 @@ import { useReadArticleIds } from "#hooks/library/useReadArticles";
 
 /** Returns Home's article, or null while loading or if none is left. */
 export function useSuggestedArticle() {
-  const { articles } = useArticles();
-  const { registrations, status } = useRegistrations();
+  const { data: articles } = useArticles();
+  const { data: registrations, status } = useRegistrations();
   const readArticleIds = useReadArticleIds();
   const today = useToday();
 

@@ -1,78 +1,65 @@
-import { delay } from "es-toolkit";
+import { delay, isEqual } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import { createArticleIndex, searchArticleIndex } from "#domain/articleIndex";
+import { createArticleIndex, NO_RESULTS } from "#domain/library/articleIndex";
 
-// How long indexing runs before it lets the screen render and take a tap.
+// The maximum duration of indexing before it yields to the event loop.
 const TIME_SLICE_MS = 12;
 
-async function forEachInTimeSlices(items, callback, signal) {
-  let deadline = 0;
-  for (const item of items) {
-    if (performance.now() >= deadline) {
-      await delay(0);
-      deadline = performance.now() + TIME_SLICE_MS;
-    }
-    if (signal.aborted) {
-      return;
-    }
-    callback(item);
-  }
-}
-
 /**
- * Keeps a search index in step with the articles. `store` holds `findIds(text)`,
- * whose identity changes when results may have, and `isComplete`.
+ * An incrementally updated search index in `language`. `store` holds `isReady`
+ * and `findArticles(text)`, whose identity changes whenever its results may have.
  */
-export function createArticleSearch() {
-  const index = createArticleIndex();
-  // MiniSearch removes a document by the exact text that it indexed.
-  const documentsById = new Map();
-  const store = createStore(() => ({ findIds: () => [], isComplete: false }));
+export function createArticleSearch({ clock, language, t }) {
+  const index = createArticleIndex({ language, t });
+  const indexedArticlesById = new Map();
+  const store = createStore(() => ({
+    findArticles: () => NO_RESULTS,
+    isReady: false,
+  }));
 
-  function removeDocument(id) {
-    if (documentsById.has(id)) {
-      index.remove(documentsById.get(id));
-      documentsById.delete(id);
+  async function forEachInTimeSlices(items, callback, signal) {
+    let deadline = 0;
+    for (const item of items) {
+      if (clock.getMonotonicTime() >= deadline) {
+        await delay(0);
+        deadline = clock.getMonotonicTime() + TIME_SLICE_MS;
+      }
+      if (signal.aborted) {
+        return;
+      }
+      callback(item);
     }
   }
 
-  function setDocument(document) {
-    removeDocument(document.id);
-    index.add(document);
-    documentsById.set(document.id, document);
-  }
-
-  function publishResults({ isComplete, signal }) {
-    if (!signal.aborted) {
-      const findIds = (searchText) => searchArticleIndex(index, searchText);
-      store.setState({ findIds, isComplete });
+  function removeArticle(id) {
+    if (indexedArticlesById.delete(id)) {
+      index.removeArticle(id);
     }
   }
 
-  /**
-   * Indexes what differs from the last call, until `signal` aborts. Titles and
-   * summaries come first, since the bodies of a large library take seconds.
-   */
+  function setArticle(article) {
+    removeArticle(article.id);
+    index.addArticle(article);
+    indexedArticlesById.set(article.id, article);
+  }
+
+  /** Indexes the `articles` that changed since the last call, until `signal` aborts. */
   async function update(articles, signal) {
     const ids = new Set(articles.map(({ id }) => id));
-    const removedIds = [...documentsById.keys()].filter((id) => !ids.has(id));
-    const added = articles.filter(({ id }) => !documentsById.has(id));
-    const changed = articles.filter(
-      (article) => documentsById.get(article.id) !== article,
+    const removedIds = [...indexedArticlesById.keys()].filter(
+      (id) => !ids.has(id),
+    );
+    const changedArticles = articles.filter(
+      (article) => !isEqual(indexedArticlesById.get(article.id), article),
     );
 
-    await forEachInTimeSlices(removedIds, removeDocument, signal);
-    await forEachInTimeSlices(
-      added,
-      (article) => setDocument({ ...article, body: null }),
-      signal,
-    );
-    if (added.length > 0) {
-      publishResults({ isComplete: false, signal });
+    await forEachInTimeSlices(removedIds, removeArticle, signal);
+    await forEachInTimeSlices(changedArticles, setArticle, signal);
+    if (!signal.aborted) {
+      const findArticles = (searchText) => index.search(searchText);
+      store.setState({ findArticles, isReady: true });
     }
-    await forEachInTimeSlices(changed, setDocument, signal);
-    publishResults({ isComplete: true, signal });
   }
 
   return { store, update };

@@ -1,6 +1,6 @@
-import { filterArticles, SAVED_FILTER } from "#domain/articleFilters";
+import { filterArticles, SAVED_FILTER } from "#domain/library/articleFilters";
 
-import { buildArticle } from "../../support/articles.js";
+import { buildArticle } from "../../support/library/articles.js";
 
 const articles = [
   buildArticle("older", { category: "sleep" }),

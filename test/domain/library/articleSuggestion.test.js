@@ -2,11 +2,11 @@ import {
   selectFeaturedArticle,
   suggestArticle,
   suggestNextArticle,
-} from "#domain/articleSuggestion";
-import { toInstant } from "#domain/calendar";
+} from "#domain/library/articleSuggestion";
+import { toInstant } from "#domain/common/calendar";
 
-import { buildArticle } from "../../support/articles.js";
-import { buildRegistration } from "../../support/registrations.js";
+import { buildArticle } from "../../support/library/articles.js";
+import { buildRegistration } from "../../support/journal/registrations.js";
 
 const TODAY = "2027-02-10";
 const TOMORROW = "2027-02-11";

@@ -1,22 +1,30 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { I18nextProvider } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { ArticleBody } from "#blocks/library/ArticleBody";
 import { ToastProvider } from "#components/feedback/Toast";
+import { AppServicesContext } from "#hooks/app/useAppServices";
 import { createI18n } from "#locales/createI18n";
 import { themes } from "#styles/themes";
 import { ThemeContext } from "#styles/useTheme";
 
+import { allowErrors } from "../../support/app/reportedErrors.js";
+import { createCoreAdapters } from "../../support/app/testDevice.js";
+
 function renderBody(markdown, theme = themes.light) {
+  const adapters = createCoreAdapters();
   render(
-    <I18nextProvider i18n={createI18n("en")}>
-      <ThemeContext value={theme}>
-        <ToastProvider>
-          <ArticleBody markdown={markdown} />
-        </ToastProvider>
-      </ThemeContext>
-    </I18nextProvider>,
+    <AppServicesContext value={{ adapters }}>
+      <I18nextProvider i18n={createI18n("en")}>
+        <ThemeContext value={theme}>
+          <ToastProvider {...adapters}>
+            <ArticleBody markdown={markdown} language="en" />
+          </ToastProvider>
+        </ThemeContext>
+      </I18nextProvider>
+    </AppServicesContext>,
   );
 }
 
@@ -42,6 +50,7 @@ test.each([
 });
 
 test("shows the number that a device cannot dial", async () => {
+  allowErrors("system.openUrl");
   openURL.mockRejectedValueOnce(new Error("No dialler"));
   renderBody("[Call](tel:113)");
 
@@ -63,6 +72,33 @@ test("gives a heading its role", () => {
   renderBody("## Tonight\n\nRest.");
 
   expect(screen.getByRole("heading")).toHaveTextContent("Tonight");
+});
+
+function getCellWidth(text) {
+  let element = screen.getByText(text);
+  while (!StyleSheet.flatten(element.props.style)?.width) {
+    element = element.parent;
+  }
+  return StyleSheet.flatten(element.props.style).width;
+}
+
+describe("a table", () => {
+  beforeEach(() => {
+    renderBody(
+      "| Word | Sentence |\n| - | - |\n| onttrekkingsverschijnselen | a longer text made up of short words |",
+    );
+  });
+
+  test("scrolls horizontally", () => {
+    expect(screen.UNSAFE_getByType(ScrollView).props.horizontal).toBe(true);
+  });
+
+  test("widens a whole column for its longest word", () => {
+    expect(getCellWidth("Word")).toBe(
+      getCellWidth("onttrekkingsverschijnselen"),
+    );
+    expect(getCellWidth("Word")).toBeGreaterThan(getCellWidth("Sentence"));
+  });
 });
 
 test("joins the source lines of a paragraph", () => {

@@ -1,40 +1,39 @@
-import { createClient } from "../../support/accounts.js";
-import { readDocument } from "../../support/adminFirestore.js";
-import { launchApp } from "../../support/launchApp.jsx";
+import { ROUTES } from "#constants/routes";
+
+import { buildBookmark } from "../../services/sync/support/records.js";
+import { createClient } from "../../support/account/accounts.js";
+import { startServices } from "../../support/app/appServices.js";
+import { launchApp } from "../../support/app/launchApp.jsx";
+import { waitUntil } from "../../support/common/waitUntil.js";
+import { readDocument } from "../../support/firebase/adminFirestore.js";
 import {
   ARTICLES,
-  openArticle,
+  ensureArticle,
   pressBookmark,
-  publishTestArticles,
-} from "../../support/library.js";
-import { waitUntil } from "../../support/waitUntil.js";
+  renderWithArticles,
+} from "../../support/library/library.js";
+import { launchRoute } from "../../support/app/launchRoute.js";
 
 const { lanterns, postcards } = ARTICLES;
+const PARAMS = { articleId: "lanterns" };
 
-let account;
-let app;
+function renderArticle() {
+  return renderWithArticles(ROUTES.ARTICLE, { params: PARAMS });
+}
 
-beforeAll(() => publishTestArticles(ARTICLES));
-
-beforeEach(async () => {
-  account = await createClient();
-  app = await launchApp({ account });
-  await openArticle(app, lanterns);
-});
-
-async function addBookmark() {
+async function addBookmark(app) {
   await pressBookmark(app, "Save for later");
   await app.findAllByText("Saved for later");
 }
 
-async function openSaved(targetApp) {
-  await targetApp.openTab("Library");
-  await targetApp.press("Saved");
+async function openSaved(app) {
+  await app.openTab("Library");
+  await app.press("Saved");
 }
 
 test("a bookmarked article reads offline after a restart", async () => {
-  await addBookmark();
-  app.setOnline(false);
+  const app = await renderArticle();
+  await addBookmark(app);
   const restartedApp = await app.restart();
 
   await openSaved(restartedApp);
@@ -46,8 +45,12 @@ test("a bookmarked article reads offline after a restart", async () => {
 });
 
 test("a bookmark made offline reaches the server later", async () => {
+  await ensureArticle("lanterns");
+  const account = await createClient();
+  const app = await launchRoute(account, ROUTES.ARTICLE, PARAMS);
+  await app.findByText(lanterns.body);
   app.setOnline(false);
-  await addBookmark();
+  await addBookmark(app);
 
   app.setOnline(true);
 
@@ -58,20 +61,37 @@ test("a bookmark made offline reaches the server later", async () => {
   );
 });
 
-test("a second device follows a bookmark, its removal and its return", async () => {
-  const secondApp = await launchApp({ account });
-  await openSaved(secondApp);
+test("a second press removes a bookmark, and a third restores it", async () => {
+  const app = await renderArticle();
+  await addBookmark(app);
 
-  await addBookmark();
-  await secondApp.findByText(lanterns.title);
   await pressBookmark(app, "Saved for later");
-  await secondApp.findByText("No saved articles yet");
-  await addBookmark();
+  await waitUntil(() => expect(app.listRecords("bookmarks")).toEqual([]));
+  await addBookmark(app);
 
-  expect(await secondApp.findByText(lanterns.title)).toBeVisible();
+  expect(app.listRecords("bookmarks")).toMatchObject([PARAMS]);
+});
+
+test("a second device follows a bookmark, its removal and its return", async () => {
+  await ensureArticle("lanterns");
+  const account = await createClient();
+  const bookmark = buildBookmark(account, { id: "lanterns", ...PARAMS });
+  const { bookmarks } = (await startServices({ account })).clientServices
+    .collections;
+  const app = await launchApp({ account });
+  await openSaved(app);
+
+  await bookmarks.save(bookmark);
+  await app.findByText(lanterns.title);
+  await bookmarks.remove(bookmark.id);
+  await app.findByText("No saved articles yet");
+  await bookmarks.save(bookmark);
+
+  expect(await app.findByText(lanterns.title)).toBeVisible();
 });
 
 test("a bookmark that cannot be stored says so", async () => {
+  const app = await renderArticle();
   app.adapters.keyValueStorage.beforeWrite = () => {
     throw new Error("Storage failure");
   };

@@ -1,11 +1,12 @@
 import { doc, runTransaction } from "firebase/firestore/lite";
 
-import { createId } from "#domain/ids";
+import { createId } from "#domain/common/ids";
 
-import { adminFirestore } from "../../support/adminFirestore.js";
-import { waitForIdleChannels } from "../../support/channelRequests.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { adminFirestore } from "../../support/firebase/adminFirestore.js";
+import { waitForIdleChannels } from "../../support/firebase/channelRequests.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 import { createOneDevice } from "./support/devices.js";
+import { createFirestoreServer } from "./support/firestoreServer.js";
 
 // All tests share the library, and a tombstone shows in none of them.
 function writeArticleTombstone(id) {
@@ -23,7 +24,7 @@ function writeArticleTombstone(id) {
 }
 
 test("follows the top-level counter and collection of articles", async () => {
-  const { phone } = await createOneDevice(["articles"]);
+  const { phone } = await createOneDevice(createFirestoreServer, ["articles"]);
   phone.setOnline(true);
   await phone.sync.syncNow();
   await waitForIdleChannels();

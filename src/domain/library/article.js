@@ -9,8 +9,19 @@ export const ARTICLE_CATEGORIES = [
   "getting-help",
 ];
 
-/** The language of every article, whatever the language of the app. */
-export const ARTICLE_LANGUAGE = "en";
+/** The language of an article's own texts. Others are in its `translations`. */
+export const SOURCE_LANGUAGE = "en";
+
+/**
+ * Returns the stored `article` with the texts of `language`, or else those of
+ * SOURCE_LANGUAGE. The result's `language` says which.
+ */
+export function localizeArticle({ translations, ...article }, language) {
+  const translation = translations?.[language];
+  return translation
+    ? { ...article, keywords: [], ...translation, language }
+    : { ...article, language: SOURCE_LANGUAGE };
+}
 
 /** Returns whether an article may link to `url`. */
 export function isAllowedLink(url) {

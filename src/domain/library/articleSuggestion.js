@@ -1,23 +1,22 @@
 import { sumBy } from "es-toolkit";
 
-import { sortArticles } from "#domain/article";
-import { addDays, toInstant } from "#domain/calendar";
-import { countFeelings } from "#domain/feelings";
+import { sortArticles } from "#domain/library/article";
+import { addDays, MS_PER_DAY, toInstant } from "#domain/common/calendar";
+import { countFeelings } from "#domain/journal/feelings";
 
 const RECENT_DAY_COUNT = 7;
-const MS_PER_DAY = 24 * 60 * 60_000;
-// Used when no recent feeling matches, so that nothing heavy arrives unasked.
+// The fallback if no recent feeling matches. It selects no distressing topic.
 const FALLBACK_FEELING_COUNTS = [{ feeling: "calm", count: 1 }];
 
-// An editor keeps an article out of every suggestion by giving it no feelings.
+// An article with empty `feelings` is excluded from all suggestions.
 const isSuggestible = (article) => article.feelings.length > 0;
 
-function filterUnread(articles, readArticleIds) {
+function filterUnreadArticles(articles, readArticleIds) {
   const readIds = new Set(readArticleIds);
   return articles.filter(({ id }) => !readIds.has(id));
 }
 
-/** Returns the same article throughout `date`, and the next one a day later. */
+/** Rotates through `articles` by day: deterministic for a given `date`. */
 function selectByDate(articles, date) {
   const dayIndex = Date.parse(date) / MS_PER_DAY;
   return sortArticles(articles)[dayIndex % articles.length] ?? null;
@@ -54,7 +53,7 @@ export function suggestArticle({
   const feelingCounts = countFeelings(
     registrations.filter(({ occurredAt }) => occurredAt >= since),
   );
-  const unread = filterUnread(articles, readArticleIds);
+  const unread = filterUnreadArticles(articles, readArticleIds);
   return (
     selectByDate(findBestMatches(unread, feelingCounts), today) ??
     selectByDate(findBestMatches(unread, FALLBACK_FEELING_COUNTS), today)
@@ -68,7 +67,10 @@ export function selectFeaturedArticle(articles, date) {
 
 /** Returns another unread article of `article`'s category, or null. */
 export function suggestNextArticle({ articles, article, readArticleIds }) {
-  const candidates = filterUnread(articles, [...readArticleIds, article.id])
+  const candidates = filterUnreadArticles(articles, [
+    ...readArticleIds,
+    article.id,
+  ])
     .filter(({ category }) => category === article.category)
     .filter(isSuggestible);
   return sortArticles(candidates)[0] ?? null;

@@ -1,6 +1,6 @@
 import { compact, orderBy } from "es-toolkit";
 
-import { sortArticles } from "#domain/article";
+import { sortArticles } from "#domain/library/article";
 
 // A filter is one of these two, or a category.
 export const ALL_FILTER = "all";
