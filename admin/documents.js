@@ -22,3 +22,7 @@ export async function readUser(firestore, userId) {
   const user = await firestore.collection("users").doc(userId).get();
   return user.data() ?? { displayName: "Deleted account", email: "-" };
 }
+
+export function getAppConfigRef(firestore) {
+  return firestore.doc("config/app");
+}

@@ -1,6 +1,6 @@
 const COLUMN_GAP = "  ";
 
-/** Keeps users' text from moving the cursor or forging a line of output. */
+/** Prevents terminal escape sequences and line injection in users' text. */
 export function removeControlCharacters(line) {
   return line.replace(/[\p{Control}\p{Bidi_Control}]/gu, " ");
 }

@@ -12,14 +12,18 @@ const EMULATOR_PROJECT_ID = "demo-tidenote";
 const PROJECT_ID_PATTERN = /^[a-z][a-z\d-]{4,28}[a-z\d]$/;
 
 /**
- * Returns the `{ projectId, emulatorHost }` that the options name.
- * `emulatorHost` is null for a real project. There is no default target.
+ * Returns the `{ projectId, emulatorHost, authEmulatorHost }` that the options
+ * name. `emulatorHost` is null for a real project. There is no default target.
  */
 export function resolveTarget({ emulator, project }) {
   if (emulator) {
     const { emulators } = JSON.parse(readFileSync("firebase.json", "utf8"));
     const { host, port } = emulators.firestore;
-    return { projectId: EMULATOR_PROJECT_ID, emulatorHost: `${host}:${port}` };
+    return {
+      projectId: EMULATOR_PROJECT_ID,
+      emulatorHost: `${host}:${port}`,
+      authEmulatorHost: `${host}:${emulators.auth.port}`,
+    };
   }
   if (project === undefined) {
     throw new Error("no target: pass --emulator or --project <id>");
@@ -27,9 +31,10 @@ export function resolveTarget({ emulator, project }) {
   if (!PROJECT_ID_PATTERN.test(project)) {
     throw new Error(`--project "${project}" is not a Firebase project id`);
   }
-  // firebase-admin obeys this variable for any project id.
+  // firebase-admin reads this variable for any project id.
   const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST || null;
-  return { projectId: project, emulatorHost };
+  const authEmulatorHost = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  return { projectId: project, emulatorHost, authEmulatorHost };
 }
 
 export function describeTarget({ projectId, emulatorHost }) {
@@ -49,7 +54,13 @@ async function selectEmulator(emulatorHost) {
 }
 
 /** Resolves with the result of `operation(firestore)` on `target`. */
-export async function runOnTarget({ projectId, emulatorHost }, operation) {
+export async function runOnTarget(
+  { projectId, emulatorHost, authEmulatorHost },
+  operation,
+) {
+  if (authEmulatorHost) {
+    process.env.FIREBASE_AUTH_EMULATOR_HOST = authEmulatorHost;
+  }
   if (emulatorHost) {
     await selectEmulator(emulatorHost);
   } else {

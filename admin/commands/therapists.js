@@ -1,19 +1,26 @@
 import { keyBy, sortBy } from "es-toolkit";
 import { FieldValue } from "firebase-admin/firestore";
 
+import { queryTherapistProfiles } from "../../functions/src/account/queryTherapistProfiles.js";
+import {
+  OPERATOR_ID,
+  writeAuditEvent,
+} from "../../functions/src/audit/auditEvents.js";
 import { closeUserConnections } from "../../functions/src/connections/closeConnection.js";
 import { queryConnections } from "../../functions/src/connections/queryConnections.js";
 import { createAction } from "../createAction.js";
 import { readQuery, readUser, requireDocument } from "../documents.js";
 import { formatTable } from "../format.js";
+import { requireTherapistProfile } from "../users.js";
+import { addResetCommand } from "./secondFactor.js";
+import { addSuspensionCommands } from "./suspension.js";
 
 async function readProfiles(firestore, institutionId) {
-  const profiles = firestore.collection("therapistProfiles");
   if (institutionId === undefined) {
-    return readQuery(profiles);
+    return readQuery(firestore.collection("therapistProfiles"));
   }
   await requireDocument(firestore.collection("institutions"), institutionId);
-  return readQuery(profiles.where("institutionId", "==", institutionId));
+  return readQuery(queryTherapistProfiles(firestore, institutionId));
 }
 
 async function readTherapist(firestore, profile) {
@@ -27,7 +34,21 @@ async function readTherapist(firestore, profile) {
   return { ...profile, ...user, clientCount: connections.data().count };
 }
 
-async function listTherapists(firestore, options) {
+function formatStatus({ deactivatedAt, suspendedAt }) {
+  if (deactivatedAt) {
+    return "deactivated";
+  }
+  return suspendedAt ? "suspended" : "active";
+}
+
+function formatSecondFactor({ isSecondFactorRequired, secondFactorId }) {
+  if (!isSecondFactorRequired) {
+    return "off";
+  }
+  return secondFactorId ? "enrolled" : "pending";
+}
+
+export async function listTherapists(firestore, options) {
   const profiles = await readProfiles(firestore, options.institution);
   if (profiles.length === 0) {
     return ["No therapists."];
@@ -40,45 +61,49 @@ async function listTherapists(firestore, options) {
     profiles.map((profile) => readTherapist(firestore, profile)),
   );
   return formatTable(
-    ["ID", "E-MAIL", "STATUS", "CLIENTS", "INSTITUTION", "NAME"],
+    [
+      "ID",
+      "E-MAIL",
+      "STATUS",
+      "CLIENTS",
+      "INSTITUTION",
+      "SECOND FACTOR",
+      "NAME",
+    ],
     sortBy(therapists, ["email"]).map((therapist) => [
       therapist.userId,
       therapist.email,
-      therapist.deactivatedAt ? "deactivated" : "active",
+      formatStatus(therapist),
       String(therapist.clientCount),
       institutionsById[therapist.institutionId]?.name ?? "-",
+      formatSecondFactor(therapist),
       therapist.displayName,
     ]),
   );
 }
 
-async function resolveUserId(firestore, idOrEmail) {
-  if (!idOrEmail.includes("@")) {
-    return idOrEmail;
-  }
-  const email = idOrEmail.trim().toLowerCase();
-  const users = await readQuery(
-    firestore.collection("users").where("email", "==", email),
-  );
-  const therapist = users.find(
-    ({ role, deletedAt }) => role === "therapist" && !deletedAt,
-  );
-  if (!therapist) {
-    throw new Error(`no therapist has the address ${email}`);
-  }
-  return therapist.id;
+function markAsDeactivated(profileRef) {
+  const { firestore, id } = profileRef;
+  return firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(profileRef)).get("deactivatedAt")) {
+      return;
+    }
+    transaction.update(profileRef, {
+      deactivatedAt: FieldValue.serverTimestamp(),
+    });
+    writeAuditEvent(transaction, firestore, {
+      type: "therapistDeactivated",
+      actorId: OPERATOR_ID,
+      userIds: [id],
+    });
+  });
 }
 
-// Repeating it finishes an interrupted run, and keeps the first deactivatedAt.
+// Idempotent: a retry completes an interrupted run, and keeps `deactivatedAt`.
 async function deactivateTherapist(firestore, idOrEmail) {
-  const userId = await resolveUserId(firestore, idOrEmail);
-  const profile = await requireDocument(
-    firestore.collection("therapistProfiles"),
-    userId,
-  );
-  if (!profile.get("deactivatedAt")) {
-    await profile.ref.update({ deactivatedAt: FieldValue.serverTimestamp() });
-  }
+  const profile = await requireTherapistProfile(firestore, idOrEmail);
+  const userId = profile.id;
+  await markAsDeactivated(profile.ref);
   const { connectionCount, inviteCount } = await closeUserConnections(
     firestore,
     { userId, role: "therapist", endedBy: "operator" },
@@ -89,10 +114,10 @@ async function deactivateTherapist(firestore, idOrEmail) {
   ];
 }
 
-export function addTherapistCommands(program) {
+export function addTherapistCommands(program, terminal) {
   const therapists = program
     .command("therapists")
-    .description("list and deactivate therapists");
+    .description("list, suspend and deactivate therapists");
 
   therapists
     .command("list")
@@ -107,4 +132,7 @@ export function addTherapistCommands(program) {
     )
     .argument("<id-or-email>", "an id or address from `therapists list`")
     .action(createAction(deactivateTherapist));
+
+  addSuspensionCommands(therapists);
+  addResetCommand(therapists, terminal);
 }

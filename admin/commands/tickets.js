@@ -4,13 +4,18 @@ import { createAction } from "../createAction.js";
 import { readQuery, readUser, requireDocument } from "../documents.js";
 import { formatTimestamp } from "../format.js";
 
+function quoteLines(text) {
+  return text.split(/\r?\n/).map((line) => `  | ${line}`);
+}
+
 function formatTicket(ticket, author) {
   return [
     `Ticket:  ${ticket.id}`,
     `Date:    ${formatTimestamp(ticket.createdAt)}`,
     `From:    ${author.email} (${author.displayName})`,
     `Subject: ${ticket.subject}`,
-    ...ticket.message.split(/\r?\n/).map((line) => `  | ${line}`),
+    ...quoteLines(ticket.message),
+    ...(ticket.errorLog ? ["Errors:", ...quoteLines(ticket.errorLog)] : []),
     "",
   ];
 }
@@ -48,7 +53,7 @@ export function addTicketCommands(program) {
 
   tickets
     .command("close")
-    .description("mark a ticket as closed")
+    .description("mark a ticket as closed; its author gets no mail")
     .argument("<id>", "an id from `tickets list`")
     .action(createAction(closeTicket));
 }

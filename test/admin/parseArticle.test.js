@@ -1,5 +1,8 @@
 import { parseArticle } from "../../admin/articles/parseArticle.js";
-import { buildArticleFile } from "../support/articleFiles.js";
+import {
+  buildArticleFile,
+  buildTranslationFile,
+} from "../support/admin/articleFiles.js";
 
 const parseFile = (content) => parseArticle("rest.md", Buffer.from(content));
 const parseFields = (fields) => parseFile(buildArticleFile(fields));
@@ -8,7 +11,7 @@ const BODY = "## At the café\n\nSit down.\nBreathe out.";
 const FILE = buildArticleFile({ feelings: "[tired, sad]", body: BODY });
 
 test("reads an article, and takes its id from the file name", () => {
-  expect(parseFile(FILE)).toEqual({
+  expect(parseFile(FILE)).toStrictEqual({
     id: "rest",
     title: "On resting",
     summary: "Why a pause helps.",
@@ -64,6 +67,10 @@ test.each([
   [{ feelings: "sad, tired" }, 'feelings "sad, tired" is not a list'],
   [{ publishedAt: "2027-02-30" }, 'publishedAt "2027-02-30" is not a date'],
   [{ publishedAt: "01/02/2027" }, 'publishedAt "01/02/2027" is not a date'],
+  [{ keywords: "nap, rest" }, 'keywords "nap, rest" is not a list'],
+  [{ keywords: "[nap, 113]" }, "keywords 113 is not text"],
+  [{ keywords: `[${"nap,".repeat(41)}]` }, "keywords has more than 40 items"],
+  [{ exercise: "yoga" }, 'exercise "yoga" is not one of thought-record,'],
   [{ draft: "true" }, "unknown keys: draft"],
   [{ body: " " }, "body is empty"],
   [{ body: "![Sea](https://example.org/sea.png)" }, "body has an image"],
@@ -85,6 +92,30 @@ test.each([
 ])("refuses a file with %s", (_, content, expectedMessage) => {
   expect(() => parseFile(content)).toThrow(expectedMessage);
 });
+
+test("reads keywords and an exercise", () => {
+  const fields = { keywords: "[nap, can't sleep]", exercise: "Breathing" };
+
+  expect(parseFields(fields)).toMatchObject({
+    keywords: ["nap", "can't sleep"],
+    exercise: "breathing",
+  });
+});
+
+test.each([
+  ["rest.de.md", {}, '"de" in the file name is not a translation language'],
+  ["rest.en.md", {}, '"en" in the file name is not a translation language'],
+  ["rest.nl.md", { translatedBy: null }, "translatedBy is missing"],
+  ["rest.nl.md", { category: "sleep" }, "unknown keys: category"],
+  ["rest.nl.md", { body: "[Site](http://example.org)" }, "body links to"],
+])(
+  "refuses the translation %s with %j",
+  (fileName, fields, expectedMessage) => {
+    const bytes = Buffer.from(buildTranslationFile(fields));
+
+    expect(() => parseArticle(fileName, bytes)).toThrow(expectedMessage);
+  },
+);
 
 test("refuses a file name that is not an id", () => {
   expect(() => parseArticle("On resting.md", Buffer.from(FILE))).toThrow(

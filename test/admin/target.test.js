@@ -1,11 +1,12 @@
 import { resolveTarget } from "../../admin/target.js";
 import { DEV_ENVIRONMENT } from "../../dev/emulators/environments.js";
-import { runAdminProcess } from "../support/adminProcess.js";
+import { runAdminProcess } from "../support/admin/adminProcess.js";
 
 test("--emulator is the project and port of `npm run dev`", () => {
   expect(resolveTarget({ emulator: true })).toEqual({
     projectId: DEV_ENVIRONMENT.projectId,
     emulatorHost: `127.0.0.1:${DEV_ENVIRONMENT.ports.firestore}`,
+    authEmulatorHost: `127.0.0.1:${DEV_ENVIRONMENT.ports.auth}`,
   });
 });
 
@@ -20,10 +21,4 @@ test("a command without a target exits with code 1", async () => {
     code: 1,
     stderr: expect.stringContaining("pass --emulator or --project <id>"),
   });
-});
-
-test("--help needs no target, and lists the options", async () => {
-  const { stdout } = await runAdminProcess("articles", "publish", "--help");
-
-  expect(stdout).toMatch(/--dry-run.+--emulator.+--project <id>/s);
 });

@@ -1,38 +1,7 @@
-import {
-  buildConnectionDocument,
-  buildInviteDocument,
-  buildTherapistProfileDocument,
-} from "../../dev/seed/documents.js";
 import { createBackOffice } from "./support/backOffice.js";
+import { addTherapist } from "./support/therapists.js";
 
 let backOffice;
-
-/** Adds a therapist with an institution, one client and one open invite. */
-async function addTherapist(id, institutionName) {
-  const { addUser, writeData } = backOffice;
-  const institutionId = institutionName.toLowerCase();
-  const therapist = await addUser(id, "therapist");
-  const client = await addUser(`${id}-client`, "client");
-  const members = { therapist, client, institutionName };
-
-  await writeData(`institutions/${institutionId}`, {
-    id: institutionId,
-    name: institutionName,
-  });
-  await writeData(
-    `therapistProfiles/${id}`,
-    buildTherapistProfileDocument({ userId: id, institutionId }),
-  );
-  await writeData(`users/${client.id}`, { activeTherapistId: id });
-  await writeData(
-    `connections/${id}-active`,
-    buildConnectionDocument({ id: `${id}-active`, ...members }),
-  );
-  await writeData(
-    `connections/${id}-invite`,
-    buildInviteDocument({ id: `${id}-invite`, inviteCode: id, ...members }),
-  );
-}
 
 const runCommand = (...commandArguments) =>
   backOffice.runCommand("therapists", ...commandArguments);
@@ -40,7 +9,10 @@ const readData = (path) => backOffice.readData(path);
 
 beforeEach(async () => {
   backOffice = createBackOffice();
-  await Promise.all([addTherapist("sam", "East"), addTherapist("tom", "West")]);
+  await Promise.all([
+    addTherapist(backOffice, "sam", "East"),
+    addTherapist(backOffice, "tom", "West"),
+  ]);
 });
 
 test("list prints each therapist's status, clients and institution", async () => {

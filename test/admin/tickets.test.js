@@ -42,6 +42,14 @@ test("list prints a ticket with its author and whole message", async () => {
   ]);
 });
 
+test("list prints an attached error log", async () => {
+  await addTicket("first", { errorLog: "sync.tasks: unavailable" });
+
+  expect(await runCommand("list")).toContain(
+    "Errors:\n  | sync.tasks: unavailable",
+  );
+});
+
 test("list puts the oldest ticket first", async () => {
   await addTicket("newer");
   await addTicket("older", { createdAt: new Date("2027-01-01") });

@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 
-import { addTeardown } from "./teardowns.js";
+import { addTeardown } from "../common/teardowns.js";
 
 /** Returns a markdown file's text. A value is raw YAML; null omits its key. */
 export function buildArticleFile({
@@ -20,6 +20,20 @@ export function buildArticleFile({
     .filter(([, value]) => value !== null)
     .map(([key, value]) => `${key}: ${value}`);
   return ["---", ...frontMatter, "---", "", body, ""].join("\n");
+}
+
+/** Returns the text of a translation file, like buildArticleFile. */
+export function buildTranslationFile(fields) {
+  return buildArticleFile({
+    title: "Over rusten",
+    summary: "Waarom een pauze helpt.",
+    translatedBy: "model",
+    body: "Rust telt ook.",
+    category: null,
+    feelings: null,
+    publishedAt: null,
+    ...fields,
+  });
 }
 
 /** Writes `contentsByPath` to a temporary directory, and returns its path. */

@@ -1,7 +1,7 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 
-import { TEST_ENVIRONMENT } from "../../dev/emulators/environments.js";
+import { TEST_ENVIRONMENT } from "../../../dev/emulators/environments.js";
 
 export const FIRESTORE_EMULATOR_HOST = `127.0.0.1:${TEST_ENVIRONMENT.ports.firestore}`;
 
