@@ -5,15 +5,13 @@ import { collectionGroup, getDocs } from "firebase/firestore/lite";
 import {
   ACCESS_TABLE,
   isAllowed,
-  READ_OPERATIONS,
-  WRITE_OPERATIONS,
+  OPERATIONS,
 } from "./accessTable/accessTable.js";
 import {
   client,
   formerTherapist,
   otherClient,
   otherTherapist,
-  resetDatabase,
   RULES_SOURCE,
   setUpRulesEnvironment,
   signedOut,
@@ -38,9 +36,6 @@ async function findAllowedUserIds(operation, row) {
   for (const caller of CALLERS) {
     if (await isAllowed(caller, operation, row)) {
       allowedUserIds.push(caller.userId);
-      if (WRITE_OPERATIONS.includes(operation)) {
-        await resetDatabase();
-      }
     }
   }
   return allowedUserIds;
@@ -64,7 +59,7 @@ function parseMatchPaths(rulesSource) {
 }
 
 describe.each(ACCESS_TABLE)("$path", (row) => {
-  for (const operation of [...READ_OPERATIONS, ...WRITE_OPERATIONS]) {
+  for (const operation of OPERATIONS) {
     const expectedUserIds = row.allowed[operation] ?? [];
 
     test(`allows ${operation} to ${expectedUserIds.join(", ") || "nobody"}`, async () => {
@@ -91,9 +86,12 @@ describe("the access table", () => {
     expect(new Set(TABLE_PATHS.map(formatCollection))).toEqual(
       new Set([
         ...rulesCollections,
+        "deletedAccounts",
         "institutions",
         "signInCodes",
         "rateLimits",
+        "auditEvents",
+        "users/secondFactors",
       ]),
     );
   });

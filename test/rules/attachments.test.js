@@ -34,6 +34,7 @@ describe("an image attachment", () => {
         valid: ["image/png", "image/gif", "image/webp"],
         invalid: ["image/svg+xml", "application/pdf"],
       },
+      thumbnail: sampleStrings(0, 36_000),
       fileName: sampleStrings(1, 255),
       storagePath: { invalid: ["connections/ended/attachments/new"] },
       chunkCount: { invalid: [1, 3, "2"] },

@@ -24,6 +24,10 @@ describe("a help ticket", () => {
       userId: { invalid: ["otherClient"] },
       subject: sampleStrings(1, 120),
       message: sampleStrings(1, 5000),
+      errorLog: {
+        valid: ["a".repeat(2500)],
+        invalid: ["a".repeat(2501), ["code"]],
+      },
       status: { invalid: ["closed"] },
       createdAt: DEVICE_TIMESTAMPS,
     },

@@ -38,6 +38,18 @@ describe("a message", () => {
       senderId: { invalid: ["therapist"] },
       body: sampleStrings(1, 5000),
       attachmentId: { valid: ["sent"], invalid: ["absent", "", 1] },
+      reference: {
+        valid: [
+          { type: "registration", id: "a" },
+          { type: "attempt", id: "a", occurrenceId: "b" },
+        ],
+        invalid: [
+          { type: "other", id: "a" },
+          { type: "article" },
+          { type: "attempt", id: "a" },
+          { type: "registration", id: "a", text: "A copy" },
+        ],
+      },
       sentAt: DEVICE_TIMESTAMPS,
     },
   });
@@ -45,6 +57,18 @@ describe("a message", () => {
   test("denies a message with neither body nor attachmentId", async () => {
     await assertFails(
       setDocument(client, MESSAGE_PATH, buildMessage({ body: null })),
+    );
+  });
+
+  test("accepts a message with only an article", async () => {
+    const reference = { type: "article", id: "sleep" };
+
+    await assertSucceeds(
+      setDocument(
+        client,
+        MESSAGE_PATH,
+        buildMessage({ body: null, reference }),
+      ),
     );
   });
 

@@ -1,5 +1,6 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 
+import { RECORD_ROWS } from "./accessTable/syncedRows.js";
 import { buildRegistration } from "./support/documents.js";
 import {
   createCaller,
@@ -18,16 +19,21 @@ setUpRulesEnvironment(
   ),
 );
 
-test.each([
+describe.each([
   ["the active therapist", therapist],
   ["the owner's revoked token", createCaller("client", { auth_time: 0 })],
-])(
-  "denies a document to %s even with a writable counter",
-  async (_, caller) => {
+])("%s, with a writable counter", (_, caller) => {
+  test("can write the counter alone", async () => {
     await assertSucceeds(pushDocuments(caller, "registrations", []));
+  });
 
+  test("cannot create a document", async () => {
     await assertFails(
       pushDocuments(caller, "registrations", [buildRegistration()]),
     );
-  },
-);
+  });
+
+  test.each(RECORD_ROWS)("cannot update $path", async (row) => {
+    await assertFails(row.update(caller));
+  });
+});

@@ -54,6 +54,7 @@ describe("a registration", () => {
       type: sampleEnum("thought", "feeling", "interaction", "behaviour"),
       mood: sampleIntegers(1, 10),
       feelings: sampleLists("calm", 0, 20),
+      activities: sampleLists("exercise", 0, 100),
       text: sampleStrings(0, 5000),
       situation: allowNull(sampleStrings(0, 1000)),
       occurredAt: INSTANTS,

@@ -97,3 +97,15 @@ describe.each([
     });
   });
 });
+
+describe("a topic without text", () => {
+  testFieldValues(
+    (changes) =>
+      setDocument(
+        client,
+        "sessions/live/agendaTopics/new",
+        buildAgendaTopic({ text: "", ...changes }),
+      ),
+    { registrationId: { valid: ["shared"], invalid: [null, 1] } },
+  );
+});

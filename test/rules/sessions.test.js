@@ -5,12 +5,14 @@ import { buildSession, INSTANT, PAST_DATE } from "./support/documents.js";
 import {
   client,
   formerTherapist,
+  server,
   setUpRulesEnvironment,
   signedOut,
   therapist,
 } from "./support/environment.js";
 import {
   DEVICE_TIMESTAMPS,
+  sampleIntegers,
   sampleStrings,
   testFields,
   testFieldValues,
@@ -24,10 +26,12 @@ import {
 
 const START = { status: "live", startedAt: serverTimestamp() };
 const END = { status: "ended", endedAt: serverTimestamp() };
+const CANCEL = { status: "ended", cancelledAt: serverTimestamp() };
 
 const VIDEO_URL = "https://example.org/";
 const DETAIL_FIELDS = {
   scheduledAt: { valid: [PAST_DATE], invalid: [INSTANT, null] },
+  durationMinutes: sampleIntegers(5, 480),
   agenda: sampleStrings(0, 2000),
   videoUrl: {
     valid: [VIDEO_URL.padEnd(500, "x"), VIDEO_URL.toUpperCase(), null],
@@ -53,6 +57,7 @@ describe("a new session", () => {
     write: (session) => setDocument(therapist, "sessions/new", session),
     fields: {
       ...DETAIL_FIELDS,
+      seriesId: { valid: ["new", null], invalid: [1] },
       id: { invalid: ["other"] },
       connectionId: { invalid: ["pending", "ended", "absent"] },
       clientId: { invalid: ["otherClient"] },
@@ -101,6 +106,12 @@ describe.each([
     timestampKey: "startedAt",
   },
   { name: "End", fromStatus: "live", transition: END, timestampKey: "endedAt" },
+  {
+    name: "Cancel",
+    fromStatus: "scheduled",
+    transition: CANCEL,
+    timestampKey: "cancelledAt",
+  },
 ])("$name", ({ fromStatus, transition, timestampKey }) => {
   const getOtherStatuses = (status) =>
     ["scheduled", "live", "ended"].filter((other) => other !== status);
@@ -141,4 +152,41 @@ describe.each(["live", "ended"])("a session whose status is %s", (status) => {
   test("cannot be deleted", async () => {
     await assertFails(deleteDocument(therapist, `sessions/${status}`));
   });
+});
+
+describe("the video link", () => {
+  testFieldValues((changes) => updateSession(therapist, "live", changes), {
+    videoUrl: { valid: [VIDEO_URL], invalid: ["http://example.org/"] },
+  });
+
+  test("cannot be changed by the client, or after End", async () => {
+    await assertFails(updateSession(client, "live", { videoUrl: VIDEO_URL }));
+    await assertFails(
+      updateSession(therapist, "ended", { videoUrl: VIDEO_URL }),
+    );
+  });
+});
+
+describe("marking a session as missed", () => {
+  const MISS = { ...CANCEL, isMissed: true };
+
+  test("is accepted only once its time has come", async () => {
+    await assertFails(updateSession(therapist, "scheduled", MISS));
+    await updateSession(therapist, "scheduled", { scheduledAt: PAST_DATE });
+    await assertSucceeds(updateSession(therapist, "scheduled", MISS));
+  });
+
+  test("is accepted only from the therapist, and not after End", async () => {
+    await assertFails(updateSession(client, "live", MISS));
+    await assertFails(updateSession(therapist, "ended", MISS));
+    await assertSucceeds(updateSession(therapist, "live", MISS));
+  });
+});
+
+test("cancelledFromId is accepted only in a series", async () => {
+  const changes = { ...CANCEL, cancelledFromId: "scheduled" };
+
+  await assertFails(updateSession(therapist, "scheduled", changes));
+  await updateSession(server, "scheduled", { seriesId: "series" });
+  await assertSucceeds(updateSession(therapist, "scheduled", changes));
 });

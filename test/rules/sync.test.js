@@ -63,6 +63,17 @@ const SYNCED_COLLECTIONS = [
         repeat: "daily",
         status: "done",
         completedAt: INSTANT,
+        kind: "safetyPlan",
+        instructions: "Read it aloud",
+        resourceId: "resource",
+        weekdays: [1],
+        endDate: "2027-12-31",
+        pastSchedules: [],
+        assignment: null,
+        isHidden: true,
+        removedBy: "client",
+        removedAt: INSTANT,
+        conflictOfId: "assigned",
         ...overrides,
       }),
   },
@@ -196,4 +207,14 @@ describe("a counter", () => {
       setDocument(client, "users/client/syncCounters/other", { revision: 1 }),
     );
   });
+});
+
+test("an update of a removed task with every field stays within the expression limit", async () => {
+  const { buildDocument } = SYNCED_COLLECTIONS.find(
+    ({ name }) => name === "tasks",
+  );
+  const task = buildDocument({ assignment: { title: "Walk" } });
+  await setDocument(server, `users/client/tasks/${task.id}`, task);
+
+  await assertSucceeds(pushDocuments(client, "tasks", [task]));
 });

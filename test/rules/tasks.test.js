@@ -46,7 +46,16 @@ describe("a task", () => {
         valid: ["00:00", "23:59", null],
         invalid: ["8:00", "24:00", "08:60", "08:00:00"],
       },
-      repeat: sampleEnum("none", "daily", "weekly"),
+      repeat: sampleEnum("none", "daily", "weekly", "biweekly"),
+      kind: sampleEnum("todo", "fearLadder"),
+      instructions: sampleStrings(0, 2000),
+      resourceId: allowNull(sampleStrings(0, 128)),
+      weekdays: sampleLists(1, 0, 7),
+      endDate: { valid: ["2027-12-31", null], invalid: ["soon"] },
+      pastSchedules: sampleLists({}, 0, 20),
+      assignment: { valid: [null], invalid: [{ title: "Forged" }] },
+      removedBy: { valid: ["client", null], invalid: ["other"] },
+      removedAt: allowNull(INSTANTS),
       status: sampleEnum("open", "done"),
       completedAt: allowNull(INSTANTS),
       steps: sampleLists({ id: "step", text: "Stretch", done: true }, 0, 50),
@@ -106,7 +115,33 @@ describe("the client", () => {
   });
 });
 
-describe("the next instance of an assigned task", () => {
+describe("a withdrawn task", () => {
+  const WITHDRAWN = {
+    id: "assigned",
+    ...ASSIGNED_SERIES,
+    assignment: { title: "Walk" },
+    removedBy: "therapist",
+    isHidden: true,
+  };
+
+  async function pushEdit(changes) {
+    await setDocument(
+      server,
+      "users/client/tasks/assigned",
+      buildTask(WITHDRAWN),
+    );
+    return pushTask({ ...WITHDRAWN, ...changes });
+  }
+
+  testFieldValues(pushEdit, {
+    title: { valid: ["Run"], invalid: [] },
+    assignment: { invalid: [null, { title: "Run" }] },
+    removedBy: { invalid: [null, "client"] },
+    isHidden: { invalid: [false] },
+  });
+});
+
+describe("a later format 1 instance of an assigned task", () => {
   const pushNextInstance = (overrides) =>
     pushTask({ id: "assigned_1", ...ASSIGNED_SERIES, ...overrides });
 

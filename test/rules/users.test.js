@@ -39,6 +39,26 @@ describe("a user's profile", () => {
     displayName: sampleStrings(1, 80),
     gpPhone: allowNull(sampleStrings(0, 32)),
   });
+
+  test.each(["\u200b", "\u00a0\t", "\u3164 \u2060\u2800\ufe0f"])(
+    "denies the invisible name %j",
+    async (displayName) => {
+      await assertFails(updateUser({ displayName }));
+    },
+  );
+
+  test.each(["李", "علی\u200cرضا", "🌊"])(
+    "allows the name %s",
+    async (displayName) => {
+      await assertSucceeds(updateUser({ displayName }));
+    },
+  );
+
+  test("allows other changes beside a stored invisible name", async () => {
+    await updateDocument(server, "users/client", { displayName: "\u200b" });
+
+    await assertSucceeds(updateUser({ gpPhone: "112" }));
+  });
 });
 
 describe("a user's preferences", () => {
@@ -52,6 +72,14 @@ describe("a user's preferences", () => {
       customCrisisPhone: allowNull(sampleStrings(0, 32)),
     },
   });
+});
+
+describe("a user's optional preferences", () => {
+  testFieldValues(
+    (changes) =>
+      updateUser({ preferences: { ...buildPreferences(), ...changes } }),
+    { appLanguage: sampleEnum("system", "en", "nl") },
+  );
 });
 
 describe("the server's fields of a user", () => {
@@ -73,11 +101,27 @@ describe("the server's fields of a user", () => {
 });
 
 describe("a therapist's profile", () => {
+  const absence = {
+    startDate: "2027-02-15",
+    endDate: "2027-02-19",
+    colleagueName: "Noor",
+    colleaguePhone: "020 123 4567",
+    countryCode: "NL",
+  };
+
   testFieldValues(
     (changes) =>
       updateDocument(therapist, "therapistProfiles/therapist", changes),
     {
       availabilityNote: sampleStrings(0, 500),
+      absence: {
+        valid: [absence, null],
+        invalid: [
+          { ...absence, endDate: "2027-02-14" },
+          { ...absence, colleaguePhone: "" },
+          { ...absence, reason: "Ill" },
+        ],
+      },
       userId: { invalid: ["otherTherapist"] },
       institutionId: { invalid: ["other"] },
       deactivatedAt: { invalid: [FUTURE_DATE] },

@@ -1,6 +1,6 @@
 import { posix } from "node:path";
 
-import { server } from "../support/environment.js";
+import { resetDatabase } from "../support/environment.js";
 import { FIXTURES } from "../support/fixtures.js";
 import {
   deleteDocument,
@@ -25,8 +25,7 @@ export const ACCESS_TABLE = [
   ...CONNECTION_ROWS,
 ];
 
-export const READ_OPERATIONS = ["get", "list"];
-export const WRITE_OPERATIONS = ["create", "update", "delete"];
+export const OPERATIONS = ["get", "list", "create", "update", "delete"];
 
 const writeFixture = (caller, path) =>
   setDocument(caller, path, FIXTURES[path]);
@@ -36,15 +35,22 @@ function runOperation(caller, operation, row) {
   const operations = {
     get: () => getDocument(caller, path),
     list: () => listDocuments(caller, posix.dirname(path), filter?.(caller)),
-    create: () => deleteDocument(server, path).then(() => create(caller, path)),
+    create: () => create(caller, path),
     update: () => update(caller, path),
     delete: () => deleteDocument(caller, path),
   };
   return operations[operation]();
 }
 
-/** Runs `operation` on the row's document. Rethrows any error but a denial. */
-export async function isAllowed(caller, operation, row) {
+/**
+ * Runs `operation` on the row's document, in a database of FIXTURES with
+ * `overrides`. Rethrows any error but a denial.
+ */
+export async function isAllowed(caller, operation, row, overrides) {
+  await resetDatabase({
+    ...overrides,
+    ...(operation === "create" && { [row.path]: null }),
+  });
   try {
     await runOperation(caller, operation, row);
     return true;

@@ -37,6 +37,7 @@ const CHAT_ROWS = [
   {
     path: "readReceipts/client",
     allowed: { ...MEMBERS_READ, create: CLIENT, update: CLIENT },
+    allowedAfterEnd: { ...CLIENT_READS, create: CLIENT, update: CLIENT },
   },
   {
     path: "attachments/sent",
@@ -80,9 +81,9 @@ export const CONNECTION_ROWS = [
     filter: filterByRole({ therapistId: "formerTherapist" }),
     allowed: { get: FORMER_MEMBERS, list: FORMER_MEMBERS },
   },
-  ...CHAT_ROWS.flatMap((row) => [
+  ...CHAT_ROWS.flatMap(({ allowedAfterEnd = CLIENT_READS, ...row }) => [
     { ...row, path: `connections/active/${row.path}` },
-    { ...row, path: `connections/ended/${row.path}`, allowed: CLIENT_READS },
+    { ...row, path: `connections/ended/${row.path}`, allowed: allowedAfterEnd },
   ]),
   {
     path: "sessions/scheduled",
@@ -92,7 +93,6 @@ export const CONNECTION_ROWS = [
       ...MEMBERS_READ,
       create: THERAPIST,
       update: THERAPIST,
-      delete: THERAPIST,
     },
   },
   {

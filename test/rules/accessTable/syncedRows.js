@@ -1,8 +1,11 @@
-import { pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 
-import { STORED_REVISION } from "../support/documents.js";
-import { FIXTURES } from "../support/fixtures.js";
+import { COLLECTION_DEFINITIONS } from "#domain/collections/collectionDefinitions";
+
+import { OWN_COLLECTION_NAMES } from "../../support/common/ownCollections.js";
+import { buildTombstone, STORED_REVISION } from "../support/documents.js";
 import { pushDocuments, setDocument } from "../support/operations.js";
+import { listSyncedRecords, VALID_RECORDS } from "../support/syncedRecords.js";
 
 const OWNER = ["client"];
 const OWNER_AND_THERAPIST = ["client", "therapist"];
@@ -14,45 +17,52 @@ const SHARED = {
 };
 const NEXT_REVISION = { revision: STORED_REVISION + 1 };
 
-function buildRows(collectionName, filterFields, allowedByDocumentId) {
-  return Object.entries(allowedByDocumentId).map(([documentId, allowed]) => {
-    const path = `users/client/${collectionName}/${documentId}`;
-    const push = (caller) =>
-      pushDocuments(caller, collectionName, [
-        { ...FIXTURES[path], ...NEXT_REVISION },
-      ]);
-    return {
-      path,
-      filter: () => pick(FIXTURES[path], filterFields),
-      create: push,
-      update: push,
-      allowed,
-    };
-  });
+// Only `assignTask` creates an assigned task.
+const SERVER_CREATED_PATHS = [
+  "users/client/tasks/assigned",
+  "users/client/tasks/former",
+];
+
+/** The therapist may read exactly the records that the definition's query matches. */
+function buildRow(collectionName, record) {
+  const path = `users/client/${collectionName}/${record.id}`;
+  const { therapistRead } = COLLECTION_DEFINITIONS[collectionName];
+  const sharedValues = therapistRead?.getFieldValues("therapist");
+  const storedValues = pick(record, Object.keys(sharedValues ?? {}));
+  const nextDocument =
+    collectionName in VALID_RECORDS
+      ? { ...record, ...NEXT_REVISION }
+      : buildTombstone({ id: record.id });
+  const pushDocument = (caller) =>
+    pushDocuments(caller, collectionName, [nextDocument]);
+  return {
+    path,
+    filter: () => storedValues,
+    create: pushDocument,
+    update: pushDocument,
+    allowed: {
+      ...(isEqual(storedValues, sharedValues) ? SHARED : PRIVATE),
+      ...(SERVER_CREATED_PATHS.includes(path) && { create: [] }),
+    },
+  };
 }
+
+export const RECORD_ROWS = OWN_COLLECTION_NAMES.flatMap((name) =>
+  listSyncedRecords(name).map((record) => buildRow(name, record)),
+);
 
 const raiseCounter = (caller, path) => setDocument(caller, path, NEXT_REVISION);
 
 export const SYNCED_ROWS = [
-  ...buildRows("registrations", ["isPrivate"], {
-    shared: SHARED,
-    private: PRIVATE,
-  }),
-  ...buildRows("tasks", ["assignedBy"], {
-    own: PRIVATE,
-    assigned: { ...SHARED, create: [] },
-    former: { ...PRIVATE, create: [] },
-  }),
-  ...buildRows("bookmarks", [], { sleep: PRIVATE }),
-  ...buildRows("safetyPlanItems", ["sharedWithTherapistId"], {
-    private: PRIVATE,
-    shared: SHARED,
-    former: PRIVATE,
-  }),
+  ...RECORD_ROWS,
   {
     path: "users/client/syncCounters/registrations",
     create: raiseCounter,
     update: raiseCounter,
     allowed: PRIVATE,
+  },
+  {
+    path: "users/client/unshareSignals/registrations",
+    allowed: { get: OWNER_AND_THERAPIST, create: OWNER, update: OWNER },
   },
 ];

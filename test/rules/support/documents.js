@@ -1,10 +1,13 @@
 import { serverTimestamp } from "firebase/firestore/lite";
 
+import * as progress from "../../support/progress/progress.js";
+
 // Each builder returns a document that the rules accept on top of FIXTURES.
 
 export const INSTANT = "2027-02-10T08:30:00.000Z";
 export const PAST_DATE = new Date("2020-02-10T08:30:00.000Z");
 export const FUTURE_DATE = new Date("2999-02-10T08:30:00.000Z");
+export const ACTIVITY_ID = "0b6f3c1e-7d52-4a8e-9c41-5e2a8f6d7b90";
 export const STORED_REVISION = 10;
 
 export const buildTombstone = (overrides) => ({
@@ -16,7 +19,7 @@ export const buildTombstone = (overrides) => ({
   ...overrides,
 });
 
-const SYNC_FIELDS = buildTombstone({ isDeleted: false });
+export const SYNC_FIELDS = buildTombstone({ isDeleted: false });
 
 export const buildRegistration = (overrides) => ({
   ...SYNC_FIELDS,
@@ -35,6 +38,14 @@ export const buildRegistration = (overrides) => ({
   ...overrides,
 });
 
+export const buildActivity = (overrides) => ({
+  ...SYNC_FIELDS,
+  id: ACTIVITY_ID,
+  name: "Choir",
+  isHidden: false,
+  ...overrides,
+});
+
 export const buildTask = (overrides) => ({
   ...SYNC_FIELDS,
   ownerId: "client",
@@ -48,6 +59,22 @@ export const buildTask = (overrides) => ({
   completedAt: null,
   steps: [{ id: "step", text: "Put on shoes", done: false }],
   isHidden: false,
+  updatedAt: INSTANT,
+  ...overrides,
+});
+
+export const buildTaskOccurrence = (overrides) => ({
+  ...SYNC_FIELDS,
+  id: `${overrides?.seriesId ?? "new"}_2027-02-10`,
+  ownerId: "client",
+  assignedBy: null,
+  seriesId: "new",
+  date: "2027-02-10",
+  doneStepIds: [],
+  stepCount: 0,
+  completionTimes: [INSTANT],
+  attempts: [],
+  originalTexts: [],
   updatedAt: INSTANT,
   ...overrides,
 });
@@ -71,6 +98,12 @@ export const buildSafetyPlanItem = (overrides) => ({
   updatedAt: INSTANT,
   ...overrides,
 });
+
+export const buildQuestionnaireResponse = (overrides) =>
+  progress.buildResponse({ ...SYNC_FIELDS, ...overrides });
+
+export const buildGoal = (overrides) =>
+  progress.buildGoal({ ...SYNC_FIELDS, ...overrides });
 
 export const buildPreferences = () => ({
   language: "en",
@@ -134,6 +167,17 @@ export const buildAgendaTopic = (overrides) => ({
 
 export const buildNote = (overrides) =>
   buildAgendaTopic({ updatedAt: serverTimestamp(), ...overrides });
+
+export const buildPrivateNote = (overrides) => ({
+  id: "new",
+  connectionId: "active",
+  clientId: "client",
+  sessionId: null,
+  text: "A hypothesis",
+  createdAt: serverTimestamp(),
+  updatedAt: serverTimestamp(),
+  ...overrides,
+});
 
 export const buildHelpTicket = (overrides) => ({
   id: "new",

@@ -9,11 +9,11 @@ import {
   setLogLevel,
 } from "firebase/firestore/lite";
 
+import { getWorkerProjectId } from "../../support/firebase/workerProject.js";
 import { FIXTURES, TOKENS_VALID_AFTER } from "./fixtures.js";
-import { setDocuments } from "./operations.js";
+import { setDocuments, takeWrittenPaths } from "./operations.js";
 
-// Each test file has its own project, so parallel runs can share one emulator.
-const PROJECT_ID = `demo-rules-${randomUUID().slice(0, 8)}`;
+const PROJECT_ID = getWorkerProjectId("rules");
 
 export const RULES_SOURCE = readFileSync("firestore.rules", "utf8");
 
@@ -53,28 +53,59 @@ export const signedOut = { userId: "signedOut", firestore: connectFirestore() };
 export const server = { firestore: connectFirestore("owner") };
 
 let testEnvironment;
+let restoredDocuments = {};
 
-export async function resetDatabase() {
-  await testEnvironment.clearFirestore();
-  await setDocuments(server, FIXTURES);
+/**
+ * Restores FIXTURES, with `overrides` for some of its paths, where null is an
+ * absent document. Writes only the documents that can differ.
+ */
+export async function resetDatabase(overrides) {
+  const documents = { ...FIXTURES, ...overrides };
+  const stalePaths = [
+    ...takeWrittenPaths(),
+    ...Object.keys(documents).filter(
+      (path) => documents[path] !== restoredDocuments[path],
+    ),
+  ];
+  if (stalePaths.length > 0) {
+    await setDocuments(
+      server,
+      Object.fromEntries(
+        stalePaths.map((path) => [path, documents[path] ?? null]),
+      ),
+    );
+    takeWrittenPaths();
+  }
+  restoredDocuments = documents;
 }
 
-/** Registers the hooks that load `rules` and restore FIXTURES for each test. */
-export function setUpRulesEnvironment(rules = RULES_SOURCE) {
+/** Without `rules`, the project keeps those that the emulator has loaded. */
+function createTestEnvironment(rules) {
+  return initializeTestEnvironment({
+    projectId: PROJECT_ID,
+    firestore: { rules },
+  });
+}
+
+/**
+ * Registers the hooks that restore FIXTURES for each test. `modifiedRules`
+ * replace firestore.rules for the current test file.
+ */
+export function setUpRulesEnvironment(modifiedRules) {
   beforeAll(async () => {
     // The SDK logs a warning for each denied request.
     setLogLevel("error");
-    testEnvironment = await initializeTestEnvironment({
-      projectId: PROJECT_ID,
-      firestore: { rules },
-    });
+    testEnvironment = await createTestEnvironment(modifiedRules);
+    await testEnvironment.clearFirestore();
   });
 
-  beforeEach(resetDatabase);
+  beforeEach(() => resetDatabase());
 
   afterAll(async () => {
-    await testEnvironment.clearFirestore();
     await testEnvironment.cleanup();
+    if (modifiedRules) {
+      await createTestEnvironment(RULES_SOURCE);
+    }
     await Promise.all(getApps().map(deleteApp));
   });
 }

@@ -1,19 +1,18 @@
+import { OWN_COLLECTION_NAMES } from "../../support/common/ownCollections.js";
 import {
   buildAgendaTopic,
   buildAttachment,
-  buildBookmark,
   buildChunk,
   buildHelpTicket,
   buildMessage,
   buildNote,
   buildPreferences,
-  buildRegistration,
-  buildSafetyPlanItem,
+  buildPrivateNote,
   buildSession,
-  buildTask,
   PAST_DATE,
   STORED_REVISION,
 } from "./documents.js";
+import { listSyncedRecords } from "./syncedRecords.js";
 
 export const TOKENS_VALID_AFTER = 1_500_000_000;
 
@@ -48,13 +47,16 @@ const buildTherapistFixtures = (userId) => ({
   },
 });
 
-const buildSyncedFixtures = (collectionName, documents) => ({
+const buildSyncedFixtures = (collectionName) => ({
   [`users/client/syncCounters/${collectionName}`]: {
     revision: STORED_REVISION,
   },
   ...keyByPath(
     `users/client/${collectionName}`,
-    documents.map((document, index) => ({ ...document, revision: index + 1 })),
+    listSyncedRecords(collectionName).map((record, index) => ({
+      ...record,
+      revision: index + 1,
+    })),
   ),
 });
 
@@ -92,24 +94,20 @@ export const FIXTURES = {
   ...buildTherapistFixtures("formerTherapist"),
   ...buildTherapistFixtures("otherTherapist"),
 
-  ...buildSyncedFixtures("registrations", [
-    buildRegistration({ id: "shared" }),
-    buildRegistration({ id: "private", isPrivate: true }),
-  ]),
-  ...buildSyncedFixtures("tasks", [
-    buildTask({ id: "own" }),
-    buildTask({ id: "assigned", assignedBy: "therapist" }),
-    buildTask({ id: "former", assignedBy: "formerTherapist" }),
-  ]),
-  ...buildSyncedFixtures("bookmarks", [buildBookmark({ id: "sleep" })]),
-  ...buildSyncedFixtures("safetyPlanItems", [
-    buildSafetyPlanItem({ id: "private" }),
-    buildSafetyPlanItem({ id: "shared", sharedWithTherapistId: "therapist" }),
-    buildSafetyPlanItem({
-      id: "former",
-      sharedWithTherapistId: "formerTherapist",
-    }),
-  ]),
+  ...Object.assign({}, ...OWN_COLLECTION_NAMES.map(buildSyncedFixtures)),
+
+  "users/client/notices/stored": {
+    id: "stored",
+    kind: "taskAssigned",
+    isSeen: false,
+    isMailed: true,
+  },
+
+  "users/therapist/privateNotes/stored": buildPrivateNote({ id: "stored" }),
+  "users/formerTherapist/privateNotes/stored": buildPrivateNote({
+    id: "stored",
+    connectionId: "ended",
+  }),
 
   "connections/pending": {
     id: "pending",
@@ -132,10 +130,16 @@ export const FIXTURES = {
     activeTherapistId: null,
   }),
 
+  "config/app": { minimumAppVersion: "1.0.0" },
   "articles/sleep": { id: "sleep", title: "Sleep", revision: 1 },
+  "questionnaires/harbour": { id: "harbour", revision: 1 },
+  "users/client/unshareSignals/registrations": { id: "signal" },
   "syncCounters/articles": { revision: 1 },
   "helpTickets/stored": buildHelpTicket({ id: "stored" }),
   "institutions/clinic": { id: "clinic", therapistCode: "ABCDEFGHJKMN" },
   "signInCodes/stored": { expiresAt: PAST_DATE },
+  "auditEvents/stored": { type: "dataExported", userIds: ["client"] },
+  "users/therapist/secondFactors/stored": { secret: "ABCD", lastTimeStep: 0 },
   "rateLimits/stored": { expiresAt: PAST_DATE },
+  "deletedAccounts/stored": {},
 };

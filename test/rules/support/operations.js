@@ -1,11 +1,9 @@
 import {
   collection,
-  deleteDoc,
   doc,
   getDoc,
   getDocs,
   query,
-  setDoc,
   updateDoc,
   where,
   writeBatch,
@@ -14,17 +12,35 @@ import {
 import { STORED_REVISION } from "./documents.js";
 import { keyByPath } from "./fixtures.js";
 
+const writtenPaths = new Set();
+
+/** Returns the paths that were written since the previous call. */
+export function takeWrittenPaths() {
+  const paths = [...writtenPaths];
+  writtenPaths.clear();
+  return paths;
+}
+
+/** Records `paths` unless the rules deny `commit`, which then writes nothing. */
+async function trackCommit(paths, commit) {
+  const error = await commit.catch((commitError) => commitError);
+  if (error?.code !== "permission-denied") {
+    paths.forEach((path) => writtenPaths.add(path));
+  }
+  return commit;
+}
+
 export const getDocument = (caller, path) =>
   getDoc(doc(caller.firestore, path));
 
 export const setDocument = (caller, path, data) =>
-  setDoc(doc(caller.firestore, path), data);
+  setDocuments(caller, { [path]: data });
 
 export const updateDocument = (caller, path, changes) =>
-  updateDoc(doc(caller.firestore, path), changes);
+  trackCommit([path], updateDoc(doc(caller.firestore, path), changes));
 
 export const deleteDocument = (caller, path) =>
-  deleteDoc(doc(caller.firestore, path));
+  setDocuments(caller, { [path]: null });
 
 /** Queries the documents whose fields equal the values in `filter`. */
 export function listDocuments(caller, collectionPath, filter = {}) {
@@ -36,13 +52,17 @@ export function listDocuments(caller, collectionPath, filter = {}) {
   );
 }
 
-/** Writes every document of `documentsByPath` in one atomic commit. */
+/** Writes every document of `documentsByPath` in one atomic commit. Null deletes one. */
 export function setDocuments(caller, documentsByPath) {
   const batch = writeBatch(caller.firestore);
   for (const [path, data] of Object.entries(documentsByPath)) {
-    batch.set(doc(caller.firestore, path), data);
+    if (data === null) {
+      batch.delete(doc(caller.firestore, path));
+    } else {
+      batch.set(doc(caller.firestore, path), data);
+    }
   }
-  return batch.commit();
+  return trackCommit(Object.keys(documentsByPath), batch.commit());
 }
 
 /** Writes to a synced collection of `client`, and raises its counter. */
