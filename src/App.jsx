@@ -26,7 +26,10 @@ export function App({ firebase, adapters }) {
   }
   return (
     <AppProviders services={services}>
-      <ErrorBoundary FallbackComponent={CrashFallback}>
+      <ErrorBoundary
+        FallbackComponent={CrashFallback}
+        onError={(error) => adapters.reportError("app.render", error)}
+      >
         <RootNavigator />
       </ErrorBoundary>
     </AppProviders>

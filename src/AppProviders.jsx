@@ -8,6 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { PrivacyProvider } from "#blocks/lock/PrivacyProvider";
+import { TapGuardProvider } from "#components/buttons/TapGuard";
 import { ToastProvider } from "#components/feedback/Toast";
 import { AppServicesContext, useAppServices } from "#hooks/app/useAppServices";
 import { useDeviceSettings } from "#hooks/app/useSettings";
@@ -57,6 +58,7 @@ function ThemeProvider({ children }) {
 }
 
 export function AppProviders({ services, children }) {
+  const { clock, timeouts } = services.adapters;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -66,7 +68,11 @@ export function AppProviders({ services, children }) {
               <LanguageProvider>
                 <ThemeProvider>
                   <PrivacyProvider>
-                    <ToastProvider>{children}</ToastProvider>
+                    <ToastProvider clock={clock} timeouts={timeouts}>
+                      <TapGuardProvider clock={clock} timeouts={timeouts}>
+                        {children}
+                      </TapGuardProvider>
+                    </ToastProvider>
                   </PrivacyProvider>
                 </ThemeProvider>
               </LanguageProvider>

@@ -8,11 +8,15 @@ import { omit } from "es-toolkit";
 import { useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { SheetScope } from "#blocks/layout/SheetScope";
 import { UserScope } from "#blocks/layout/UserScope";
 import { useToast } from "#components/feedback/Toast";
 import { ROUTES } from "#constants/routes";
-import { useAccountState, useSignOutListener } from "#hooks/auth/useAccount";
+import { useAccountState, useSignOutListener } from "#hooks/account/useAccount";
+import { useRestriction } from "#hooks/account/useRestriction";
+import { useTimeZoneReload } from "#hooks/navigation/useTimeZoneReload";
 import { CLIENT_SCREENS } from "#navigation/clientRoutes";
+import { SCREENS_BY_RESTRICTION } from "#navigation/restrictedRoutes";
 import { SCREENS_BY_STATUS } from "#navigation/signedOutRoutes";
 import { THERAPIST_SCREENS } from "#navigation/therapistRoutes";
 import { CrisisScreen } from "#screens/crisis/CrisisScreen";
@@ -25,18 +29,24 @@ const SCREENS_BY_ROLE = {
   therapist: THERAPIST_SCREENS,
 };
 
+function renderPublicScreen({ children }) {
+  return <SheetScope>{children}</SheetScope>;
+}
+
 /**
  * MAIN and CRISIS exist in every account status, so an open Crisis screen stays
  * open, with a way back, while the status changes beneath it.
  */
 export function RootNavigator() {
-  const { status, userServices, nextRoute } = useAccountState();
+  const { status, userServices, clientServices, nextRoute } = useAccountState();
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef();
   const showToast = useToast();
+  const restriction = useRestriction();
   const screens = userServices
-    ? SCREENS_BY_ROLE[userServices.role]
+    ? (SCREENS_BY_RESTRICTION[restriction] ??
+      SCREENS_BY_ROLE[userServices.role])
     : SCREENS_BY_STATUS[status];
 
   useEffect(() => {
@@ -48,10 +58,12 @@ export function RootNavigator() {
     }
   }, [navigationRef, userServices, nextRoute]);
 
+  useTimeZoneReload(navigationRef);
+
   // A toast can hold the user's text, or an action on their data.
   useSignOutListener(() => showToast(null));
 
-  // MAIN would otherwise hand the state of its tabs to the next user.
+  // MAIN would otherwise retain its tab state for the next user.
   useEffect(() => {
     if (status === "signedOut" && navigationRef.isReady()) {
       const state = navigationRef.getRootState();
@@ -61,7 +73,11 @@ export function RootNavigator() {
   }, [navigationRef, status]);
 
   function renderUserScreen({ children }) {
-    return <UserScope userServices={userServices}>{children}</UserScope>;
+    return (
+      <UserScope userServices={userServices} clientServices={clientServices}>
+        {children}
+      </UserScope>
+    );
   }
 
   return (
@@ -86,7 +102,7 @@ export function RootNavigator() {
             key={name}
             name={name}
             component={component}
-            layout={userServices ? renderUserScreen : undefined}
+            layout={userServices ? renderUserScreen : renderPublicScreen}
           />
         ))}
         <Stack.Screen name={ROUTES.CRISIS} component={CrisisScreen} />

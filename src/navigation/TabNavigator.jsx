@@ -1,24 +1,42 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { NumberConflictSheet } from "#blocks/crisis/NumberConflictSheet";
 import { Touchable } from "#components/buttons/Touchable";
 import { Icon } from "#components/icons/Icon";
 import { CountBadge } from "#components/labels/CountBadge";
 import { AppText } from "#components/texts/AppText";
 import { useUnreadCount } from "#hooks/connections/useConnections";
-import { useProfileLanguageSync } from "#hooks/profile/useProfileLanguageSync";
+import { useProfileLanguageSync } from "#hooks/account/useProfileLanguageSync";
 import { useReminders } from "#hooks/reminders/useReminders";
 import { radii, spacing } from "#styles/tokens";
 import { useTheme } from "#styles/useTheme";
 
 const Tabs = createBottomTabNavigator();
 
-function TabButton({ tab, isSelected, unreadCount, onPress }) {
+const TabButton = memo(function TabButton({
+  tab,
+  routeKey,
+  navigation,
+  isSelected,
+  unreadCount,
+}) {
   const { t } = useTranslation("layout");
   const { colors } = useTheme();
   const label = t(`tabs.${tab.name}`);
+
+  function handlePress() {
+    // useScrollToTop listens for this event.
+    navigation.emit({
+      type: "tabPress",
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(tab.name);
+  }
 
   return (
     <Touchable
@@ -28,7 +46,7 @@ function TabButton({ tab, isSelected, unreadCount, onPress }) {
       aria-valuetext={
         unreadCount ? t("unread", { count: unreadCount }) : undefined
       }
-      onPress={onPress}
+      onPress={handlePress}
       style={styles.tab}
     >
       <View
@@ -56,7 +74,7 @@ function TabButton({ tab, isSelected, unreadCount, onPress }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 function TabBar({ tabs, state, navigation }) {
   const { colors, borderWidth } = useTheme();
@@ -75,9 +93,10 @@ function TabBar({ tabs, state, navigation }) {
         <TabButton
           key={tab.name}
           tab={tab}
+          routeKey={state.routes[index].key}
+          navigation={navigation}
           isSelected={index === state.index}
           unreadCount={tab.hasUnreadBadge ? unreadCount : 0}
-          onPress={() => navigation.navigate(tab.name)}
         />
       ))}
     </View>
@@ -90,14 +109,17 @@ export function TabNavigator({ tabs }) {
   useProfileLanguageSync();
 
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(barProps) => <TabBar tabs={tabs} {...barProps} />}
-    >
-      {tabs.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(barProps) => <TabBar tabs={tabs} {...barProps} />}
+      >
+        {tabs.map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+      <NumberConflictSheet />
+    </>
   );
 }
 
@@ -109,5 +131,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  badge: { left: 32, position: "absolute", top: -4 },
+  badge: { position: "absolute", right: 0, top: -4 },
 });

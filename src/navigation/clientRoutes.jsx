@@ -7,14 +7,22 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { ROUTES } from "#constants/routes";
 import { SHARED_SCREENS } from "#navigation/sharedRoutes";
 import { TabNavigator } from "#navigation/TabNavigator";
-import { ConnectScreen } from "#screens/connections/ConnectScreen";
+import { ActivitiesScreen } from "#screens/activities/ActivitiesScreen";
+import { TherapistViewScreen } from "#screens/clientDetail/TherapistViewScreen";
+import { ConnectScreen } from "#screens/consent/ConnectScreen";
 import { TherapyScreen } from "#screens/connections/TherapyScreen";
+import { BreathingScreen } from "#screens/relaxation/BreathingScreen";
+import { GroundingScreen } from "#screens/relaxation/GroundingScreen";
+import { GoalScreen } from "#screens/goals/GoalScreen";
 import { HomeScreen } from "#screens/home/HomeScreen";
 import { InsightsScreen } from "#screens/insights/InsightsScreen";
 import { JournalScreen } from "#screens/journal/JournalScreen";
 import { RegistrationEditorScreen } from "#screens/journal/RegistrationEditorScreen";
 import { ArticleScreen } from "#screens/library/ArticleScreen";
 import { LibraryScreen } from "#screens/library/LibraryScreen";
+import { ProgressScreen } from "#screens/progress/ProgressScreen";
+import { QuestionnaireResultScreen } from "#screens/questionnaires/QuestionnaireResultScreen";
+import { QuestionnaireScreen } from "#screens/questionnaires/QuestionnaireScreen";
 import { ReportScreen } from "#screens/report/ReportScreen";
 import { SafetyPlanScreen } from "#screens/safetyPlan/SafetyPlanScreen";
 import { TaskEditorScreen } from "#screens/tasks/TaskEditorScreen";
@@ -42,6 +50,9 @@ function ClientTabs() {
 export const CLIENT_SCREENS = {
   [ROUTES.MAIN]: ClientTabs,
   [ROUTES.REGISTRATION_EDITOR]: RegistrationEditorScreen,
+  [ROUTES.ACTIVITIES]: ActivitiesScreen,
+  [ROUTES.BREATHING]: BreathingScreen,
+  [ROUTES.GROUNDING]: GroundingScreen,
   [ROUTES.INSIGHTS]: InsightsScreen,
   [ROUTES.REPORT]: ReportScreen,
   [ROUTES.IMPORT]: ImportScreen,
@@ -49,6 +60,11 @@ export const CLIENT_SCREENS = {
   [ROUTES.TASK]: TaskScreen,
   [ROUTES.TASK_EDITOR]: TaskEditorScreen,
   [ROUTES.CONNECT]: ConnectScreen,
+  [ROUTES.THERAPIST_VIEW]: TherapistViewScreen,
   [ROUTES.SAFETY_PLAN]: SafetyPlanScreen,
+  [ROUTES.PROGRESS]: ProgressScreen,
+  [ROUTES.GOAL]: GoalScreen,
+  [ROUTES.QUESTIONNAIRE]: QuestionnaireScreen,
+  [ROUTES.QUESTIONNAIRE_RESULT]: QuestionnaireResultScreen,
   ...SHARED_SCREENS,
 };

@@ -1,12 +1,13 @@
 import { ROUTES } from "#constants/routes";
 import { ChatScreen } from "#screens/chat/ChatScreen";
 import { ImageViewerScreen } from "#screens/chat/ImageViewerScreen";
+import { SharedProgressScreen } from "#screens/progress/SharedProgressScreen";
 import { ConnectionSessionsScreen } from "#screens/sessions/ConnectionSessionsScreen";
-import { SessionRoomScreen } from "#screens/sessions/SessionRoomScreen";
+import { SessionRoomScreen } from "#screens/sessionRoom/SessionRoomScreen";
 import { AboutScreen } from "#screens/settings/AboutScreen";
-import { DeleteAccountScreen } from "#screens/settings/DeleteAccountScreen";
-import { HelpdeskScreen } from "#screens/settings/HelpdeskScreen";
-import { PasswordScreen } from "#screens/settings/PasswordScreen";
+import { DeleteAccountScreen } from "#screens/account/DeleteAccountScreen";
+import { HelpdeskScreen } from "#screens/helpdesk/HelpdeskScreen";
+import { PasswordScreen } from "#screens/account/PasswordScreen";
 import { PrivacyNoticeScreen } from "#screens/settings/PrivacyNoticeScreen";
 import { SettingsScreen } from "#screens/settings/SettingsScreen";
 
@@ -14,6 +15,7 @@ import { SettingsScreen } from "#screens/settings/SettingsScreen";
 export const SHARED_SCREENS = {
   [ROUTES.CHAT]: ChatScreen,
   [ROUTES.IMAGE_VIEWER]: ImageViewerScreen,
+  [ROUTES.SHARED_PROGRESS]: SharedProgressScreen,
   [ROUTES.CONNECTION_SESSIONS]: ConnectionSessionsScreen,
   [ROUTES.SESSION_ROOM]: SessionRoomScreen,
   [ROUTES.SETTINGS]: SettingsScreen,

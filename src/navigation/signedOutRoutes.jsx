@@ -1,16 +1,16 @@
 import { ROUTES } from "#constants/routes";
-import { AccountErrorScreen } from "#screens/auth/AccountErrorScreen";
-import { ClientOnboardingScreen } from "#screens/auth/ClientOnboardingScreen";
-import { CodeSignInScreen } from "#screens/auth/CodeSignInScreen";
-import { CreateAccountScreen } from "#screens/auth/CreateAccountScreen";
-import { LaunchScreen } from "#screens/auth/LaunchScreen";
-import { ResetPasswordScreen } from "#screens/auth/ResetPasswordScreen";
-import { RoleChoiceScreen } from "#screens/auth/RoleChoiceScreen";
-import { SignInScreen } from "#screens/auth/SignInScreen";
-import { StorageErrorScreen } from "#screens/auth/StorageErrorScreen";
-import { TherapistOnboardingScreen } from "#screens/auth/TherapistOnboardingScreen";
-import { VerifyEmailScreen } from "#screens/auth/VerifyEmailScreen";
-import { WelcomeScreen } from "#screens/auth/WelcomeScreen";
+import { AccountErrorScreen } from "#screens/account/AccountErrorScreen";
+import { ClientOnboardingScreen } from "#screens/account/ClientOnboardingScreen";
+import { CodeSignInScreen } from "#screens/account/CodeSignInScreen";
+import { CreateAccountScreen } from "#screens/account/CreateAccountScreen";
+import { LaunchScreen } from "#screens/account/LaunchScreen";
+import { ResetPasswordScreen } from "#screens/account/ResetPasswordScreen";
+import { RoleChoiceScreen } from "#screens/account/RoleChoiceScreen";
+import { SignInScreen } from "#screens/account/SignInScreen";
+import { StorageErrorScreen } from "#screens/account/StorageErrorScreen";
+import { TherapistOnboardingScreen } from "#screens/account/TherapistOnboardingScreen";
+import { VerifyEmailScreen } from "#screens/account/VerifyEmailScreen";
+import { WelcomeScreen } from "#screens/account/WelcomeScreen";
 import { PrivacyNoticeScreen } from "#screens/settings/PrivacyNoticeScreen";
 
 /** The root stack's screens for each account status before "signedIn". */

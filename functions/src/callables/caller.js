@@ -11,9 +11,13 @@ export function assertVerifiedEmail(auth) {
   }
 }
 
-/** An ID token outlives a deletion or a revocation by up to an hour. */
+/**
+ * An ID token outlives a deletion or a revocation by up to an hour. A custom
+ * token can be redeemed an hour late, so its `issuedAt` replaces `auth_time`.
+ */
 export function assertTokenIsCurrent(auth, user) {
-  if (!user || user.deletedAt || auth.token.auth_time < user.tokensValidAfter) {
+  const issuedAt = auth.token.issuedAt ?? auth.token.auth_time;
+  if (!user || user.deletedAt || issuedAt < user.tokensValidAfter) {
     throw createCallableError(
       "unauthenticated",
       `User ${auth.uid} is unregistered or deleted, or the ID token is revoked`,
@@ -21,12 +25,34 @@ export function assertTokenIsCurrent(auth, user) {
   }
 }
 
-/** Returns the caller's user document. With `role`, refuses the other role. */
-export async function requireUser(auth, role) {
+function hasPassedSecondFactor({ token }, { secondFactorId }) {
+  return Boolean(secondFactorId) && token.secondFactorId === secondFactorId;
+}
+
+/** The counterpart of `isUnrestricted` in firestore.rules. */
+export function assertUnrestricted(auth, user, { isSecondFactorExempt } = {}) {
+  if (user.suspendedAt) {
+    throw createCallableError(
+      "account-suspended",
+      `User ${user.id} is suspended`,
+    );
+  }
+  const isFactorRequired = user.isSecondFactorRequired && !isSecondFactorExempt;
+  if (isFactorRequired && !hasPassedSecondFactor(auth, user)) {
+    throw createCallableError(
+      "second-factor-required",
+      `The ID token lacks the secondFactorId of user ${user.id}`,
+    );
+  }
+}
+
+/** Returns the caller's user document. Throws if `role` is given and differs. */
+export async function requireUser(auth, { role, isSecondFactorExempt }) {
   assertVerifiedEmail(auth);
   const snapshot = await getFirestore().doc(`users/${auth.uid}`).get();
   const user = snapshot.data();
   assertTokenIsCurrent(auth, user);
+  assertUnrestricted(auth, user, { isSecondFactorExempt });
   if (role && user.role !== role) {
     throw createCallableError(
       "wrong-role",

@@ -34,15 +34,20 @@ export function definePublicCallable({ schema, ...options }, handler) {
 }
 
 /**
- * Defines a callable for registered users, or only for those with `role`.
+ * Defines a callable for registered users, or only for those with `role`. It
+ * refuses a suspended user and, unless `isSecondFactorExempt`, a sign-in that
+ * lacks a required second factor.
  * `handler` receives `{ user, input, auth, ipAddress }`.
  */
 export function defineUserCallable(
-  { role, schema = EMPTY_SCHEMA, ...options },
+  { role, isSecondFactorExempt, schema = EMPTY_SCHEMA, ...options },
   handler,
 ) {
   return onCall(options, async (request) => {
-    const user = await requireUser(request.auth, role);
+    const user = await requireUser(request.auth, {
+      role,
+      isSecondFactorExempt,
+    });
     return handler({ user, ...parseRequest(request, schema) });
   });
 }

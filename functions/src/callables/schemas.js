@@ -1,7 +1,12 @@
 import { z } from "zod";
 
+import { TEMPLATES_BY_LANGUAGE } from "../mail/renderMail.js";
+
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TYPED_CODE_LENGTH = 100;
+const MIN_PASSWORD_LENGTH = 10;
+// The limit of Firebase Authentication.
+const MAX_PASSWORD_LENGTH = 4096;
 
 export const emailSchema = z
   .string()
@@ -10,11 +15,16 @@ export const emailSchema = z
   .max(MAX_EMAIL_LENGTH)
   .pipe(z.email());
 
+export const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH)
+  .max(MAX_PASSWORD_LENGTH);
+
 /** Has no slash, so it cannot address a document in another collection. */
 export const documentIdSchema = z.string().regex(/^[a-z\d][\w-]{0,127}$/i);
 
 export const languageSchema = z
-  .enum(["en", "nl"])
+  .enum(Object.keys(TEMPLATES_BY_LANGUAGE))
   .nullish()
   .transform((language) => language ?? "en");
 

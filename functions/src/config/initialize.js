@@ -4,4 +4,5 @@ import { setGlobalOptions } from "firebase-functions/options";
 import { DEPLOY_REGION } from "./params.js";
 
 initializeApp();
-setGlobalOptions({ region: DEPLOY_REGION, maxInstances: 20 });
+// A new project's quota can be as low as 10 instances a function.
+setGlobalOptions({ region: DEPLOY_REGION, maxInstances: 10 });

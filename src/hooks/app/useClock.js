@@ -1,28 +1,26 @@
 import dayjs from "dayjs";
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
 
-import { toDeviceDate } from "#domain/calendar";
+import { toDeviceDate } from "#domain/common/calendar";
+import { useAppServices } from "#hooks/app/useAppServices";
 
-const CLOCK_INTERVAL_MS = 20_000;
-
-function subscribeToClock(listener) {
-  const intervalId = setInterval(listener, CLOCK_INTERVAL_MS);
-  const subscription = AppState.addEventListener("change", listener);
-  return () => {
-    clearInterval(intervalId);
-    subscription.remove();
-  };
+/** Returns the clock adapter, for reading the time in an event handler. */
+export function useClock() {
+  return useAppServices().adapters.clock;
 }
 
 /** Returns the device's date, and renders again when it changes. */
 export function useToday() {
-  return useSyncExternalStore(subscribeToClock, () => toDeviceDate(new Date()));
+  const clock = useClock();
+  return useSyncExternalStore(clock.subscribe, () =>
+    toDeviceDate(clock.getTime()),
+  );
 }
 
 /** Returns the instant at which the current minute began. */
 export function useCurrentMinute() {
-  return useSyncExternalStore(subscribeToClock, () =>
-    dayjs().startOf("minute").toISOString(),
+  const clock = useClock();
+  return useSyncExternalStore(clock.subscribe, () =>
+    dayjs(clock.getTime()).startOf("minute").toISOString(),
   );
 }

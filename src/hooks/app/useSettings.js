@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useAppServices } from "#hooks/app/useAppServices";
 import { useUserServices } from "#hooks/app/useUserServices";
 
-/** Returns `[settings, updateSettings]` for what all users of a device share. */
+/** Returns `[settings, updateSettings]` for the device-wide settings. */
 export function useDeviceSettings() {
   const { deviceSettings } = useAppServices();
   return [useStore(deviceSettings.store), deviceSettings.update];

@@ -6,7 +6,12 @@ import { getCalendars } from "expo-localization";
 import { createContext, useContext, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { addDays, toDeviceDate, toDeviceTime } from "#domain/calendar";
+import {
+  addDays,
+  isSameYear,
+  toDeviceDate,
+  toDeviceTime,
+} from "#domain/common/calendar";
 import { useToday } from "#hooks/app/useClock";
 
 function createFormatters({ t, language, today }) {
@@ -27,7 +32,7 @@ function createFormatters({ t, language, today }) {
   }
 
   function formatWithOtherYear(date, pattern) {
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    const isThisYear = isSameYear(date, today);
     return formatPattern(date, isThisYear ? pattern : `${pattern} YYYY`);
   }
 

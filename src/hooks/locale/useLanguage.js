@@ -1,11 +1,11 @@
 import { useLocales } from "expo-localization";
 
-import { resolveLanguage } from "#domain/language";
-import { useDeviceSettings } from "#hooks/app/useSettings";
+import { resolveLanguage } from "#domain/common/language";
+import { useProfileValue } from "#hooks/account/useProfileValue";
 
-/** Returns the chosen language, or the device's. */
+/** Returns the language that the signed-in user chose, or the device's. */
 export function useLanguage() {
-  const [{ language }] = useDeviceSettings();
+  const language = useProfileValue("appLanguage");
   const deviceLanguages = useLocales().map((locale) => locale.languageCode);
   return resolveLanguage(language, deviceLanguages);
 }

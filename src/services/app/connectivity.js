@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { AppError } from "#domain/errors";
+import { AppError } from "#domain/common/errors";
 
 /** Returns a `connectivity` object whose listeners run on each change. */
 export function createConnectivityState(isInitiallyOnline) {

@@ -3,7 +3,7 @@ import uuidModule from "react-native-uuid";
 // The package is CommonJS. Metro unwraps its `default` export; Node does not.
 const uuid = uuidModule.default ?? uuidModule;
 
-/** Returns a record id. It uses Math.random, so it is no key or code. */
+/** Returns a record id. Not cryptographically secure: it uses Math.random. */
 export function createId() {
   return uuid.v4();
 }

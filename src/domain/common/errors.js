@@ -1,7 +1,11 @@
 /** An expected failure. `reason` selects the message that the user sees. */
 export class AppError extends Error {
-  constructor(reason, message = `Operation failed with reason ${reason}`) {
-    super(message);
+  constructor(
+    reason,
+    message = `Operation failed with reason ${reason}`,
+    options,
+  ) {
+    super(message, options);
     this.name = "AppError";
     this.reason = reason;
   }
@@ -22,7 +26,10 @@ const REASONS_BY_FIREBASE_CODE = {
   "functions/deadline-exceeded": "unreachable",
   "functions/internal": "unreachable",
   "functions/unavailable": "unreachable",
+  "deadline-exceeded": "unreachable",
   unavailable: "unreachable",
+  // Firestore Lite's code for a request without an HTTP response.
+  unknown: "unreachable",
 };
 
 /** Returns the reason of an AppError, a callable's error or a Firebase error. */
@@ -33,4 +40,19 @@ export function getErrorReason(error) {
     REASONS_BY_FIREBASE_CODE[error.code] ??
     "unknown"
   );
+}
+
+const ERROR_CODE_PATTERN = /^[\w./-]{1,60}$/;
+
+/** Returns the identifier of any thrown value. It never reads `message`. */
+export function getErrorCode(error) {
+  const codes = [
+    error?.reason,
+    error?.details?.reason,
+    error?.code,
+    error?.name,
+  ];
+  const isIdentifier = (code) =>
+    typeof code === "string" && ERROR_CODE_PATTERN.test(code);
+  return codes.find(isIdentifier) ?? "unknown";
 }

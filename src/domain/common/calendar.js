@@ -1,8 +1,17 @@
 // A date is "YYYY-MM-DD", a time is "HH:mm", and an instant is an ISO string.
 import dayjs from "dayjs";
+import { range } from "es-toolkit";
 
+export const MS_PER_MINUTE = 60_000;
 // Date.parse reads a date as midnight in UTC, where every day has this length.
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
+export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
+
+/** Formats a month, day, hour or minute as two digits. */
+export function padNumber(number) {
+  return String(number).padStart(2, "0");
+}
 
 /** Returns the date of `instant` in the device's time zone. */
 export function toDeviceDate(instant) {
@@ -30,7 +39,22 @@ export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
-const DAY_PARTS = ["night", "morning", "afternoon", "evening"];
+/** Returns the dates from `startDate` to `endDate`, both inclusive. */
+export function listDatesBetween(startDate, endDate) {
+  const dayCount = Math.max(0, countDaysBetween(startDate, endDate) + 1);
+  return range(dayCount).map((dayOffset) => addDays(startDate, dayOffset));
+}
+
+export function isSameYear(date, otherDate) {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
+}
+
+/** Returns 1 for a Monday, up to 7 for a Sunday. */
+export function getIsoWeekday(date) {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export const DAY_PARTS = ["night", "morning", "afternoon", "evening"];
 
 /** Returns the six-hour part of the day that `time` falls in. */
 export function getDayPart(time) {
