@@ -8,8 +8,15 @@ import { App } from "../src/App.jsx";
 import { createAuthPersistence } from "../src/services/firebase/createAuthPersistence.js";
 import { createEmulatorClient } from "./emulators/createEmulatorClient.js";
 import { DEV_ENVIRONMENT } from "./emulators/environments.js";
-import { installBrowserSharing } from "./standIns/browserSharing.js";
 import { createBrowserStandIns } from "./standIns/createBrowserStandIns.js";
+
+function addErrorPrinting(adapters) {
+  function reportError(operationName, error) {
+    console.warn(`${operationName} failed:`, error);
+    adapters.reportError(operationName, error);
+  }
+  return { ...adapters, reportError };
+}
 
 function createPhoneSetup() {
   const adapters = createDeviceAdapters();
@@ -22,16 +29,16 @@ function createPhoneSetup() {
 }
 
 function createBrowserSetup() {
-  const standIns = createBrowserStandIns();
-  installBrowserSharing(standIns.fileSystem);
+  const adapters = createDeviceAdapters();
   return {
-    adapters: { ...createDeviceAdapters(), ...standIns },
+    adapters: { ...adapters, ...createBrowserStandIns(adapters) },
     persistence: browserLocalPersistence,
   };
 }
 
-const { adapters, ...clientOptions } =
+const { adapters: platformAdapters, ...clientOptions } =
   Platform.OS === "web" ? createBrowserSetup() : createPhoneSetup();
+const adapters = addErrorPrinting(platformAdapters);
 const firebase = createEmulatorClient({
   environment: DEV_ENVIRONMENT,
   ...clientOptions,

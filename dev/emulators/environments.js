@@ -6,6 +6,7 @@ function createEnvironment(projectId, portOffset) {
       auth: 9099 + portOffset,
       firestore: 8080 + portOffset,
       functions: 5001 + portOffset,
+      inspector: 9229 + portOffset,
       hub: 4400 + portOffset,
       smtp: 2525 + portOffset,
       mailApi: 2526 + portOffset,

@@ -1,7 +1,8 @@
 // Captures the scenes in ./scenes from the running browser preview. A scene is
 // `{ name, login, prepare(driver), open(driver) }`: `prepare` runs before the app
 // loads, and `open` at the login's first screen. The scenes of one login share
-// their storage, but not their changes to the network.
+// their storage, but not their changes to the network. `firstButton` names a
+// button of a first screen that has no Settings.
 import { execFileSync } from "node:child_process";
 import { readdirSync } from "node:fs";
 import { basename } from "node:path";
@@ -13,10 +14,13 @@ import { chromium } from "playwright-core";
 import { DEV_ENVIRONMENT } from "../emulators/environments.js";
 import { DEV_PASSWORD, LOGINS } from "../seed/logins.js";
 import { createDriver } from "./createDriver.js";
+import { replaceFontScale, scaleTexts } from "./fontScale.js";
 
 const PREVIEW_URL = `http://localhost:${DEV_ENVIRONMENT.ports.metro}`;
 const BUNDLE_TIMEOUT_MS = 300_000;
-const SETTLE_DELAY_MS = 800;
+const LAUNCH_TIMEOUT_MS = 30_000;
+const STEP_TIMEOUT_MS = 10_000;
+const SETTLE_DELAY_MS = 350;
 
 const options = program
   .argument("[features...]", "files in dev/screenshots/scenes")
@@ -25,8 +29,10 @@ const options = program
   .option("--language <code>", "en or nl", "en")
   .option("--width <points>", "viewport width", Number, 390)
   .option("--height <points>", "viewport height", Number)
+  .option("--font-scale <factor>", "text size, such as 2 for 200%", Number, 1)
   .parse()
   .opts();
+const isTextScaled = options.fontScale !== 1;
 
 async function loadScenes(features) {
   const modules = await Promise.all(
@@ -52,10 +58,12 @@ function findChromium() {
 /** Fetches each file once, so that Metro builds one bundle for the whole run. */
 const fetchPreviewFile = memoize(async (url) => {
   const response = await fetch(url);
+  const body = Buffer.from(await response.arrayBuffer());
+  const needsFontScale = isTextScaled && url.includes(".bundle?");
   return {
     status: response.status,
     contentType: response.headers.get("content-type") ?? undefined,
-    body: Buffer.from(await response.arrayBuffer()),
+    body: needsFontScale ? replaceFontScale(body, options.fontScale) : body,
   };
 });
 
@@ -68,6 +76,7 @@ async function openPage(browser) {
     locale: `${options.language}-NL`,
     reducedMotion: "reduce",
   });
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(BUNDLE_TIMEOUT_MS);
   page.on("pageerror", (error) =>
     console.error(`Page error: ${error.message}`),
@@ -79,14 +88,17 @@ async function openPage(browser) {
     );
   // Fast Refresh would reload the page when a source file is saved.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
+  if (isTextScaled) {
+    await scaleTexts(page, options.fontScale);
+  }
   return page;
 }
 
 async function signIn(driver, login) {
-  await driver.press("auth:signIn");
-  await driver.fill("auth:email", login.email);
-  await driver.fill("auth:password", DEV_PASSWORD);
-  await driver.press("auth:signIn");
+  await driver.press("account:signIn");
+  await driver.fill("account:email", login.email);
+  await driver.fill("account:password", DEV_PASSWORD);
+  await driver.press("account:signIn");
 }
 
 /** No browser setting selects this theme. The choice outlasts a sign-out. */
@@ -95,11 +107,11 @@ async function chooseHighContrast(driver) {
   await driver.press("layout:settings");
   await driver.press("settings:appearance.labels.themeName");
   await driver.press("settings:appearance.options.highContrast", "radio");
-  await driver.press("settings:signOut.label");
-  await driver.press("settings:signOut.confirm");
+  await driver.press("account:signOut.label");
+  await driver.press("account:signOut.confirm");
 }
 
-/** Closes the app first, so that it sends nothing that a scene held back. */
+/** Closes the page first, so that no intercepted request is sent. */
 async function resetNetwork(page) {
   await page.goto("about:blank");
   await page.unrouteAll({ behavior: "ignoreErrors" });
@@ -108,8 +120,9 @@ async function resetNetwork(page) {
 
 async function captureScene(driver, scene, { isFirstOfLogin }) {
   const { page } = driver;
-  const { theme, language, width } = options;
-  const path = `screenshots/${theme}-${language}-${width}/${scene.name}.png`;
+  const { theme, language, width, fontScale } = options;
+  const scaleSuffix = isTextScaled ? `-x${fontScale}` : "";
+  const path = `screenshots/${theme}-${language}-${width}${scaleSuffix}/${scene.name}.png`;
   try {
     await resetNetwork(page);
     await scene.prepare?.(driver);
@@ -120,9 +133,11 @@ async function captureScene(driver, scene, { isFirstOfLogin }) {
     if (scene.login && isFirstOfLogin) {
       await signIn(driver, scene.login);
     }
+    const { firstButton = scene.login ? "layout:settings" : "account:signIn" } =
+      scene;
     await driver
-      .findByRole(scene.login ? "layout:settings" : "auth:signIn")
-      .waitFor();
+      .findByRole(firstButton)
+      .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     await scene.open?.(driver);
     await page.waitForTimeout(SETTLE_DELAY_MS);
     console.log(path);

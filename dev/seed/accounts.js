@@ -12,10 +12,11 @@ import {
   DEV_PASSWORD,
   getConnectionId,
   LOGINS,
+  SECOND_FACTOR_INSTITUTION,
 } from "./logins.js";
 
 async function seedAccount({ auth, firestore }, login) {
-  const { id, email, role } = login;
+  const { id, email, role, institution = DEV_INSTITUTION } = login;
   await auth.createUser({
     uid: id,
     email,
@@ -25,15 +26,18 @@ async function seedAccount({ auth, firestore }, login) {
   await auth.setCustomUserClaims(id, { role });
   await firestore.doc(`users/${id}`).set({
     ...buildUserDocument(login),
+    gpPhone: login === LOGINS.client ? "020 000 0001" : null,
     activeTherapistId: CONNECTED_CLIENTS.includes(login)
       ? LOGINS.therapist.id
       : null,
   });
   if (role === "therapist") {
+    const { isSecondFactorRequired } = institution;
+    await firestore.doc(`users/${id}`).update({ isSecondFactorRequired });
     await firestore.doc(`therapistProfiles/${id}`).set(
       buildTherapistProfileDocument({
         userId: id,
-        institutionId: DEV_INSTITUTION.id,
+        institutionId: institution.id,
       }),
     );
   }
@@ -47,15 +51,18 @@ async function seedConnection({ firestore }, client) {
       client,
       therapist: LOGINS.therapist,
       institutionName: DEV_INSTITUTION.name,
+      institutionCrisisLine: DEV_INSTITUTION.crisisLine,
       connectedAt: dayjs().subtract(6, "week").toDate(),
     }),
   );
 }
 
 export async function seedAccounts(admin) {
-  await admin.firestore
-    .doc(`institutions/${DEV_INSTITUTION.id}`)
-    .set({ ...DEV_INSTITUTION, createdAt: new Date() });
+  for (const institution of [DEV_INSTITUTION, SECOND_FACTOR_INSTITUTION]) {
+    await admin.firestore
+      .doc(`institutions/${institution.id}`)
+      .set({ ...institution, createdAt: new Date() });
+  }
   for (const login of uniq([...Object.values(LOGINS), ...CONNECTED_CLIENTS])) {
     await seedAccount(admin, login);
   }

@@ -9,6 +9,14 @@ const [robin, amira, jonas] = CONNECTED_CLIENTS;
 const AVAILABILITY_NOTE =
   "I read messages on Monday, Tuesday and Thursday, from 9:00 to 17:00. On other days, call the Harbour Clinic front desk. Outside office hours, call your GP's out-of-hours service.";
 
+const ABSENCE = {
+  startDate: dayjs().add(7, "day").format("YYYY-MM-DD"),
+  endDate: dayjs().add(13, "day").format("YYYY-MM-DD"),
+  colleagueName: "Daan Mulder",
+  colleaguePhone: "020 000 0000",
+  countryCode: "NL",
+};
+
 const WORKSHEET = {
   kind: "file",
   mime: "application/pdf",
@@ -54,7 +62,8 @@ const CHATS = [
       {
         sender: therapist,
         hoursAgo: 2,
-        body: "What a view. I'm glad you went, Robin.",
+        body: "What a view. I'm glad you went, Robin. This is for the other nights.",
+        reference: { type: "article", id: "awake-at-three" },
         isUnread: true,
       },
       {
@@ -71,7 +80,7 @@ const CHATS = [
       {
         sender: therapist,
         hoursAgo: 28,
-        body: "How did the train journey go?",
+        body: "How did the train journey go? The quiet times are on https://example.org/trains",
       },
       {
         sender: amira,
@@ -131,6 +140,7 @@ async function seedMessage(connectionRef, message) {
     attachmentId: message.file
       ? await seedAttachment(connectionRef, message)
       : null,
+    ...(message.reference && { reference: message.reference }),
     sentAt: message.sentAt,
   });
 }
@@ -161,7 +171,7 @@ async function seedChat(firestore, chat) {
 export async function seedChats({ firestore }) {
   await firestore
     .doc(`therapistProfiles/${therapist.id}`)
-    .update({ availabilityNote: AVAILABILITY_NOTE });
+    .update({ availabilityNote: AVAILABILITY_NOTE, absence: ABSENCE });
   for (const chat of CHATS) {
     await seedChat(firestore, chat);
   }

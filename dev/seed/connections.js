@@ -81,6 +81,10 @@ async function seedEarlierTreatment(firestore) {
     endedAt: getPastDate(55),
     endedBy: "client",
   });
+  await connectionRef
+    .collection("readReceipts")
+    .doc(client.id)
+    .set({ readAt: getPastDate(55) });
   for (const { sender, daysAgo, body } of EARLIER_MESSAGES) {
     const messageRef = connectionRef.collection("messages").doc();
     await messageRef.set({

@@ -32,6 +32,7 @@ export function buildConnectionDocument({
   client,
   therapist,
   institutionName,
+  institutionCrisisLine = null,
   connectedAt = new Date(),
 }) {
   return {
@@ -48,6 +49,7 @@ export function buildConnectionDocument({
     therapistName: therapist.displayName,
     therapistEmail: therapist.email,
     institutionName,
+    institutionCrisisLine,
     clientId: client.id,
     clientName: client.displayName,
     clientEmail: client.email,

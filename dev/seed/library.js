@@ -1,10 +1,10 @@
 import dayjs from "dayjs";
 
-import { publishArticles } from "../../admin/articles/publishArticles.js";
 import {
   DEFAULT_ARTICLE_DIRECTORY,
   readArticles,
 } from "../../admin/articles/readArticles.js";
+import { publishDocuments } from "../../admin/publishing.js";
 import { LOGINS } from "./logins.js";
 import { seedSyncedRecords } from "./syncedRecords.js";
 
@@ -16,7 +16,10 @@ const BOOKMARKED_ARTICLE_IDS = [
 ];
 
 export async function seedLibrary({ firestore }) {
-  await publishArticles(firestore, readArticles(DEFAULT_ARTICLE_DIRECTORY));
+  await publishDocuments(
+    firestore.collection("articles"),
+    readArticles(DEFAULT_ARTICLE_DIRECTORY),
+  );
 
   for (const { id: userId } of [LOGINS.client, LOGINS.soloClient]) {
     const records = BOOKMARKED_ARTICLE_IDS.map((articleId, index) => ({

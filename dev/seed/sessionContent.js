@@ -37,6 +37,8 @@ const ROBIN_SESSIONS = [
     hour: 10,
     agenda: "The team meeting\nTrying a thought record",
     topics: ["Lying awake going over what I said"],
+    privateNote:
+      "Brightens when the sea comes up. Perfectionism may be the thread; too early to name it.",
     notes: [
       [
         "therapist",
@@ -57,6 +59,8 @@ const ROBIN_SESSIONS = [
     hour: 10,
     agenda: "How worry time went\nYour thought record",
     topics: ["What to tell my manager", "Sunday evenings are still hard"],
+    privateNote:
+      "Ask about Noor first. Leave ten minutes for the talk with the manager.",
   },
   { dayOffset: 15, hour: 10, agenda: "Halfway: looking back at our goals" },
 ];
@@ -112,6 +116,12 @@ export const SESSIONS_BY_CLIENT_ID = {
       agenda: "The first two weeks back",
       topics: ["Saying no to extra projects"],
     },
+    { dayOffset: -5, hour: 16, agenda: "The first week back", isMissed: true },
   ],
-  max: [{ dayOffset: 4, hour: 11, agenda: "Getting to know each other" }],
+  max: [4, 18, 32].map((dayOffset, index) => ({
+    dayOffset,
+    hour: 11,
+    seriesId: "session-max-1",
+    agenda: index === 0 ? "Getting to know each other" : "",
+  })),
 };

@@ -15,8 +15,22 @@ function getSchedule({ isLive, dayOffset, hour }) {
   return { status: dayOffset < 0 ? "ended" : "scheduled", start };
 }
 
+function seedPrivateNote(firestore, { client, createdAt, ...fields }) {
+  const noteRef = firestore
+    .collection(`users/${LOGINS.therapist.id}/privateNotes`)
+    .doc();
+  return noteRef.set({
+    ...fields,
+    id: noteRef.id,
+    connectionId: getConnectionId(client),
+    clientId: client.id,
+    createdAt,
+    updatedAt: createdAt,
+  });
+}
+
 async function seedSession(firestore, { id, client, template }) {
-  const { agenda, topics = [], notes = [] } = template;
+  const { agenda, topics = [], notes = [], seriesId = null } = template;
   const { status, start } = getSchedule(template);
   const authorIds = { client: client.id, therapist: LOGINS.therapist.id };
   const sessionRef = firestore.doc(`sessions/${id}`);
@@ -38,6 +52,14 @@ async function seedSession(firestore, { id, client, template }) {
       scheduledAt: start.toDate(),
       agenda,
       videoUrl: VIDEO_URL,
+      durationMinutes: 45,
+      seriesId,
+      ...(template.isMissed && {
+        isMissed: true,
+        startedAt: null,
+        endedAt: null,
+        cancelledAt: start.add(20, "minute").toDate(),
+      }),
     }),
   );
   topics.forEach((text, index) => {
@@ -53,10 +75,25 @@ async function seedSession(firestore, { id, client, template }) {
       updatedAt: createdAt,
     });
   });
+  if (template.privateNote) {
+    await seedPrivateNote(firestore, {
+      client,
+      sessionId: id,
+      text: template.privateNote,
+      createdAt:
+        status === "ended" ? start.add(1, "hour").toDate() : new Date(),
+    });
+  }
   await batch.commit();
 }
 
 export async function seedSessions({ firestore }) {
+  await seedPrivateNote(firestore, {
+    client: LOGINS.dischargedClient,
+    sessionId: null,
+    text: "Closing letter sent to the GP. Winter is the time to watch.",
+    createdAt: new Date(),
+  });
   for (const client of CONNECTED_CLIENTS) {
     const templates = SESSIONS_BY_CLIENT_ID[client.id] ?? [];
     for (const [index, template] of templates.entries()) {

@@ -8,6 +8,7 @@ const HELP_TICKETS = [
     message:
       "I get a new phone next week. Do I need to export my journal first, or does it come along when I sign in?",
     status: "open",
+    isMailUnsent: true,
     ageInDays: 1,
   },
   {
@@ -18,6 +19,7 @@ const HELP_TICKETS = [
   },
 ];
 
+/** Needs the triggers disabled, because the mail trigger clears `isMailUnsent`. */
 export async function seedHelpTickets({ firestore }) {
   for (const [index, { ageInDays, ...ticket }] of HELP_TICKETS.entries()) {
     const id = `help-ticket-${index}`;

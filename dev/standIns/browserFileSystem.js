@@ -4,7 +4,7 @@ import { createMemoryFileSystem } from "./memoryFileSystem.js";
 export function createBrowserFileSystem() {
   const fileSystem = createMemoryFileSystem();
 
-  function withPickedFiles(read) {
+  function addPickedFileSupport(read) {
     return async (uri, ...parameters) => {
       if (/^(blob|data):/.test(uri) && !(await fileSystem.hasFile(uri))) {
         const response = await fetch(uri);
@@ -16,7 +16,7 @@ export function createBrowserFileSystem() {
 
   return {
     ...fileSystem,
-    getSize: withPickedFiles(fileSystem.getSize),
-    readBytes: withPickedFiles(fileSystem.readBytes),
+    getSize: addPickedFileSupport(fileSystem.getSize),
+    readBytes: addPickedFileSupport(fileSystem.readBytes),
   };
 }

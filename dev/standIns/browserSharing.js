@@ -5,22 +5,22 @@ function downloadUrl(href, fileName) {
   link.click();
 }
 
-/**
- * Replaces the browser functions that expo-sharing, Share and expo-print call.
- * A shared file becomes a download. expo-print passes on no HTML in a browser,
- * so the report only says where it works.
- */
-export function installBrowserSharing(fileSystem) {
-  navigator.share = async ({ url, text }) => {
-    if (!url) {
-      window.prompt("A phone would share this text:", text);
-    } else if (url.startsWith("blob:")) {
-      downloadUrl(url, "attachment.pdf");
+/** The `sharing` adapter of a browser, in which a shared file is a download. */
+export function createBrowserSharing(fileSystem) {
+  async function shareFile(uri, mimeType) {
+    if (uri.startsWith("blob:")) {
+      downloadUrl(uri, "attachment.pdf");
     } else {
-      const blob = new Blob([fileSystem.readFile(url)]);
-      downloadUrl(URL.createObjectURL(blob), url.split("/").at(-1));
+      const blob = new Blob([fileSystem.readFile(uri)], { type: mimeType });
+      downloadUrl(URL.createObjectURL(blob), uri.split("/").at(-1));
     }
+  }
+
+  return {
+    shareFile,
+    openFile: shareFile,
+    async shareText(message) {
+      window.prompt("A phone would share this text:", message);
+    },
   };
-  window.print = () =>
-    window.alert("The browser preview cannot make the PDF. It needs a phone.");
 }

@@ -1,10 +1,12 @@
+import { remove } from "es-toolkit";
+
 const CLOCK_INTERVAL_MS = 250;
 
 /**
  * Stands in for the phone's Notifier: records each call in `calls`, and moves
- * a reminder to `delivered` when the clock reaches its time.
+ * a reminder to `delivered` when `clock` reaches its time.
  */
-export function createTimerNotifier({ onDeliver } = {}) {
+export function createTimerNotifier({ clock, onDeliver }) {
   const pendingById = new Map();
   const calls = [];
   const delivered = [];
@@ -17,7 +19,7 @@ export function createTimerNotifier({ onDeliver } = {}) {
   function deliverDueReminders() {
     clearTimeout(timeoutId);
     for (const reminder of pendingById.values()) {
-      if (new Date(reminder.fireAt) <= new Date()) {
+      if (Date.parse(reminder.fireAt) <= clock.getTime()) {
         pendingById.delete(reminder.id);
         delivered.push(reminder);
         onDeliver?.(reminder);
@@ -62,6 +64,10 @@ export function createTimerNotifier({ onDeliver } = {}) {
     },
     createChannel: async () => {},
     listPending: async () => [...pendingById.values()],
+    listDelivered: async () => [...delivered],
+    async dismiss(id) {
+      remove(delivered, (reminder) => reminder.id === id);
+    },
     async cancelAll() {
       calls.push({ method: "cancelAll" });
       clearTimeout(timeoutId);

@@ -53,6 +53,32 @@ export const scenes = [
     },
   },
   {
+    name: "conversations-absence",
+    login: LOGINS.therapist,
+    async open(driver) {
+      await openConversations(driver);
+      await driver.press("chat:absence.title");
+    },
+  },
+  {
+    name: "chat-reply",
+    login: LOGINS.therapist,
+    async open(driver) {
+      await driver.press(/^Robin/);
+      await driver.press("clientDetail:sections.registrations", "radio");
+      await driver.press("chat:references.reply");
+      await driver.findByRole("chat:attachments.openPicture").waitFor();
+    },
+  },
+  {
+    name: "library-therapist",
+    login: LOGINS.therapist,
+    async open(driver) {
+      await driver.openTab("Library");
+      await driver.waitForText("library:featured");
+    },
+  },
+  {
     name: "chat-picture",
     login: LOGINS.therapist,
     async open(driver) {

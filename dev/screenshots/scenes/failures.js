@@ -1,4 +1,5 @@
-import { SEND_TIMEOUT_MS } from "../../../src/domain/message.js";
+import dayjs from "dayjs";
+
 import { DEV_PASSWORD, getConnectedClient, LOGINS } from "../../seed/logins.js";
 
 /** Runs in the page, where AsyncStorage writes to `localStorage`. */
@@ -12,11 +13,49 @@ export const scenes = [
   {
     name: "failed-sign-in",
     async open({ press, fill, waitForText }) {
-      await press("auth:signIn");
-      await fill("auth:email", LOGINS.client.email);
-      await fill("auth:password", `not ${DEV_PASSWORD}`);
-      await press("auth:signIn");
+      await press("account:signIn");
+      await fill("account:email", LOGINS.client.email);
+      await fill("account:password", `not ${DEV_PASSWORD}`);
+      await press("account:signIn");
       await waitForText("errors:reasons.invalid-credentials");
+    },
+  },
+  {
+    name: "rate-limited",
+    async open({ page, press, fill, waitForText }) {
+      const retryAt = dayjs().add(1, "day").toISOString();
+      const error = {
+        status: "RESOURCE_EXHAUSTED",
+        details: { reason: "rate-limited", retryAt },
+      };
+      await page.route(/requestSignInCode/, (route) =>
+        route.fulfill({ status: 429, json: { error } }),
+      );
+      await press("account:signIn");
+      await fill("account:email", LOGINS.client.email);
+      await press("account:useCode");
+      await press("account:code.send");
+      await waitForText(/\d:\d\d/);
+    },
+  },
+  {
+    name: "account-deleted",
+    async open({ page, waitForText }) {
+      await page.route(/checkAccountDeletion/, (route) =>
+        route.fulfill({ json: { result: { isDeleted: true } } }),
+      );
+      await page.evaluate(() => localStorage.setItem("deleted:profile", ""));
+      await page.reload();
+      await waitForText("account:welcome.accountDeleted");
+    },
+  },
+  {
+    name: "helpdesk-unmailed",
+    login: LOGINS.client,
+    async open({ press, scrollToText }) {
+      await press("layout:settings");
+      await press("helpdesk:title");
+      await scrollToText("helpdesk:mailUnsent");
     },
   },
   {
@@ -31,12 +70,23 @@ export const scenes = [
     },
   },
   {
+    name: "helpdesk-error-codes",
+    login: LOGINS.newClient,
+    async open({ page, press, fill }) {
+      await press("layout:settings");
+      await press("helpdesk:title");
+      await page.evaluate(failStorageWrites);
+      await fill("helpdesk:subject", "Saving does not work");
+      await press("helpdesk:errorLog", "switch");
+    },
+  },
+  {
     name: "failed-invite",
     login: LOGINS.newTherapist,
     async open({ page, openTab, press, waitForText }) {
       await page.route(/createInvite/, (route) => route.abort());
       await openTab("Invite");
-      await press("connections:invite.create");
+      await press("invites:create");
       await waitForText("errors:reasons.unreachable");
     },
   },
@@ -45,15 +95,13 @@ export const scenes = [
     // No other scene uses this login, so the message is never sent.
     login: getConnectedClient("jonas"),
     async open({ page, openTab, press, fill, waitForText, goOffline }) {
-      await page.clock.install();
+      await page.goto(new URL("?failSend", page.url()).href);
       await openTab("Therapy");
       await press(/^Chat .*Sanne/);
       await waitForText(/^My shifts have changed/);
       await goOffline();
       await fill("chat:composer.label", "Half past four would also work.");
       await press("chat:composer.send");
-      await waitForText("chat:states.sending");
-      await page.clock.fastForward(SEND_TIMEOUT_MS);
       await waitForText("chat:states.failed");
     },
   },

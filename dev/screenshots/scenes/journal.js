@@ -10,7 +10,7 @@ async function searchJournal(driver, searchText) {
 async function openThought(driver) {
   await searchJournal(driver, "not good enough");
   await driver.page
-    .getByText(/^They are going to find out/)
+    .getByText(/not good enough for this job/)
     .first()
     .click();
 }
@@ -33,7 +33,42 @@ export const scenes = [
   {
     name: "registration-new",
     login: LOGINS.client,
-    open: ({ press }) => press(/^\D*7\D+10$/),
+    open: ({ press }) => press("journal:newRegistration"),
+  },
+  {
+    name: "registration-earlier-year",
+    login: LOGINS.client,
+    async open(driver) {
+      await driver.press("journal:newRegistration");
+      await driver.press("journal:editor.date");
+      await driver.fill(/^Picker value$/, "2025-09-24");
+      await driver.press(/^(Done|Klaar), /);
+      await driver.scrollToText("journal:editor.date");
+    },
+  },
+  {
+    name: "activities",
+    login: LOGINS.client,
+    async open({ press }) {
+      await press("journal:newRegistration");
+      await press("activities:edit");
+    },
+  },
+  {
+    name: "activity-new",
+    login: LOGINS.client,
+    async open({ press }) {
+      await press("journal:newRegistration");
+      await press("activities:add");
+    },
+  },
+  {
+    name: "journal-activity-filter",
+    login: LOGINS.client,
+    async open(driver) {
+      await openJournal(driver);
+      await driver.press("activities:filter.label");
+    },
   },
   {
     name: "registration-errors",
@@ -70,6 +105,32 @@ export const scenes = [
       await driver.press("journal:editor.addOwnFeeling");
       await driver.fill("journal:editor.ownFeeling", "Wistful");
       await driver.press("common:back");
+    },
+  },
+  {
+    name: "journal-conflict",
+    login: LOGINS.soloClient,
+    open: (driver) => searchJournal(driver, "on the tablet"),
+  },
+  {
+    name: "journal-conflict-choice",
+    login: LOGINS.soloClient,
+    async open(driver) {
+      await searchJournal(driver, "on the tablet");
+      await driver.press("journal:conflict.choose");
+    },
+  },
+  {
+    name: "journal-drafts",
+    login: LOGINS.soloClient,
+    async open({ press, fill }) {
+      for (const text of ["What Noor said at lunch", "Could not sleep"]) {
+        await press(/^\D*5\D+10$/);
+        await press("checkIn:writeMore");
+        await fill("journal:editor.text", text);
+        await press("common:back");
+      }
+      await press("journal:draft.choose");
     },
   },
   { name: "journal-empty", login: LOGINS.newClient, open: openJournal },

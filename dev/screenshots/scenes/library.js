@@ -1,3 +1,8 @@
+import {
+  DEFAULT_ARTICLE_DIRECTORY,
+  readArticles,
+} from "../../../admin/articles/readArticles.js";
+import { localizeArticle } from "../../../src/domain/library/article.js";
 import { LOGINS } from "../../seed/logins.js";
 
 async function openLibrary({ openTab, waitForText }) {
@@ -27,8 +32,12 @@ function createSearchOpener(searchText, expectedText) {
 
 const ARTICLE_COUNT = /^\d+ arti/;
 
-function createArticleOpener(title, scrollText) {
+function createArticleOpener(articleId, scrollText) {
   return async (driver) => {
+    const article = readArticles(DEFAULT_ARTICLE_DIRECTORY).find(
+      ({ id }) => id === articleId,
+    );
+    const { title } = localizeArticle(article, driver.language);
     await createSearchOpener(title, ARTICLE_COUNT)(driver);
     await driver.press(title);
     await driver.waitForText("library:article.disclaimer");
@@ -52,7 +61,12 @@ export const scenes = [
   {
     name: "library-search",
     login,
-    open: createSearchOpener("panik", ARTICLE_COUNT),
+    open: createSearchOpener("stress", ARTICLE_COUNT),
+  },
+  {
+    name: "library-guesses",
+    login,
+    open: createSearchOpener("deppressie", "library:search.guesses_other"),
   },
   {
     name: "library-no-results",
@@ -67,22 +81,30 @@ export const scenes = [
   {
     name: "article",
     login,
-    open: createArticleOpener("Awake at three in the morning"),
+    open: createArticleOpener("awake-at-three"),
   },
   {
     name: "article-steps",
     login,
     open: createArticleOpener(
-      "If you're having thoughts of suicide",
-      "In this hour",
+      "what-to-do-after-an-overdose",
+      /^(If it is you|Als het om jezelf gaat)$/,
     ),
   },
   {
     name: "article-end",
     login,
     open: createArticleOpener(
-      "When everything is urgent at once",
-      "library:article.disclaimer",
+      "build-a-fear-ladder",
+      /^(There will probably be|Er komt vast)/,
+    ),
+  },
+  {
+    name: "article-table",
+    login,
+    open: createArticleOpener(
+      "plan-for-staying-well",
+      /^(Sort them into stages|Verdeel ze in fases)/,
     ),
   },
   {

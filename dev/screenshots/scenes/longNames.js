@@ -21,7 +21,7 @@ export const scenes = [
     async open({ openTab, press, waitForText }) {
       await openTab("Sessions");
       await press(/^Sessi.* Maximiliane/);
-      await waitForText("sessions:agenda.title");
+      await waitForText("sessionRoom:agenda.title");
     },
   },
 ];

@@ -38,4 +38,9 @@ export const scenes = [
     },
   },
   createScene("sessions", therapist, (driver) => driver.openTab("Sessions")),
+  createScene("therapist-sync", therapist, async (driver) => {
+    await driver.press("layout:settings");
+    await driver.press("settings:mail.unread", "switch");
+    await driver.scrollToText("settings:sync.statuses.offline");
+  }),
 ];

@@ -28,10 +28,10 @@ export const scenes = [
     name: "safety-plan-locked",
     login: LOGINS.newClient,
     async open({ page, press, waitForText, scrollToText }) {
-      await press("settings:lock.offer.accept");
-      await waitForText("settings:lock.offer.accepted");
+      await press("lock:offer.accept");
+      await waitForText("lock:offer.accepted");
       await page.goto(new URL("?refuseUnlock", page.url()).href);
-      await waitForText("settings:lock.title");
+      await waitForText("lock:title");
       await press("layout:crisisLink");
       await scrollToText("safetyPlan:crisis.unlock");
     },

@@ -1,3 +1,5 @@
+import dayjs from "dayjs";
+
 import { getConnectedClient, LOGINS } from "../../seed/logins.js";
 
 const { client, therapist, newTherapist } = LOGINS;
@@ -7,7 +9,7 @@ const openSessions = (driver) => driver.openTab("Sessions");
 
 async function openFirstRow(driver, name) {
   await driver.page.getByRole("button", { name }).first().click();
-  await driver.waitForText("sessions:agenda.title");
+  await driver.waitForText("sessionRoom:agenda.title");
 }
 
 async function openScheduledRoom(driver) {
@@ -39,16 +41,77 @@ export const scenes = [
       await driver.press("sessions:list.create");
     },
   },
+  {
+    name: "session-series",
+    login: therapist,
+    async open(driver) {
+      await openScheduledRoom(driver);
+      await driver.press("sessionRoom:actions.bookNext");
+      await driver.press("sessions:editor.repeats.weekly", "radio");
+    },
+  },
+  {
+    name: "session-tools",
+    login: therapist,
+    async open(driver) {
+      await openScheduledRoom(driver);
+      await driver.scrollToText("sessionRoom:actions.assign");
+    },
+  },
+  {
+    name: "session-last-notes",
+    login: therapist,
+    async open(driver) {
+      await openScheduledRoom(driver);
+      await driver.waitForText(/^The thought/);
+      await driver.scrollToText("sessionNotes:lastTitle");
+    },
+  },
+  {
+    name: "private-notes",
+    login: therapist,
+    async open(driver) {
+      await driver.press(/^Robin/);
+      await driver.press("privateNotes:title");
+      await driver.waitForText(/^Brightens/);
+    },
+  },
+  {
+    name: "former-clients",
+    login: therapist,
+    async open(driver) {
+      await driver.press("layout:settings");
+      await driver.press("privateNotes:former.open");
+    },
+  },
   { name: "session-scheduled", login: therapist, open: openScheduledRoom },
   {
     name: "session-edit",
     login: therapist,
     async open(driver) {
       await openScheduledRoom(driver);
-      await driver.press("sessions:room.edit");
+      await driver.press("sessionRoom:edit");
     },
   },
   { name: "session-live", login: therapist, open: openLiveRoom },
+  {
+    name: "session-left-live",
+    login: therapist,
+    async open(driver) {
+      await openLiveRoom(driver);
+      await driver.setTime(dayjs().add(1, "day"));
+      await driver.waitForText("sessions:statuses.leftLive");
+    },
+  },
+  {
+    name: "session-missed",
+    login: getConnectedClient("jonas"),
+    async open(driver) {
+      await driver.openTab("Therapy");
+      await driver.press(/^Sessi(ons|es) .* Sanne/);
+      await openFirstRow(driver, /(Missed|Gemist)$/);
+    },
+  },
   {
     name: "session-join",
     login: clientInLiveSession,
@@ -60,7 +123,7 @@ export const scenes = [
     async open(driver) {
       await driver.press("sessions:home.join");
       await driver.waitForText(/^Two stops by train/);
-      await driver.scrollToText("sessions:notes.title");
+      await driver.scrollToText(/^(Notes|Notities)$/);
     },
   },
   {

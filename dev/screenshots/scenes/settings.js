@@ -19,18 +19,18 @@ export const scenes = [
   createScene("settings", client),
   createScene("settings-name", client, "settings:profile.name"),
   createScene("settings-theme", client, "settings:appearance.labels.themeName"),
-  createScene("password", client, "auth:password"),
-  createScene("helpdesk", client, "settings:helpdesk.title"),
+  createScene("password", client, "account:password"),
+  createScene("helpdesk", client, "helpdesk:title"),
   createScene("about", client, "settings:about.title"),
-  createScene("delete-account", client, "settings:deletion.title"),
+  createScene("delete-account", client, "account:deletion.title"),
   {
     name: "json-export",
     login: client,
     async open({ holdRequests, press, waitForText }) {
       await holdRequests(/exportUserData/, "sessions");
       await press("layout:settings");
-      await press("settings:export.title");
-      await press("settings:export.start");
+      await press("transfer:json.title");
+      await press("transfer:json.start");
       await waitForText(/\d\d (items|onderdelen)/);
     },
   },
@@ -39,50 +39,48 @@ export const scenes = [
     login: newClient,
     async open({ page, press }) {
       await press("layout:settings");
-      await press("settings:export.title");
+      await press("transfer:json.title");
       await Promise.all([
         page.waitForEvent("download"),
-        press("settings:export.start"),
+        press("transfer:json.start"),
       ]);
     },
   },
-  createScene(
-    "helpdesk-empty",
-    newClient,
-    "settings:helpdesk.title",
-    "settings:helpdesk.send",
-  ),
+  createScene("helpdesk-empty", newClient, "helpdesk:title", "helpdesk:send"),
   {
     name: "app-lock-offer",
     login: client,
-    open: ({ scrollToText }) => scrollToText("settings:lock.offer.title"),
+    async open({ press, scrollToText }) {
+      await press("home:reminderOffer.decline");
+      await scrollToText("lock:offer.title");
+    },
   },
   {
     name: "sign-out",
     login: newClient,
     async open({ press, fill }) {
       await press("layout:settings");
-      await press("settings:helpdesk.title");
-      await fill("settings:helpdesk.subject", "A draft");
+      await press("helpdesk:title");
+      await fill("helpdesk:subject", "A draft");
       await press("common:back");
-      await press("settings:signOut.label");
+      await press("account:signOut.label");
     },
   },
   createScene("settings-therapist", therapist),
-  createScene("delete-account-therapist", therapist, "settings:deletion.title"),
+  createScene("delete-account-therapist", therapist, "account:deletion.title"),
   {
     name: "app-lock",
     login: newTherapist,
     async open({ page, waitForText }) {
       await page.goto(new URL("?refuseUnlock", page.url()).href);
-      await waitForText("settings:lock.title");
+      await waitForText("lock:title");
     },
   },
   {
     name: "privacy-notice",
     async open({ press }) {
-      await press("auth:createAccount");
-      await press("settings:privacyNotice.title");
+      await press("account:createAccount");
+      await press("privacyNotice:title");
     },
   },
 ];
