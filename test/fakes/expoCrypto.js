@@ -7,8 +7,13 @@ import {
   randomBytes,
 } from "node:crypto";
 
+export { randomUUID } from "node:crypto";
+
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
+
+/** On Android, decryption returns the cipher's whole output buffer. */
+export const cipherProvider = { unusedOutputBytes: 0 };
 
 export const CryptoDigestAlgorithm = { SHA256: "sha256" };
 
@@ -29,6 +34,9 @@ export const AESSealedData = {
   fromParts: (iv, ciphertextWithTag) => ({
     iv: Buffer.from(iv, "base64"),
     ciphertextWithTag: Buffer.from(ciphertextWithTag, "base64"),
+    combinedSize: Buffer.byteLength(iv + ciphertextWithTag, "base64"),
+    ivSize: IV_BYTES,
+    tagSize: TAG_BYTES,
   }),
 };
 
@@ -50,5 +58,6 @@ export async function aesDecryptAsync({ iv, ciphertextWithTag }, key) {
   return Buffer.concat([
     decipher.update(ciphertextWithTag.subarray(0, -TAG_BYTES)),
     decipher.final(),
+    Buffer.alloc(cipherProvider.unusedOutputBytes),
   ]);
 }

@@ -28,6 +28,7 @@ function createImageRef({ fileSystem, pixels, width, height }) {
       uri,
       Buffer.concat([IMAGE_SIGNATURES[format], pixels]),
     );
+    registerImage(uri, { fileSystem, pixels, width, height });
     onImageSaved({ uri, width, height });
     return { uri, width, height };
   }
@@ -39,10 +40,15 @@ function manipulate(uri) {
   const context = {
     resize({ width, height }) {
       const ratio = image.width / image.height;
-      image = {
-        ...image,
+      const size = {
         width: width ?? height * ratio,
         height: height ?? width / ratio,
+      };
+      const byteCount = image.pixels.length * (size.width / image.width) ** 2;
+      image = {
+        ...image,
+        ...size,
+        pixels: image.pixels.subarray(0, byteCount),
       };
       return context;
     },
@@ -52,7 +58,7 @@ function manipulate(uri) {
       }
       return createImageRef(image);
     },
-    release: () => imagesByUri.delete(uri),
+    release() {},
   };
   return context;
 }

@@ -1,3 +1,13 @@
+import { markInjectedError } from "../support/app/reportedErrors.js";
+
+async function runHook(hook, ...parameters) {
+  try {
+    await hook?.(...parameters);
+  } catch (error) {
+    throw markInjectedError(error);
+  }
+}
+
 /**
  * An in-memory AsyncStorage. A test assigns `beforeRead(keys)` or
  * `beforeWrite(key, value)` to delay an operation, or to fail it by throwing.
@@ -9,11 +19,11 @@ export function createMemoryKeyValueStorage() {
     beforeRead: null,
     beforeWrite: null,
     async multiGet(keys) {
-      await storage.beforeRead?.(keys);
+      await runHook(storage.beforeRead, keys);
       return keys.map((key) => [key, values.get(key) ?? null]);
     },
     async setItem(key, value) {
-      await storage.beforeWrite?.(key, value);
+      await runHook(storage.beforeWrite, key, value);
       values.set(key, value);
     },
     async multiRemove(keys) {

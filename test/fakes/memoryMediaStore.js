@@ -1,4 +1,4 @@
-import { AppError } from "#domain/errors";
+import { AppError } from "#domain/common/errors";
 import {
   cacheAttachment,
   getChunkIndexes,

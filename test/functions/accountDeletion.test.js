@@ -1,9 +1,10 @@
-import { addTeardown } from "../support/teardowns.js";
+import { addTeardown } from "../support/common/teardowns.js";
 import {
   clearDatabase,
   listAllDocuments,
   readData,
 } from "./support/database.js";
+import { addPrivateNote } from "./support/documents.js";
 import { exportRecords } from "./support/exportPages.js";
 import {
   CLIENT_TEXT,
@@ -18,17 +19,13 @@ import {
   firestore,
   functions,
 } from "./support/functions.js";
-import {
-  createConnection,
-  createInvite,
-  registerClient,
-} from "./support/users.js";
+import { registerClient, registerConnectedUsers } from "./support/users.js";
 
 let connection;
 
 beforeEach(async () => {
   await clearDatabase();
-  connection = await createConnection();
+  connection = await registerConnectedUsers();
 });
 
 async function deleteAccount(user) {
@@ -97,8 +94,11 @@ test("a new account with a deleted account's address is empty", async () => {
   await fillCollections(connection);
   await callFunction(connection.client, "requestAccountDeletion");
 
-  const records = await exportRecords(await registerClient({ email }));
+  const { auditEvents, ...records } = await exportRecords(
+    await registerClient({ email }),
+  );
 
+  expect(auditEvents.filter(({ type }) => type !== "dataExported")).toEqual([]);
   expect(Object.values(records).flat()).toEqual(records.users);
 });
 
@@ -115,7 +115,7 @@ test("a late purge leaves a new account with the same address", async () => {
   });
 });
 
-describe("when a therapist leaves", () => {
+describe("when a therapist deletes their account", () => {
   beforeEach(() => fillCollections(connection));
 
   test("only their notes of ended sessions stay", async () => {
@@ -124,8 +124,9 @@ describe("when a therapist leaves", () => {
     expect(await findCollectionsWith(THERAPIST_TEXT)).toEqual(["notes"]);
   });
 
-  test("their address, profile and open invites go", async () => {
-    const { therapist, inviteCode } = await createInvite(connection.therapist);
+  test("their address, profile and open invites are deleted", async () => {
+    const { therapist } = connection;
+    const { inviteCode } = await callFunction(therapist, "createInvite");
 
     await deleteAccount(therapist);
 
@@ -141,4 +142,24 @@ describe("when a therapist leaves", () => {
 
     expect(await findCollectionsWith(CLIENT_TEXT)).toEqual(expected);
   });
+});
+
+describe("a private note of an ended connection", () => {
+  let noteRef;
+
+  beforeEach(async () => {
+    const { client, connectionId } = connection;
+    noteRef = await addPrivateNote(connection, "A hypothesis");
+    await callFunction(client, "endConnection", { connectionId });
+  });
+
+  test.each(["client", "therapist"])(
+    "is deleted with the %s's account",
+    async (role) => {
+      await callFunction(connection[role], "requestAccountDeletion");
+      await functions.purgeDeletedAccounts.run();
+
+      expect((await noteRef.get()).exists).toBe(false);
+    },
+  );
 });

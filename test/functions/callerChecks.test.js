@@ -1,36 +1,29 @@
 import {
   callFunction,
   expectRefusal,
-  firestore,
   SIGNED_OUT,
 } from "./support/functions.js";
-import {
-  createAuthAccount,
-  registerClient,
-  registerTherapist,
-} from "./support/users.js";
+import { seedClient, seedTherapist } from "./support/seededUsers.js";
+import { createAuthAccount } from "./support/users.js";
 
 const THERAPIST_CALLABLES = [
   "createInvite",
   "revokeInvite",
   "assignTask",
+  "editAssignedTask",
   "unassignTask",
+  "getActivityNames",
 ];
-const CLIENT_CALLABLES = ["previewInvite", "redeemInvite"];
+const CLIENT_CALLABLES = ["previewInvite", "redeemInvite", "sharePhoneNumber"];
 const USER_CALLABLES = [
   ...THERAPIST_CALLABLES,
   ...CLIENT_CALLABLES,
   "endConnection",
+  "updateSummaries",
   "revokeTokens",
   "exportUserData",
   "requestAccountDeletion",
 ];
-
-async function registerClientWith(changes) {
-  const client = await registerClient();
-  await firestore.doc(`users/${client.id}`).update(changes);
-  return client;
-}
 
 describe.each([
   ["a signed-out caller", () => SIGNED_OUT],
@@ -38,15 +31,15 @@ describe.each([
   [
     "an unverified address",
     async () => ({
-      ...(await registerClient()),
+      ...(await seedClient()),
       claims: { email_verified: false },
     }),
   ],
-  ["a deleted account", () => registerClientWith({ deletedAt: new Date() })],
+  ["a deleted account", () => seedClient({ deletedAt: new Date() })],
   [
     "a revoked token",
     async () => ({
-      ...(await registerClientWith({ tokensValidAfter: 1000 })),
+      ...(await seedClient({ tokensValidAfter: 1000 })),
       claims: { auth_time: 999 },
     }),
   ],
@@ -63,12 +56,9 @@ describe.each([
 });
 
 test.each(THERAPIST_CALLABLES)("a client cannot call %s", async (name) => {
-  await expectRefusal(callFunction(await registerClient(), name), "wrong-role");
+  await expectRefusal(callFunction(await seedClient(), name), "wrong-role");
 });
 
 test.each(CLIENT_CALLABLES)("a therapist cannot call %s", async (name) => {
-  await expectRefusal(
-    callFunction(await registerTherapist(), name),
-    "wrong-role",
-  );
+  await expectRefusal(callFunction(await seedTherapist(), name), "wrong-role");
 });

@@ -1,6 +1,6 @@
 import { readData } from "./support/database.js";
 import { callFunction, firestore, functions } from "./support/functions.js";
-import { createConnection, createInvite } from "./support/users.js";
+import { seedConnection, seedInvite } from "./support/seededUsers.js";
 
 /** Returns the event that the change causes. */
 async function renameUser(user, displayName) {
@@ -14,7 +14,7 @@ async function renameUser(user, displayName) {
 }
 
 test("copies a therapist's name into an open invite", async () => {
-  const { therapist, connectionId } = await createInvite();
+  const { therapist, connectionId } = await seedInvite();
 
   await functions.copyDisplayName.run(
     await renameUser(therapist, "Sam de Wit"),
@@ -26,7 +26,7 @@ test("copies a therapist's name into an open invite", async () => {
 });
 
 test("keeps the newest name when events arrive out of order", async () => {
-  const { client, connectionId } = await createConnection();
+  const { client, connectionId } = await seedConnection();
   const firstEvent = await renameUser(client, "Rob");
   const secondEvent = await renameUser(client, "Robin B.");
 
@@ -39,7 +39,7 @@ test("keeps the newest name when events arrive out of order", async () => {
 });
 
 test("does not show a new name to a former therapist", async () => {
-  const { client, connectionId } = await createConnection();
+  const { client, connectionId } = await seedConnection();
   await callFunction(client, "endConnection", { connectionId });
 
   await functions.copyDisplayName.run(await renameUser(client, "Alex"));

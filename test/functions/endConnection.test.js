@@ -1,16 +1,23 @@
+import { closeConnection } from "../../functions/src/connections/closeConnection.js";
 import { readData } from "./support/database.js";
 import { addSession, addSyncedRecord } from "./support/documents.js";
-import { callFunction, expectRefusal } from "./support/functions.js";
+import { callFunction, expectRefusal, firestore } from "./support/functions.js";
 import {
-  createConnection,
-  registerClient,
-  registerTherapist,
-} from "./support/users.js";
+  bookSession,
+  listNoticeKinds,
+  listNotices,
+} from "./support/notices.js";
+import {
+  seedClient,
+  seedConnection,
+  seedTherapist,
+} from "./support/seededUsers.js";
+import { connectByInvite } from "./support/users.js";
 
 let connection;
 
 beforeEach(async () => {
-  connection = await createConnection();
+  connection = await seedConnection();
 });
 
 function endConnection(
@@ -41,10 +48,10 @@ test.each(["client", "therapist"])(
 );
 
 test.each([
-  ["client", registerClient],
-  ["therapist", registerTherapist],
-])("another %s cannot end it", async (_, registerUser) => {
-  await expectRefusal(endConnection(await registerUser()), "not-found");
+  ["client", seedClient],
+  ["therapist", seedTherapist],
+])("another %s cannot end it", async (_, seedUser) => {
+  await expectRefusal(endConnection(await seedUser()), "not-found");
 
   expect(await readActiveTherapistId()).toBe(connection.therapist.id);
 });
@@ -58,7 +65,7 @@ test("refuses a connectionId that is a path", async () => {
 
 test("a repeat leaves the client's next connection active", async () => {
   await endConnection();
-  const { therapist } = await createConnection({ client: connection.client });
+  const { therapist } = await connectByInvite({ client: connection.client });
 
   await endConnection();
 
@@ -77,12 +84,17 @@ test("a live session ends", async () => {
   });
 });
 
-test("a scheduled session is deleted", async () => {
+test("a scheduled session is cancelled", async () => {
   const { path } = await addSession(connection, "scheduled");
 
   await endConnection();
 
-  expect(await readData(path)).toBeUndefined();
+  expect(await readData(path)).toMatchObject({
+    status: "ended",
+    cancelledAt: expect.anything(),
+    endedAt: null,
+    activeTherapistId: null,
+  });
 });
 
 test("an ended session stays, without the therapist's access", async () => {
@@ -99,7 +111,7 @@ test("an ended session stays, without the therapist's access", async () => {
 test("the therapist's sessions with other clients stay", async () => {
   const { therapist } = connection;
   const { path } = await addSession(
-    await createConnection({ therapist }),
+    await connectByInvite({ therapist }),
     "scheduled",
   );
 
@@ -120,5 +132,75 @@ test("a shared safety plan becomes private, at a new revision", async () => {
     text: "Call my sister",
     sharedWithTherapistId: null,
     revision: 2,
+  });
+});
+
+describe("an ending", () => {
+  let client;
+  let therapist;
+
+  beforeEach(() => {
+    ({ client, therapist } = connection);
+  });
+
+  const closeConnectionAs = (endedBy) =>
+    closeConnection(firestore, { ...connection, endedBy });
+
+  test.each([
+    ["client", [], ["clientDisconnected"]],
+    ["therapist", ["treatmentEnded"], []],
+    ["operator", ["therapistDeactivated"], ["operatorEnded"]],
+  ])(
+    "by the %s leaves the client %j and the therapist %j",
+    async (endedBy, clientKinds, therapistKinds) => {
+      await bookSession(connection);
+
+      await closeConnectionAs(endedBy);
+
+      expect(await listNoticeKinds(client)).toEqual(clientKinds);
+      expect(await listNoticeKinds(therapist)).toEqual(therapistKinds);
+    },
+  );
+
+  test.each([
+    ["client", "therapist"],
+    ["therapist", "client"],
+  ])(
+    "by the deletion of the %s tells the %s, without a name",
+    async (role, otherRole) => {
+      await callFunction(connection[role], "requestAccountDeletion");
+
+      expect(await listNotices(connection[otherRole])).toEqual([
+        {
+          id: `connection-${connection.connectionId}`,
+          kind: `${role}Deleted`,
+          connectionId: connection.connectionId,
+          versionId: expect.any(String),
+          createdAt: expect.anything(),
+          isSeen: false,
+          ...(otherRole === "client" && { isMailed: false }),
+        },
+      ]);
+    },
+  );
+
+  test.each(["client", "therapist"])(
+    "by the %s is no longer announced after a reconnection",
+    async (endedBy) => {
+      await closeConnectionAs(endedBy);
+
+      await connectByInvite({ client, therapist });
+
+      expect(await listNotices(client)).toEqual([]);
+      expect(await listNotices(therapist)).toEqual([]);
+    },
+  );
+
+  test("stays announced when the client connects to someone else", async () => {
+    await closeConnectionAs("client");
+
+    await connectByInvite({ client });
+
+    expect(await listNoticeKinds(therapist)).toEqual(["clientDisconnected"]);
   });
 });

@@ -10,18 +10,30 @@ import {
   listRuleCollections,
 } from "./support/fillCollections.js";
 import { callFunction, functions } from "./support/functions.js";
-import { createConnection } from "./support/users.js";
+import { registerConnectedUsers } from "./support/users.js";
 
-// rateLimits holds only hashes, which expire within a day.
-const IMPERSONAL_COLLECTIONS = ["articles", "institutions", "rateLimits"];
-const BOOKKEEPING_COLLECTIONS = ["signInCodes", "syncCounters"];
+// deletedAccounts and rateLimits hold only hashes, and auditEvents only ids.
+const IMPERSONAL_COLLECTIONS = [
+  "articles",
+  "auditEvents",
+  "config",
+  "deletedAccounts",
+  "institutions",
+  "questionnaires",
+  "rateLimits",
+];
+const BOOKKEEPING_COLLECTIONS = [
+  "signInCodes",
+  "syncCounters",
+  "unshareSignals",
+];
 
 let client;
 let therapist;
 
 function isTherapistDocument(document) {
   return (
-    document.ref.path === `users/${therapist.id}` ||
+    document.ref.path.startsWith(`users/${therapist.id}`) ||
     document.get("userId") === therapist.id
   );
 }
@@ -47,7 +59,7 @@ async function expectEveryCollectionFilled() {
 
 beforeEach(async () => {
   await clearDatabase();
-  const connection = await createConnection();
+  const connection = await registerConnectedUsers();
   ({ client, therapist } = connection);
   await fillCollections(connection);
   await expectEveryCollectionFilled();

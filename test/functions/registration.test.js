@@ -1,9 +1,12 @@
+import { clientFormSchema } from "#domain/account/account";
+
 import { buildUserDocument } from "../../dev/seed/documents.js";
 import { readData } from "./support/database.js";
 import {
   auth,
   callFunction,
   expectRefusal,
+  getOutcome,
   repeatCall,
 } from "./support/functions.js";
 import {
@@ -29,12 +32,19 @@ async function expectRole(account, role) {
 }
 
 describe("registerClient", () => {
-  test("creates the user document and sets the role claim", async () => {
+  test("sets the role claim", async () => {
+    const account = await createAuthAccount();
+
+    await registerAsClient(account);
+
+    await expectRole(account, "client");
+  });
+
+  test("creates the user document", async () => {
     const account = await createAuthAccount();
 
     await registerAsClient(account, "  Robin ");
 
-    await expectRole(account, "client");
     expect(await readData(`users/${account.id}`)).toEqual({
       ...buildUserDocument({
         ...account,
@@ -45,7 +55,7 @@ describe("registerClient", () => {
     });
   });
 
-  test("completes a registration that was cut short before the claim", async () => {
+  test("completes a registration that was interrupted before the claim", async () => {
     const client = await registerClient();
     await auth.setCustomUserClaims(client.id, {});
 
@@ -139,3 +149,44 @@ describe("registerTherapist", () => {
     );
   });
 });
+
+test.each([
+  ["a zero-width space", "\u200b", false],
+  ["fillers and joiners", "\u3164 \u2060\u2800\ufe0f", false],
+  ["one Han character", "李", true],
+  ["letters with a non-joiner", "علی\u200cرضا", true],
+  ["an emoji", "🌊", true],
+])(
+  "the form and the server agree on a name of %s",
+  async (_, displayName, isValid) => {
+    expect(clientFormSchema.safeParse({ displayName }).success).toBe(isValid);
+    expect(await getOutcome(registerClient({ displayName }))).toBe(
+      isValid ? "ok" : "invalid-input",
+    );
+  },
+);
+
+test.each([
+  ["sam@clinic.example", "ok"],
+  ["sam@other-clinic.example", "email-domain-not-allowed"],
+  ["sam@mail.clinic.example", "email-domain-not-allowed"],
+  ["clinic.example@example.org", "email-domain-not-allowed"],
+])(
+  "registering %s at clinic.example gives %s",
+  async (email, expectedOutcome) => {
+    const institution = await addInstitution({
+      emailDomains: ["clinic.example"],
+    });
+
+    const registration = callFunction(
+      await createAuthAccount(email),
+      "registerTherapist",
+      {
+        displayName: "Sam Vos",
+        institutionCode: institution.therapistCode,
+      },
+    );
+
+    expect(await getOutcome(registration)).toBe(expectedOutcome);
+  },
+);

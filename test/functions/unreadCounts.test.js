@@ -59,7 +59,7 @@ test("counts forty messages that arrive at once", async () => {
   expect((await readUnreadCounts()).client).toBe(40);
 });
 
-test("a late event leaves an ended connection without counts", async () => {
+test("a late event gives a former therapist no count", async () => {
   const event = await chat.storeMessage(chat.client);
   await callFunction(chat.client, "endConnection", {
     connectionId: chat.connectionId,
@@ -67,5 +67,19 @@ test("a late event leaves an ended connection without counts", async () => {
 
   await functions.handleNewMessage.run(event);
 
-  expect((await readConnection()).unreadCounts).toEqual({});
+  expect((await readConnection()).unreadCounts).toEqual({
+    [chat.client.id]: 0,
+  });
+});
+
+test("the client's count outlasts the connection, until they have read", async () => {
+  await chat.sendMessage(chat.therapist);
+  await callFunction(chat.therapist, "endConnection", {
+    connectionId: chat.connectionId,
+  });
+  expect(await readUnreadCounts()).toEqual({ client: 1 });
+
+  await chat.readMessages(chat.client);
+
+  expect(await readUnreadCounts()).toEqual({ client: 0 });
 });

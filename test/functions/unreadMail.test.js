@@ -1,15 +1,20 @@
+// First, because the functions read the environment at import.
+import "./support/environment.js";
+
 import { range } from "es-toolkit";
 
-import { createEmail } from "../support/accounts.js";
-import { listMails } from "../support/mailInbox.js";
+import { mailUnreadMessage } from "../../functions/src/chat/mailUnreadMessage.js";
+import { createEmail } from "../support/account/accounts.js";
+import { listMails } from "../support/firebase/mailInbox.js";
 import { createChat } from "./support/chat.js";
-import { firestore, functions } from "./support/functions.js";
-
-// The trigger's wait for a read receipt, so that a test can act during it.
-const mockSleep = jest.fn();
-jest.mock("node:timers/promises", () => ({
-  setTimeout: (delayMs) => mockSleep(delayMs),
-}));
+import {
+  expectRefusal,
+  firestore,
+  functions,
+  repeatCall,
+} from "./support/functions.js";
+import { runWithSmtpDown } from "./support/overrides.js";
+import { seedAttempts } from "./support/rateLimits.js";
 
 let chat;
 
@@ -19,6 +24,13 @@ beforeEach(async () => {
 
 function updateClient(changes) {
   return firestore.doc(`users/${chat.client.id}`).update(changes);
+}
+
+/** Handles the therapist's message, with `onWait` as the wait for a read receipt. */
+function handleMessage(onWait) {
+  const connectionRef = firestore.doc(`connections/${chat.connectionId}`);
+  const sleep = jest.fn().mockImplementationOnce(onWait);
+  return mailUnreadMessage(connectionRef, chat.therapist.id, sleep);
 }
 
 async function countClientMails() {
@@ -72,27 +84,34 @@ test("mails again after the recipient has read the chat", async () => {
 });
 
 test("does not mail a recipient who has the chat open", async () => {
-  mockSleep.mockImplementationOnce(() => chat.readMessages(chat.client));
+  await chat.storeMessage(chat.therapist);
 
-  await chat.sendMessage(chat.therapist);
+  await handleMessage(() => chat.readMessages(chat.client));
 
   expect(await countClientMails()).toBe(0);
 });
 
 test("mails a recipient who closes the chat between two messages", async () => {
   const firstEvent = await chat.storeMessage(chat.therapist);
-  mockSleep.mockImplementationOnce(async () => {
+
+  await handleMessage(async () => {
     await chat.sendMessage(chat.therapist);
     await chat.readMessages(chat.client, firstEvent.data.get("sentAt"));
   });
-
-  await functions.handleNewMessage.run(firstEvent);
 
   expect(await countClientMails()).toBe(1);
 });
 
 test("does not mail a recipient who turned it off", async () => {
   await updateClient({ "preferences.isUnreadMailEnabled": false });
+
+  await chat.sendMessage(chat.therapist);
+
+  expect(await countClientMails()).toBe(0);
+});
+
+test("does not mail a suspended recipient", async () => {
+  await updateClient({ suspendedAt: new Date() });
 
   await chat.sendMessage(chat.therapist);
 
@@ -115,6 +134,22 @@ test("mails at the next message after a failed delivery", async () => {
   await updateClient({ email: chat.client.email });
 
   await chat.sendMessage(chat.therapist);
+
+  expect(await countClientMails()).toBe(1);
+});
+
+test("fails the event while SMTP is down, and mails once when it is redelivered", async () => {
+  const event = await chat.storeMessage(chat.therapist);
+  const deliverEvent = () => functions.handleNewMessage.run(event);
+  // The failure must not use up the last attempt of the rate limit.
+  await seedAttempts({
+    action: "mailUnreadMessage",
+    subject: `${chat.connectionId}/${chat.client.id}`,
+    attemptCount: 9,
+  });
+  await expectRefusal(runWithSmtpDown(deliverEvent), "mail-not-sent");
+
+  await repeatCall(2, deliverEvent);
 
   expect(await countClientMails()).toBe(1);
 });

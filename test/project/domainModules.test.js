@@ -19,7 +19,7 @@ test("every domain module loads in plain Node", () => {
 
 test("createId returns a UUID in plain Node", () => {
   const output = runInNode(
-    'import { createId } from "#domain/ids"; console.log(createId());',
+    'import { createId } from "#domain/common/ids"; console.log(createId());',
   );
 
   expect(output.trim()).toMatch(/^[\da-f-]{36}$/);

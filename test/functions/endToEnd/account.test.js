@@ -1,19 +1,18 @@
 import { signInWithCustomToken } from "firebase/auth";
 import { doc, getDocFromServer, writeBatch } from "firebase/firestore";
+import { httpsCallable } from "firebase/functions";
 
-import { createClient } from "../../support/accounts.js";
-import { readDocument } from "../../support/adminFirestore.js";
-import { createSignedInClient } from "../../support/firebaseClient.js";
-import { waitUntil } from "../../support/waitUntil.js";
+import { createClient } from "../../support/account/accounts.js";
+import { readDocument } from "../../support/firebase/adminFirestore.js";
+import { createSignedInClient } from "../../support/firebase/firebaseClient.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 
 let account;
 let device;
-let otherDevice;
 
 beforeEach(async () => {
   account = await createClient();
   device = await createSignedInClient(account);
-  otherDevice = await createSignedInClient(account);
 });
 
 function readOwnUser({ firestore }) {
@@ -45,6 +44,8 @@ async function getClaims() {
 
 describe("revokeTokens", () => {
   test("denies the other device's next read", async () => {
+    const otherDevice = await createSignedInClient(account);
+
     await signOutOtherDevices();
 
     await expect(readOwnUser(otherDevice)).rejects.toMatchObject({
@@ -56,6 +57,20 @@ describe("revokeTokens", () => {
     await signOutOtherDevices();
 
     expect((await readOwnUser(device)).get("email")).toBe(account.email);
+  });
+
+  test("denies a custom token that is redeemed after it", async () => {
+    const { customToken } = await device.callFunction("revokeTokens");
+    await signInWithCustomToken(device.auth, customToken);
+    await device.callFunction("revokeTokens");
+
+    await signInWithCustomToken(device.auth, customToken);
+
+    await expect(
+      httpsCallable(device.functions, "revokeTokens")({}),
+    ).rejects.toMatchObject({
+      details: { reason: "unauthenticated" },
+    });
   });
 
   test("keeps the time of the last real sign-in", async () => {
@@ -70,6 +85,7 @@ describe("revokeTokens", () => {
 
 describe("requestAccountDeletion", () => {
   test("denies the other device's next push", async () => {
+    const otherDevice = await createSignedInClient(account);
     await pushTombstone(otherDevice, 1);
 
     await device.callFunction("requestAccountDeletion");

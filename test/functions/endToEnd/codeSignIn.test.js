@@ -8,12 +8,12 @@ import {
   createClient,
   createEmail,
   TEST_PASSWORD,
-} from "../../support/accounts.js";
+} from "../../support/account/accounts.js";
 import {
   createSignedInClient,
   createTestFirebaseClient,
-} from "../../support/firebaseClient.js";
-import { waitForSignInCode } from "../../support/mailInbox.js";
+} from "../../support/firebase/firebaseClient.js";
+import { waitForSignInCode } from "../../support/firebase/mailInbox.js";
 
 async function signInWithCode(
   email,

@@ -84,6 +84,10 @@ export async function addAttachment(
   return ref;
 }
 
+export function addNotice(user) {
+  return addDocument(`users/${user.id}/notices`, { kind: "taskAssigned" });
+}
+
 export function addHelpTicket(user, fields) {
   return addDocument("helpTickets", {
     userId: user.id,
@@ -92,4 +96,10 @@ export function addHelpTicket(user, fields) {
     status: "open",
     ...fields,
   });
+}
+
+export function addPrivateNote({ client, therapist, connectionId }, text) {
+  return firestore
+    .collection(`users/${therapist.id}/privateNotes`)
+    .add({ connectionId, clientId: client.id, text });
 }

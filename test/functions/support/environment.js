@@ -1,22 +1,29 @@
-import { randomUUID } from "node:crypto";
-import { readFileSync } from "node:fs";
-import { parseEnv } from "node:util";
+import {
+  FUNCTION_SECRETS,
+  getFunctionParams,
+} from "../../../dev/emulators/functionSettings.js";
+import { EMULATOR_ENVIRONMENT } from "../../support/firebase/emulatorEnvironment.js";
+import {
+  clearProject,
+  getWorkerProjectId,
+} from "../../support/firebase/workerProject.js";
 
-import { EMULATOR_ENVIRONMENT } from "../../support/emulatorEnvironment.js";
+// The Functions emulator runs no trigger on this project.
+export const PROJECT_ID = getWorkerProjectId("functions");
 
-// Each test file has a project of its own, so its database starts empty and
-// the Functions emulator runs no trigger on it.
-const projectId = `demo-functions-${randomUUID().slice(0, 8)}`;
+// The SDK formats a stack trace for each request, and Jest raises this to 100.
+Error.stackTraceLimit = 10;
+
+beforeAll(() => clearProject(PROJECT_ID));
 
 Object.assign(
   process.env,
-  parseEnv(readFileSync("functions/.env.local", "utf8")),
+  getFunctionParams(EMULATOR_ENVIRONMENT),
+  FUNCTION_SECRETS,
   {
-    FIREBASE_CONFIG: JSON.stringify({ projectId }),
-    GCLOUD_PROJECT: projectId,
+    FIREBASE_CONFIG: JSON.stringify({ projectId: PROJECT_ID }),
+    GCLOUD_PROJECT: PROJECT_ID,
     METADATA_SERVER_DETECTION: "none",
-    SMTP_PASSWORD: "any password",
-    SMTP_PORT: String(EMULATOR_ENVIRONMENT.ports.smtp),
   },
 );
 

@@ -1,18 +1,20 @@
+import { uniq } from "es-toolkit";
 import { readFileSync } from "node:fs";
 
-import { uniq } from "es-toolkit";
-
+import { OWN_COLLECTION_NAMES } from "../../support/common/ownCollections.js";
+import { writeDocuments } from "./database.js";
 import {
   addAgendaTopic,
   addAttachment,
   addHelpTicket,
   addMessage,
   addNote,
+  addNotice,
+  addPrivateNote,
   addSession,
-  addSyncedRecord,
   setReadReceipt,
 } from "./documents.js";
-import { callFunction, SIGNED_OUT } from "./functions.js";
+import { issueCode } from "./signInCodes.js";
 
 export const CLIENT_TEXT = "written by the client";
 export const THERAPIST_TEXT = "written by the therapist";
@@ -51,22 +53,38 @@ async function fillSharedCollections(user, text, { connectionId, sessionRef }) {
 /** Stores a document in every collection that either member can write. */
 export async function fillCollections(connection) {
   const { client, therapist, connectionId } = connection;
-  await addSyncedRecord(client, "registrations", {
-    text: CLIENT_TEXT,
-    isPrivate: false,
-  });
-  await addSyncedRecord(client, "tasks", { title: CLIENT_TEXT });
-  await addSyncedRecord(client, "bookmarks", { articleId: CLIENT_TEXT });
-  await addSyncedRecord(client, "safetyPlanItems", {
-    text: CLIENT_TEXT,
-    sharedWithTherapistId: therapist.id,
+  const fieldsByCollection = {
+    registrations: { text: CLIENT_TEXT, isPrivate: false },
+    tasks: { title: CLIENT_TEXT },
+    activities: { name: CLIENT_TEXT },
+    bookmarks: { articleId: CLIENT_TEXT },
+    safetyPlanItems: { text: CLIENT_TEXT, sharedWithTherapistId: therapist.id },
+  };
+  const syncedDocuments = OWN_COLLECTION_NAMES.flatMap((name) => [
+    [`users/${client.id}/syncCounters/${name}`, { revision: 1 }],
+    [
+      `users/${client.id}/${name}/first`,
+      {
+        id: "first",
+        revision: 1,
+        saveIds: ["first-save"],
+        isDeleted: false,
+        ...(fieldsByCollection[name] ?? { text: CLIENT_TEXT }),
+      },
+    ],
+  ]);
+  await writeDocuments({
+    ...Object.fromEntries(syncedDocuments),
+    [`users/${client.id}/unshareSignals/registrations`]: { id: "signal" },
   });
   await addAgendaTopic(
     await addSession(connection, "scheduled"),
     client,
     CLIENT_TEXT,
   );
-  await callFunction(SIGNED_OUT, "requestSignInCode", { email: client.email });
+  await addNotice(client);
+  await addPrivateNote(connection, THERAPIST_TEXT);
+  await issueCode(client.email);
 
   const parents = {
     connectionId,

@@ -1,24 +1,4 @@
-import { addTeardown } from "../../support/teardowns.js";
-
-// Everything but Date, since the network clients need real timers.
-const TIMER_APIS = [
-  "clearImmediate",
-  "clearInterval",
-  "clearTimeout",
-  "hrtime",
-  "nextTick",
-  "performance",
-  "queueMicrotask",
-  "setImmediate",
-  "setInterval",
-  "setTimeout",
-];
-
-/** Stops the clock at `nowMs` for the rest of the test. */
-export function setClock(nowMs) {
-  jest.useFakeTimers({ now: nowMs, doNotFake: TIMER_APIS });
-  addTeardown(() => jest.useRealTimers());
-}
+import { addTeardown } from "../../support/common/teardowns.js";
 
 /** Overrides the functions' parameters for the rest of the test. */
 export function overrideParams(params) {
@@ -27,4 +7,15 @@ export function overrideParams(params) {
     ...params,
   });
   addTeardown(() => property.restore());
+}
+
+/** Fails every delivery during `operation`: the test inbox offers no valid TLS. */
+export async function runWithSmtpDown(operation) {
+  const previousValue = process.env.SMTP_REQUIRE_TLS;
+  process.env.SMTP_REQUIRE_TLS = "true";
+  try {
+    return await operation();
+  } finally {
+    process.env.SMTP_REQUIRE_TLS = previousValue;
+  }
 }

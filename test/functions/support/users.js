@@ -1,6 +1,8 @@
+// Each function calls the real callables. Prefer seededUsers.js for mere setup.
 import { generateCode } from "../../../functions/src/codes/generateCode.js";
-import { createEmail } from "../../support/accounts.js";
+import { createEmail } from "../../support/account/accounts.js";
 import { auth, callFunction, firestore } from "./functions.js";
+import { seedClient, seedTherapist } from "./seededUsers.js";
 
 /** Returns `{ id, email }` of a verified account that has no role yet. */
 export async function createAuthAccount(email = createEmail()) {
@@ -8,12 +10,13 @@ export async function createAuthAccount(email = createEmail()) {
   return { id: uid, email };
 }
 
-export async function addInstitution() {
+export async function addInstitution(overrides) {
   const ref = firestore.collection("institutions").doc();
   const institution = {
     id: ref.id,
     name: "Harbour Clinic",
     therapistCode: generateCode(12),
+    ...overrides,
   };
   await ref.set(institution);
   return institution;
@@ -39,21 +42,21 @@ export async function registerTherapist(input) {
   return account;
 }
 
-/** Returns `{ therapist, inviteCode, connectionId }`. */
-export async function createInvite(therapist) {
-  therapist ??= await registerTherapist();
+/** Connects two users, by default seeded ones, through an invite. */
+export async function connectByInvite({ client, therapist } = {}) {
+  client ??= await seedClient();
+  therapist ??= await seedTherapist();
   const { inviteCode } = await callFunction(therapist, "createInvite");
-  const { docs } = await firestore
-    .collection("connections")
-    .where("inviteCode", "==", inviteCode)
-    .get();
-  return { therapist, inviteCode, connectionId: docs[0].id };
+  const { connectionId } = await callFunction(client, "redeemInvite", {
+    inviteCode,
+  });
+  return { client, therapist, connectionId };
 }
 
-/** Connects two users, new ones by default, through an invite. */
-export async function createConnection({ client, therapist } = {}) {
-  client ??= await registerClient();
-  const invite = await createInvite(therapist);
-  await callFunction(client, "redeemInvite", { inviteCode: invite.inviteCode });
-  return { ...invite, client };
+/** Returns a connection with everything that the functions store for its members. */
+export async function registerConnectedUsers() {
+  return connectByInvite({
+    client: await registerClient(),
+    therapist: await registerTherapist(),
+  });
 }

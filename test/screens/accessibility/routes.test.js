@@ -5,12 +5,12 @@ import { CLIENT_SCREENS, CLIENT_TABS } from "#navigation/clientRoutes";
 import { SCREENS_BY_STATUS } from "#navigation/signedOutRoutes";
 import { THERAPIST_SCREENS, THERAPIST_TABS } from "#navigation/therapistRoutes";
 
-import { ARTICLES, publishTestArticles } from "../../support/library.js";
 import { getRouteName, listControls } from "./support/controls.js";
 import { createVisit } from "./support/createVisit.js";
 import { LAUNCHERS_BY_STATE } from "./support/launchers.js";
 import {
   CLIENT_VISITS,
+  OFFLINE_CLIENT_VISITS,
   SELF_GUIDED_CLIENT_VISITS,
   THERAPIST_VISITS,
 } from "./support/signedInVisits.js";
@@ -19,7 +19,12 @@ import { VISITS_BY_STATUS } from "./support/signedOutVisits.js";
 const VISITS_BY_STATE = {
   ...VISITS_BY_STATUS,
   locked: { [ROUTES.MAIN]: createVisit([], "Tidenote is locked") },
+  suspendedTherapist: {
+    [ROUTES.MAIN]: createVisit([], "Your account is suspended"),
+  },
+  secondFactor: { [ROUTES.MAIN]: createVisit([], "Enter your code") },
   selfGuidedClient: SELF_GUIDED_CLIENT_VISITS,
+  offlineClient: OFFLINE_CLIENT_VISITS,
   client: CLIENT_VISITS,
   therapist: THERAPIST_VISITS,
 };
@@ -34,14 +39,12 @@ function listRoleRoutes(screens, tabs) {
   return [...stackRoutes, ...tabs.map(({ name }) => name)];
 }
 
-beforeAll(() => publishTestArticles(ARTICLES));
-
 test.each([
   ["ROUTES", Object.values(ROUTES), Object.keys(VISITS_BY_STATE)],
   [
     "a client",
     listRoleRoutes(CLIENT_SCREENS, CLIENT_TABS),
-    ["client", "selfGuidedClient"],
+    ["client", "offlineClient", "selfGuidedClient"],
   ],
   [
     "a therapist",

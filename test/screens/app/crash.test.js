@@ -1,9 +1,10 @@
 import { noop } from "es-toolkit";
 import { openURL } from "expo-linking";
 
-import { launchApp } from "../../support/launchApp.jsx";
+import { launchApp } from "../../support/app/launchApp.jsx";
+import { allowErrors } from "../../support/app/reportedErrors.js";
 
-jest.mock("#screens/auth/WelcomeScreen", () => ({
+jest.mock("#screens/account/WelcomeScreen", () => ({
   WelcomeScreen() {
     throw new Error("Render failed");
   },
@@ -12,6 +13,7 @@ jest.mock("#screens/auth/WelcomeScreen", () => ({
 let app;
 
 beforeEach(async () => {
+  allowErrors("app.render");
   jest.spyOn(console, "error").mockImplementation(noop);
   app = await launchApp();
   await app.findByRole("heading", { name: "Something went wrong" });
@@ -28,4 +30,8 @@ test("changes the crisis country without a navigator", async () => {
   await app.press("United States", "radio");
 
   expect(await app.findByText("988")).toBeVisible();
+});
+
+test("reports the render error", () => {
+  expect(app.adapters.errorLog.store.getState()).toEqual(["app.render: Error"]);
 });

@@ -1,15 +1,33 @@
-import { createClient } from "../../support/accounts.js";
-import { updateDocument } from "../../support/adminFirestore.js";
-import { listStoredKeys } from "../../support/appServices.js";
-import { launchApp } from "../../support/launchApp.jsx";
-import { launchSettings } from "../../support/settings.js";
-import { findHomeGreeting } from "../../support/signIn.js";
-import { addTeardown } from "../../support/teardowns.js";
+import { ROUTES } from "#constants/routes";
+import { createEncryptedStorage } from "#services/storage/createEncryptedStorage";
+import { SCHEMA_VERSION_KEY } from "#services/storage/migrateStorage";
+import { SCHEMA_VERSION } from "#services/storage/storageMigrations";
+
+import { createClient } from "../../support/account/accounts.js";
+import { findHomeGreeting } from "../../support/account/signIn.js";
+import {
+  listStoredKeys,
+  readStoredText,
+  startServices,
+} from "../../support/app/appServices.js";
+import { launchApp } from "../../support/app/launchApp.jsx";
+import { OFFLINE_ACCOUNTS } from "../../support/app/offlineAccounts.js";
+import { renderScreen } from "../../support/app/renderScreen.jsx";
+import { allowErrors } from "../../support/app/reportedErrors.js";
+import { addTeardown } from "../../support/common/teardowns.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
+import { updateDocument } from "../../support/firebase/adminFirestore.js";
 
 async function createSignedInDevice() {
-  const app = await launchApp({ account: await createClient() });
-  await app.close();
-  return app.device;
+  const account = await createClient();
+  const { device, close } = await startServices({ account });
+  await waitUntil(async () =>
+    expect(await readStoredText(device, account, "profile")).toContain(
+      account.displayName,
+    ),
+  );
+  await close();
+  return device;
 }
 
 /**
@@ -65,6 +83,7 @@ test("offers Retry and writes nothing when the storage cannot be read", async ()
 });
 
 test("signs out when the server revokes this device", async () => {
+  allowErrors(/^sync\./);
   const client = await createClient();
   const app = await launchApp({ account: client });
 
@@ -76,8 +95,8 @@ test("signs out when the server revokes this device", async () => {
 });
 
 test("says that data is left after a failed sign-out, and Retry removes it", async () => {
-  const client = await createClient();
-  const app = await launchSettings(client, "Sign out");
+  const app = await renderScreen(ROUTES.SETTINGS);
+  await app.press("Sign out");
   const removeSpy = jest
     .spyOn(app.adapters.keyValueStorage, "multiRemove")
     .mockRejectedValue(new Error("Disk write failed"));
@@ -88,5 +107,20 @@ test("says that data is left after a failed sign-out, and Retry removes it", asy
   await app.press("Retry");
 
   await app.findByLabelText("Create account");
-  expect(listStoredKeys(app.adapters, client)).toEqual([]);
+  expect(listStoredKeys(app.adapters, OFFLINE_ACCOUNTS.client)).toEqual([]);
+});
+
+test("storage of a newer app asks for an update, and crisis help works", async () => {
+  const newerApp = await renderScreen(ROUTES.HOME);
+  const storage = createEncryptedStorage({
+    ...newerApp.adapters,
+    namespace: OFFLINE_ACCOUNTS.client.id,
+  });
+  await storage.setItem(SCHEMA_VERSION_KEY, SCHEMA_VERSION + 1);
+
+  const app = await newerApp.restart();
+
+  expect(await app.findByText(/Update the app to continue/)).toBeVisible();
+  await app.press("Need help now?");
+  expect((await app.findAllByLabelText(/^Call /))[0]).toBeVisible();
 });

@@ -15,8 +15,6 @@ jest.mock("expo-localization", () => {
   };
 });
 
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
-
 jest.mock("expo-clipboard", () => ({
   setStringAsync: jest.fn(async () => true),
 }));
@@ -52,8 +50,6 @@ jest.mock("expo-screen-capture", () => ({
   disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
 }));
 
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
-
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 
 jest.mock("react-native-keyboard-controller", () =>
@@ -71,13 +67,13 @@ jest.mock("react-native-worklets", () =>
 
 // Tests run with "reduce motion" on, so no transition delays a screen.
 jest.mock("react-native-reanimated", () => ({
-  __esModule: true,
-  ...jest.requireActual("react-native-reanimated"),
+  // A spread would load every lazy export.
+  __proto__: jest.requireActual("react-native-reanimated"),
   useReducedMotion: () => true,
 }));
 
 // @react-navigation/stack reads the deprecated InteractionManager at import.
-// React Native warns only on the first read, so this one takes the warning.
+// React Native warns only on the first read, so that read is made here, muted.
 const warnSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
 void require("react-native").InteractionManager;
 warnSpy.mockRestore();

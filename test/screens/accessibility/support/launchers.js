@@ -1,24 +1,23 @@
-import { noop, once } from "es-toolkit";
+import { noop } from "es-toolkit";
+
+import { ROUTES } from "#constants/routes";
 
 import {
+  createAuthAccount,
   createClient,
   createEmail,
   TEST_PASSWORD,
-} from "../../../support/accounts.js";
-import { launchApp } from "../../../support/launchApp.jsx";
-import { lockApp } from "../../../support/settings.js";
-import {
-  createPasswordAccount,
-  signInWithPassword,
-} from "../../../support/signIn.js";
-import { addTeardown } from "../../../support/teardowns.js";
-import { createTestDevice } from "../../../support/testDevice.js";
-import { createTreatment } from "./treatment.js";
+} from "../../../support/account/accounts.js";
+import { renderRestrictedTherapist } from "../../../support/account/restriction.js";
+import { signInWithPassword } from "../../../support/account/signIn.js";
+import { launchApp } from "../../../support/app/launchApp.jsx";
+import { renderScreen } from "../../../support/app/renderScreen.jsx";
+import { createTestDevice } from "../../../support/app/testDevice.js";
+import { addTeardown } from "../../../support/common/teardowns.js";
+import { lockApp } from "../../../support/settings/settings.js";
+import { renderTreatment } from "./treatment.js";
 
-// The visits of both roles share one set of records.
-const getTreatment = once(createTreatment);
-
-/** Auth retries a failed read without end, so the hook lasts for one test. */
+/** Auth retries a failed read indefinitely, so the hook lasts for one test. */
 function interceptReads({ keyValueStorage }, beforeRead) {
   keyValueStorage.beforeRead = beforeRead;
   addTeardown(() => {
@@ -46,7 +45,7 @@ async function launchSignedOut() {
 export const LAUNCHERS_BY_STATE = {
   loading: () => launchWithReadHook(() => new Promise(noop)),
   storageError: () => launchWithReadHook(throwStorageError),
-  signedOut: launchSignedOut,
+  signedOut: () => renderScreen(ROUTES.MAIN, { role: null }),
   async accountError() {
     const app = await launchSignedOut();
     interceptReads(app.adapters, throwStorageError);
@@ -63,19 +62,25 @@ export const LAUNCHERS_BY_STATE = {
   },
   async unregistered() {
     const app = await launchApp();
-    const credentials = { email: createEmail(), password: TEST_PASSWORD };
-    await createPasswordAccount(app, credentials);
+    await signInWithPassword(app, await createAuthAccount({}));
     return app;
   },
   async locked() {
-    const app = await launchApp({ account: await createClient() });
+    const app = await renderScreen(ROUTES.HOME);
     await app.press("Turn on app lock");
     await app.findByText("App lock is on");
     await lockApp(app);
     return app;
   },
-  selfGuidedClient: async () => launchApp({ account: await createClient() }),
-  client: async () => launchApp({ account: (await getTreatment()).client }),
-  therapist: async () =>
-    launchApp({ account: (await getTreatment()).therapist }),
+  suspendedTherapist: () =>
+    renderRestrictedTherapist({ suspendedAt: "2027-02-10T10:00:00.000Z" }),
+  secondFactor: () =>
+    renderRestrictedTherapist({
+      isSecondFactorRequired: true,
+      secondFactorId: "factor",
+    }),
+  selfGuidedClient: () => renderScreen(ROUTES.HOME),
+  offlineClient: () => renderTreatment("client", { isOnline: false }),
+  client: () => renderTreatment("client"),
+  therapist: () => renderTreatment("therapist"),
 };
