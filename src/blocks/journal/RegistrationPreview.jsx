@@ -1,7 +1,6 @@
 import { compact } from "es-toolkit";
 import Lock from "lucide-react-native/icons/lock";
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SyncStateLabel } from "#blocks/journal/SyncStateLabel";
@@ -13,19 +12,20 @@ import { getRegistrationTime } from "#domain/journal/registration";
 import { getPreviewTexts } from "#domain/journal/registrationSearch";
 import { useActivityLabels } from "#hooks/activities/useActivityLabels";
 import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
+import { useCachedTranslation } from "#hooks/locale/useCachedTranslation";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { spacing } from "#styles/tokens";
 
 const TEXT_LINE_COUNT = 2;
 
 function PrivateLabel() {
-  const { t } = useTranslation("journal");
+  const t = useCachedTranslation();
 
   return (
     <Row gap="xs">
       <Icon icon={Lock} color="secondaryText" size={13} />
       <AppText variant="caption" color="secondaryText">
-        {t("private")}
+        {t("journal:private")}
       </AppText>
     </Row>
   );
@@ -77,7 +77,7 @@ function TagLine({ tags, numberOfLines }) {
  * the situation and every tag are shown, since the hit may be there.
  */
 export function RegistrationPreview({ registration, searchText = "" }) {
-  const { t } = useTranslation("journal");
+  const t = useCachedTranslation();
   const { getTypeLabel, getFeelingLabel } = useRegistrationLabels();
   const { getActivityLabel } = useActivityLabels([registration]);
   const { type, feelings, activities, thoughtRecord } = registration;
@@ -86,7 +86,10 @@ export function RegistrationPreview({ registration, searchText = "" }) {
       label: getFeelingLabel(feeling),
       color: "primary",
     })),
-    thoughtRecord && { label: t("thoughtRecord.title"), color: "accent" },
+    thoughtRecord && {
+      label: t("journal:thoughtRecord.title"),
+      color: "accent",
+    },
     ...activities.map((key) => ({
       label: getActivityLabel(key),
       color: "secondaryText",
@@ -112,7 +115,7 @@ export function RegistrationPreview({ registration, searchText = "" }) {
             color="secondaryText"
             numberOfLines={TEXT_LINE_COUNT}
           >
-            {t("situation")}: {situation}
+            {t("journal:situation")}: {situation}
           </AppText>
         ) : null}
         <TagLine tags={tags} numberOfLines={isSearching ? undefined : 1} />

@@ -1,12 +1,12 @@
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Row } from "#components/containers/Row";
 import { Icon } from "#components/icons/Icon";
 import { AppText } from "#components/texts/AppText";
+import { useCachedTranslation } from "#hooks/locale/useCachedTranslation";
 
 const APPEARANCES = {
   local: { icon: Smartphone, color: "primary", variant: "caption" },
@@ -15,11 +15,12 @@ const APPEARANCES = {
 
 /** "local" and "failed" in words, and "synced" as a named icon. */
 export function SyncStateLabel({ syncState }) {
-  const { t } = useTranslation("journal");
+  const t = useCachedTranslation();
+  const label = t(`journal:syncStates.${syncState}`);
 
   if (syncState === "synced") {
     return (
-      <View accessible role="img" aria-label={t("syncStates.synced")}>
+      <View accessible role="img" aria-label={label}>
         <Icon icon={CloudCheck} color="inputBorder" size={14} />
       </View>
     );
@@ -30,7 +31,7 @@ export function SyncStateLabel({ syncState }) {
     <Row gap="xs" style={styles.shrinking}>
       <Icon icon={icon} color={color} size={14} />
       <AppText variant={variant} color={color} style={styles.shrinking}>
-        {t(`syncStates.${syncState}`)}
+        {label}
       </AppText>
     </Row>
   );

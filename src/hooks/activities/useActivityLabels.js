@@ -1,4 +1,3 @@
-import { memoize } from "es-toolkit";
 import Bike from "lucide-react-native/icons/bike";
 import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business";
 import CloudMoon from "lucide-react-native/icons/cloud-moon";
@@ -15,10 +14,10 @@ import Trees from "lucide-react-native/icons/trees";
 import Users from "lucide-react-native/icons/users";
 import Wine from "lucide-react-native/icons/wine";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import { isStarterActivity } from "#domain/activities/activities";
 import { useActivityNames } from "#hooks/activities/useActivityNames";
+import { useCachedTranslation } from "#hooks/locale/useCachedTranslation";
 
 const STARTER_ICONS = {
   sleptWell: MoonStar,
@@ -46,15 +45,14 @@ const getActivityIcon = (key) =>
  * of one client.
  */
 export function useActivityLabels(registrations) {
-  const { t } = useTranslation("activities");
+  const t = useCachedTranslation();
   const namesById = useActivityNames(registrations);
   return useMemo(
     () => ({
-      getActivityLabel: memoize((key) =>
+      getActivityLabel: (key) =>
         isStarterActivity(key)
-          ? t(`starters.${key}`)
-          : (namesById.get(key) ?? t("unnamed")),
-      ),
+          ? t(`activities:starters.${key}`)
+          : (namesById.get(key) ?? t("activities:unnamed")),
       getActivityIcon,
     }),
     [t, namesById],

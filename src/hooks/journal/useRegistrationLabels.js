@@ -1,21 +1,19 @@
-import { memoize, upperFirst } from "es-toolkit";
+import { upperFirst } from "es-toolkit";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import { BUILT_IN_FEELINGS } from "#domain/journal/feelings";
+import { useCachedTranslation } from "#hooks/locale/useCachedTranslation";
 
 /** Returns functions that name a type and a feeling in the user's language. */
 export function useRegistrationLabels() {
-  const { t } = useTranslation("journal");
-  // Memoised, because an export names the feelings of every registration.
+  const t = useCachedTranslation();
   return useMemo(
     () => ({
-      getTypeLabel: memoize((type) => t(`types.${type}`)),
-      getFeelingLabel: memoize((feeling) =>
+      getTypeLabel: (type) => t(`journal:types.${type}`),
+      getFeelingLabel: (feeling) =>
         BUILT_IN_FEELINGS.includes(feeling)
-          ? t(`feelings.${feeling}`)
+          ? t(`journal:feelings.${feeling}`)
           : upperFirst(feeling),
-      ),
     }),
     [t],
   );
