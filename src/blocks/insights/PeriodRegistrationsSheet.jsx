@@ -6,7 +6,7 @@ import { BottomSheet } from "#components/sheets/BottomSheet";
 import { LoadState } from "#components/states/LoadState";
 import { AppText } from "#components/texts/AppText";
 import { getDateRange } from "#domain/common/periods";
-import { summarizeMood } from "#domain/insights/moodStatistics";
+import { combineDayMoods } from "#domain/insights/moodStatistics";
 import { summarizeRecordedDays } from "#domain/insights/recordedDays";
 import { useSharedRecords } from "#hooks/clientDetail/useSharedRecords";
 import { useInsightsDescriptions } from "#hooks/insights/useInsightsDescriptions";
@@ -25,7 +25,7 @@ function RegistrationsSheet({
   const { formatDay } = useFormatters();
   const { describeMood, formatWeek } = useInsightsDescriptions();
   const days = summarizeRecordedDays(registrations, period);
-  const mood = summarizeMood(days.flatMap((day) => day.registrations));
+  const mood = combineDayMoods(days);
   const isWeek = period.dayCount > 1;
   const { startDate } = getDateRange(period);
 

@@ -39,7 +39,7 @@ export function countJournalDays(registrations, endDate) {
   );
 }
 
-/** Returns `{ date, registrations, count, meanMood }` a day, oldest first. */
+/** Returns a result of `summarizeDay` for each day of `period`, oldest first. */
 export function summarizeDays(registrations, period) {
   const daysByDate = new Map(
     summarizeRecordedDays(registrations, period).map((day) => [day.date, day]),

@@ -5,7 +5,7 @@ import { chunk, groupBy, range } from "es-toolkit";
 import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from "#domain/common/calendar";
 import { createPeriod } from "#domain/common/periods";
 import { summarizeDays } from "#domain/insights/insights";
-import { summarizeMood } from "#domain/insights/moodStatistics";
+import { combineDayMoods } from "#domain/insights/moodStatistics";
 import { getWeekday, WEEKDAYS } from "#domain/insights/patterns";
 
 export function getMonth(date) {
@@ -69,7 +69,7 @@ export function buildYearGrid(registrations, lastMonth) {
     const leadingCellCount = WEEKDAYS.indexOf(getWeekday(days[0].date));
     return {
       month,
-      ...summarizeMood(days.flatMap((day) => day.registrations)),
+      ...combineDayMoods(days),
       cells: days.map(({ meanMood }, index) => ({
         column: (leadingCellCount + index) % DAYS_PER_WEEK,
         row: Math.floor((leadingCellCount + index) / DAYS_PER_WEEK),

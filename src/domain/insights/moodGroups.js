@@ -16,8 +16,8 @@ const DISPLAYED_DAY_PARTS = ["morning", "afternoon", "evening", "night"];
 
 const getMood = ({ mood }) => mood;
 
-function createDaySample({ date, registrations }) {
-  return { date, key: getWeekday(date), mood: meanBy(registrations, getMood) };
+function createDaySample({ date, count, moodSum }) {
+  return { date, key: getWeekday(date), mood: moodSum / count };
 }
 
 function createDayPartSamples(recordedDays) {

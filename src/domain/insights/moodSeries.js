@@ -6,7 +6,7 @@ import {
   DAYS_PER_WEEK,
 } from "#domain/common/calendar";
 import { getDateRange } from "#domain/common/periods";
-import { summarizeMood } from "#domain/insights/moodStatistics";
+import { combineDayMoods } from "#domain/insights/moodStatistics";
 import { getWeekday, WEEKDAYS } from "#domain/insights/patterns";
 
 // The smoothing radius grows by one interval for each of these.
@@ -28,7 +28,7 @@ function summarizeWeeks(days, { startDate, dayCount }) {
       date: addDays(startDate, mondayIndex),
       dayIndex: (firstIndex + lastIndex) / 2,
       intervalIndex,
-      ...summarizeMood(weekDays.flatMap((day) => day.registrations)),
+      ...combineDayMoods(weekDays),
     };
   });
 }
@@ -72,21 +72,21 @@ function buildTrendSegments(points, radius) {
  * Returns the data of the mood chart. A `dayIndex` counts from the first day of
  * `period`.
  *
- * - `days`: `{ date, dayIndex, count, meanMood }` for each of `recordedDays`.
+ * - `days`: each of `recordedDays` with its `dayIndex`, without registrations.
  * - `points`: the same or, if `isWeekly`, one for each week from Monday.
  * - `trendSegments`: the smoothed `points`, split at each gap.
  */
 export function buildMoodSeries(recordedDays, period, { isWeekly }) {
   const { dayCount } = period;
   const { startDate } = getDateRange(period);
-  const days = recordedDays.map(({ date, registrations, count, meanMood }) => {
+  const days = recordedDays.map(({ date, count, moodSum, meanMood }) => {
     const dayIndex = countDaysBetween(startDate, date);
     return {
       date,
       dayIndex,
       intervalIndex: dayIndex,
-      registrations,
       count,
+      moodSum,
       meanMood,
     };
   });

@@ -11,9 +11,20 @@ export function roundMean(moodSum, count) {
 
 const getMood = ({ mood }) => mood;
 
+export function sumMoods(registrations) {
+  return sumBy(registrations, getMood);
+}
+
 export function summarizeMood(registrations) {
   const count = registrations.length;
-  return { count, meanMood: roundMean(sumBy(registrations, getMood), count) };
+  return { count, meanMood: roundMean(sumMoods(registrations), count) };
+}
+
+/** Returns `summarizeMood` of the registrations of `days`, from each day's totals. */
+export function combineDayMoods(days) {
+  const count = sumBy(days, (day) => day.count);
+  const moodSum = sumBy(days, (day) => day.moodSum);
+  return { count, meanMood: roundMean(moodSum, count) };
 }
 
 /** Returns the difference of two summaries' `meanMood`, to one decimal. */

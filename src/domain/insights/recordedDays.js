@@ -2,7 +2,7 @@ import { groupBy } from "es-toolkit";
 
 import { filterByPeriod } from "#domain/common/periods";
 import { omitConflictCopies } from "#domain/conflicts/conflictCopies";
-import { summarizeMood } from "#domain/insights/moodStatistics";
+import { roundMean, sumMoods } from "#domain/insights/moodStatistics";
 import { getRegistrationDate } from "#domain/journal/registration";
 
 /** Returns the registrations that count in the figures of `period`. */
@@ -11,13 +11,15 @@ export function selectCountedRegistrations(registrations, period) {
 }
 
 export function summarizeDay(date, registrations = []) {
-  const { count, meanMood } = summarizeMood(registrations);
-  return { date, registrations, count, meanMood };
+  const count = registrations.length;
+  const moodSum = sumMoods(registrations);
+  const meanMood = roundMean(moodSum, count);
+  return { date, registrations, count, moodSum, meanMood };
 }
 
 /**
- * Returns `{ date, registrations, count, meanMood }` for each day of `period`
- * that has a registration, oldest first.
+ * Returns `{ date, registrations, count, moodSum, meanMood }` for each day of
+ * `period` that has a registration, oldest first.
  */
 export function summarizeRecordedDays(registrations, period) {
   const registrationsByDate = groupBy(
