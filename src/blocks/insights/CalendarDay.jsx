@@ -69,7 +69,7 @@ export function CalendarDay({ day, today, describeDay, hint, onPress }) {
 
 const styles = StyleSheet.create({
   // Seven 44 pt columns do not fit a 320 pt screen; a cell is 58 pt high.
-  day: { alignItems: "center", gap: 2, minWidth: 0 },
+  day: { alignItems: "center", flex: 1, gap: 2, minWidth: 0 },
   number: { borderRadius: radii.pill, minWidth: 26 },
   emptyTile: { borderRadius: radii.md, height: TILE_SIZE, width: TILE_SIZE },
   futureTile: { opacity: 0.4 },

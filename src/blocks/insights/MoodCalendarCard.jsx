@@ -67,19 +67,20 @@ export const MoodCalendarCard = memo(function MoodCalendarCard({
         </View>
         {weeks.map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
-            {week.map((day, weekdayIndex) => (
-              <View key={weekdayIndex} style={styles.cell}>
-                {day && (
-                  <CalendarDay
-                    day={day}
-                    today={today}
-                    describeDay={describeDay}
-                    hint={dayHint}
-                    onPress={onDayPress}
-                  />
-                )}
-              </View>
-            ))}
+            {week.map((day, weekdayIndex) =>
+              day ? (
+                <CalendarDay
+                  key={weekdayIndex}
+                  day={day}
+                  today={today}
+                  describeDay={describeDay}
+                  hint={dayHint}
+                  onPress={onDayPress}
+                />
+              ) : (
+                <View key={weekdayIndex} style={styles.cell} />
+              ),
+            )}
           </View>
         ))}
         <AppText variant="caption" color="secondaryText">

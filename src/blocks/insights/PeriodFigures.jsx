@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AssociationsCard } from "#blocks/insights/AssociationsCard";
@@ -11,7 +12,7 @@ import { useDescribeAssociations } from "#hooks/insights/useDescribeAssociations
 import { useInsightsDescriptions } from "#hooks/insights/useInsightsDescriptions";
 
 /** The headline, chart, mean and associations of `insights`, which is not empty. */
-export function PeriodFigures({
+export const PeriodFigures = memo(function PeriodFigures({
   insights,
   activityNames,
   sessionDates,
@@ -55,4 +56,4 @@ export function PeriodFigures({
       )}
     </>
   );
-}
+});

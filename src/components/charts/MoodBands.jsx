@@ -26,17 +26,15 @@ export const MoodBands = memo(function MoodBands() {
         return (
           <View key={moods[0]} style={styles.band}>
             <View style={[styles.axis, { backgroundColor }]}>
-              {moods.map((mood) => (
-                <AppText
-                  key={mood}
-                  variant="caption"
-                  color="onMood"
-                  align="center"
-                  allowFontScaling={false}
-                >
-                  {mood}
-                </AppText>
-              ))}
+              <AppText
+                variant="caption"
+                color="onMood"
+                align="center"
+                allowFontScaling={false}
+                style={styles.axisText}
+              >
+                {moods.join("\n")}
+              </AppText>
             </View>
             <View style={[styles.tint, { backgroundColor, opacity }]} />
           </View>
@@ -54,6 +52,7 @@ const styles = StyleSheet.create({
     marginVertical: 1,
     overflow: "hidden",
   },
-  axis: { justifyContent: "space-around", width: MOOD_AXIS_WIDTH },
+  axis: { justifyContent: "center", width: MOOD_AXIS_WIDTH },
+  axisText: { lineHeight: MOOD_STEP_HEIGHT - 2 },
   tint: { flex: 1 },
 });
