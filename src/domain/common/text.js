@@ -13,7 +13,7 @@ export function createTextSchema(maxLength, tooLongMessage) {
 }
 
 // Bounded, because `normalize` takes quadratic time in a run of combining marks.
-const DECOMPOSED_CHUNK_LENGTH = 64;
+const DECOMPOSED_CHUNK_LENGTH = 512;
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 // Combining marks, Latin letters and apostrophes. Other scripts need no call.
 const FOLDABLE_CHARACTER =

@@ -85,7 +85,7 @@ test("400 kB of combining marks reach `normalize` only in short runs", () => {
   const inputLengths = normalizeSpy.mock.contexts.map(({ length }) => length);
   normalizeSpy.mockRestore();
   expect(text).toBe("a");
-  expect(Math.max(...inputLengths)).toBe(64);
+  expect(Math.max(...inputLengths)).toBe(512);
 });
 
 describe("a preview", () => {
