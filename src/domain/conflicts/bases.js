@@ -2,7 +2,6 @@
 // first, each as `{ saveId, content }`. `saveId` is null for a version that
 // every device can know. The others are this device's earlier saves, any of
 // which may have reached the server without a reply.
-import { isEqual, pick } from "es-toolkit";
 
 const MAX_SAVE_COUNT = 20;
 
@@ -14,17 +13,6 @@ export function getNextBases(openedRecord, content) {
   }
   // A lost reply precedes the offline saves, so the oldest versions stay.
   return [...bases.slice(0, MAX_SAVE_COUNT), { saveId, content }];
-}
-
-/** Returns `bases` with the value in `base` of each text that `record` changed. */
-export function resetEditedTexts({ merge }, bases, { base, record }) {
-  const names = merge.textFields
-    .map((path) => path.split(".")[0])
-    .filter((name) => !isEqual(record[name], base[name]));
-  return bases.map(({ saveId, content }) => ({
-    saveId,
-    content: { ...content, ...pick(base, names) },
-  }));
 }
 
 /** Returns the newest content that both descend from, or undefined. */

@@ -1,10 +1,10 @@
-import { pick } from "es-toolkit";
+import { mapValues, pick } from "es-toolkit";
 
 import { normalizeRecord } from "#domain/collections/normalizeRecord";
 import { keepUnknownFields } from "#domain/collections/unknownFields";
 import { createId } from "#domain/common/ids";
-import { getNextBases, resetEditedTexts } from "#domain/conflicts/bases";
-import { mergeFields } from "#domain/conflicts/mergeFields";
+import { getNextBases } from "#domain/conflicts/bases";
+import { mergeRecords } from "#domain/conflicts/mergeRecords";
 import { createShardedStore } from "#services/collections/createShardedStore";
 import { createSharingState } from "#services/collections/createSharingState";
 import { getContent } from "#services/collections/recordContent";
@@ -72,35 +72,24 @@ export function createLocalCollection({
       : localRecord;
   }
 
-  /** Keeps the changes of an unsynced save that the editor of `record` never saw. */
-  function rebaseEdit(record, storedRecord, base) {
-    const { merged, hasDisplacedText } = mergeFields(
-      {
-        base: getContent(base),
-        local: getContent(record),
-        remote: getContent(storedRecord),
-      },
-      definition.merge,
-    );
-    if (definition.merge?.isValid?.(merged) === false) {
-      return createEdit(record, storedRecord, base);
+  /**
+   * Returns the result of mergeRecords if `storedRecord` is an unsynced save that
+   * the editor of `record` never saw, or else null. A push merges a synced one.
+   */
+  function mergeMissedSave(record, storedRecord, base) {
+    const hasMissedSave =
+      isLive(storedRecord) &&
+      storedRecord.syncState !== "synced" &&
+      !isSameVersion(base, storedRecord);
+    if (!hasMissedSave) {
+      return null;
     }
-    const version = pick(hasDisplacedText ? base : storedRecord, [
-      "revision",
-      "serverSaveIds",
-    ]);
-    const edit = createEdit(
-      { ...merged, ...version },
-      storedRecord,
-      storedRecord,
+    const versions = { base, local: record, remote: storedRecord };
+    return mergeRecords(
+      definition,
+      mapValues(versions, getContent),
+      createId(),
     );
-    // Against the opened texts, the push keeps another device's text as a copy.
-    return hasDisplacedText
-      ? {
-          ...edit,
-          bases: resetEditedTexts(definition, edit.bases, { base, record }),
-        }
-      : edit;
   }
 
   function createSavedRecord(record, storedRecord, base) {
@@ -109,13 +98,16 @@ export function createLocalCollection({
         ? createEdit(record, storedRecord, storedRecord)
         : createLocalRecord(record, storedRecord);
     }
-    const hasMissedSave =
-      isLive(storedRecord) &&
-      storedRecord.syncState !== "synced" &&
-      !isSameVersion(base, storedRecord);
-    return hasMissedSave
-      ? rebaseEdit(record, storedRecord, base)
-      : createEdit(record, storedRecord, base);
+    const merge = mergeMissedSave(record, storedRecord, base);
+    if (!merge) {
+      return createEdit(record, storedRecord, base);
+    }
+    const version = pick(storedRecord, ["revision", "serverSaveIds"]);
+    return createEdit(
+      { ...merge.resolved, ...version },
+      storedRecord,
+      storedRecord,
+    );
   }
 
   /** Returns null for a record that is absent, deleted or not loaded yet. */
@@ -138,6 +130,12 @@ export function createLocalCollection({
    * opened, and can be omitted if that is still the stored one.
    */
   async function save(record, { base } = {}) {
+    const merge =
+      base && mergeMissedSave(record, getStoredRecord(record.id), base);
+    if (merge?.copy) {
+      // The displaced text is on disk before the edit replaces it.
+      await saveMany([merge.copy]);
+    }
     await updateRecords([record.id], (storedRecord) =>
       createSavedRecord(record, storedRecord, base),
     );

@@ -1,3 +1,5 @@
+import { sortBy } from "es-toolkit";
+
 import { pushWithLostReply } from "./support/commitInterceptor.js";
 import {
   createDevicesWithRegistration,
@@ -121,6 +123,31 @@ test("keeps an unsynced unshare that an open editor never saw", async () => {
 
   expect(phone.registrations.getRecords()).toMatchObject([
     { isPrivate: true, mood: 9 },
+  ]);
+});
+
+test("keeps an edit private if an unsynced save shared the entry meanwhile", async () => {
+  const base = await editRecord(phone.registrations, id, { isPrivate: true });
+  await editRecord(phone.registrations, id, { isPrivate: false });
+
+  await phone.registrations.save({ ...base, text: "Secret" }, { base });
+  await syncInOrder(phone, tablet);
+
+  expect(tablet.registrations.getRecords()).toMatchObject([
+    { isPrivate: true, text: "Secret" },
+  ]);
+});
+
+test("keeps an unsynced text that an old draft never saw, as one private copy", async () => {
+  const base = phone.registrations.getRecord(id);
+  await editRecord(phone.registrations, id, { text: "Saved" });
+
+  await phone.registrations.save({ ...base, text: "Draft" }, { base });
+  await syncInOrder(phone, tablet);
+
+  expect(sortBy(tablet.registrations.getRecords(), ["text"])).toMatchObject([
+    { id, text: "Draft" },
+    { conflictOfId: id, text: "Saved", isPrivate: true },
   ]);
 });
 
