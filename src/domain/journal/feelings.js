@@ -1,6 +1,7 @@
 import { partition, uniq } from "es-toolkit";
 
 import { normalizeSearchText } from "#domain/common/text";
+import { DEFAULT_MOODS } from "#domain/transfer/daylio/defaultMoods";
 import {
   createEditedPredicate,
   isFromDaylio,
@@ -102,19 +103,26 @@ export function normalizeFeelings(feelings) {
 
 /**
  * Returns the feelings of each registration. The first of one from Daylio is its
- * mood label, and is omitted unless an edit has put a built-in feeling there.
+ * mood label, and is omitted unless an edit has put another word there.
  */
 function listNamedFeelings(registrations) {
   const [imported, others] = partition(registrations, isFromDaylio);
-  const isEdited = createEditedPredicate(imported);
-  const omitMoodLabel = (registration) =>
-    isEdited(registration) &&
-    BUILT_IN_FEELINGS.includes(registration.feelings[0])
-      ? registration.feelings
-      : registration.feelings.slice(1);
+  const [edited, unedited] = partition(
+    imported,
+    createEditedPredicate(imported),
+  );
+  const moodLabels = new Set([
+    ...DEFAULT_MOODS.map(({ label }) => label),
+    ...unedited.map(({ feelings }) => feelings[0]),
+  ]);
+  const isMoodLabel = (word) =>
+    moodLabels.has(word) && !BUILT_IN_FEELINGS.includes(word);
   return [
     ...others.map(({ feelings }) => feelings),
-    ...imported.map(omitMoodLabel),
+    ...unedited.map(({ feelings }) => feelings.slice(1)),
+    ...edited.map(({ feelings }) =>
+      isMoodLabel(feelings[0]) ? feelings.slice(1) : feelings,
+    ),
   ];
 }
 

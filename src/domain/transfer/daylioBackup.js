@@ -4,7 +4,7 @@ import { z } from "zod";
 import { MS_PER_MINUTE, padNumber } from "#domain/common/calendar";
 import { MAX_UTC_OFFSET_MINUTES } from "#domain/journal/registration";
 import { joinNote } from "#domain/transfer/daylio/convertNoteToText";
-import { DEFAULT_MOODS } from "#domain/transfer/daylio/createCandidates";
+import { DEFAULT_MOODS } from "#domain/transfer/daylio/defaultMoods";
 import { createDate } from "#domain/transfer/daylio/dateTime";
 import { ImportFileError } from "#domain/transfer/importErrors";
 import {

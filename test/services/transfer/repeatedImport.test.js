@@ -2,6 +2,7 @@ import { identity } from "es-toolkit";
 
 import { activitySchema } from "#domain/activities/activities";
 import { COLLECTION_DEFINITIONS } from "#domain/collections/collectionDefinitions";
+import { markUndeleted } from "#domain/conflicts/conflictCopies";
 import { countFeelings } from "#domain/journal/feelings";
 import { createLocalCollection } from "#services/collections/createLocalCollection";
 import {
@@ -212,6 +213,23 @@ describe("a journal with old and new imports", () => {
       "Older",
       "Own shared",
     ]);
+  });
+
+  test("sharing skips an entry that returned after its deletion", async () => {
+    await journal.registrations.save(markUndeleted(journal.findRecord("New")));
+
+    await journal.setPrivacy(false);
+
+    expect(journal.findRecord("New").isPrivate).toBe(true);
+  });
+
+  test("counts a typed feeling that replaced the mood label", async () => {
+    await journal.editRecord("Edited", { feelings: ["homesick"] });
+
+    expect(countFeelings(journal.registrations.getRecords())).toContainEqual({
+      feeling: "homesick",
+      count: 1,
+    });
   });
 
   test("making it private includes edited entries", async () => {

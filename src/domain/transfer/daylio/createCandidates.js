@@ -11,17 +11,10 @@ import {
   MAX_SITUATION_LENGTH,
   MAX_TEXT_LENGTH,
 } from "#domain/journal/registration";
+import { DEFAULT_MOODS } from "#domain/transfer/daylio/defaultMoods";
 import { createPartId } from "#domain/transfer/daylio/importedRegistrations";
 
 export const ACTIVITY_SEPARATOR = ", ";
-/** Daylio's five levels, best first. */
-export const DEFAULT_MOODS = [
-  { label: "rad", mood: 10 },
-  { label: "good", mood: 8 },
-  { label: "meh", mood: 6 },
-  { label: "bad", mood: 4 },
-  { label: "awful", mood: 2 },
-];
 
 /** Returns an index after whitespace, or else between two code points. */
 function findSplitIndex(text, maxLength) {

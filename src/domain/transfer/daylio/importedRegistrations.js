@@ -1,6 +1,8 @@
 // A registration from Daylio is recognised by its id: a hexadecimal entry id,
 // then the index of the part.
-import { countBy } from "es-toolkit";
+import { countBy, partition } from "es-toolkit";
+
+import { isUndeleted } from "#domain/conflicts/conflictCopies";
 
 export const ENTRY_ID_LENGTH = 32;
 /** An entry id starts with this many digits of a digest of its local minute. */
@@ -38,16 +40,19 @@ export function createEditedPredicate(imported) {
 
 /**
  * Splits a journal's registrations from Daylio into `shared`, `shareable`
- * (private and unedited) and `withheld` (private and edited).
+ * (private and unedited) and `withheld` (private, and edited or once deleted).
  */
 export function partitionDaylioImport(registrations) {
   const imported = registrations.filter(isFromDaylio);
   const isEdited = createEditedPredicate(imported);
-  const privateRegistrations = imported.filter(({ isPrivate }) => isPrivate);
+  const [withheld, shareable] = partition(
+    imported.filter(({ isPrivate }) => isPrivate),
+    (record) => isEdited(record) || isUndeleted(record),
+  );
   return {
     count: imported.length,
     shared: imported.filter(({ isPrivate }) => !isPrivate),
-    shareable: privateRegistrations.filter((record) => !isEdited(record)),
-    withheld: privateRegistrations.filter(isEdited),
+    shareable,
+    withheld,
   };
 }
