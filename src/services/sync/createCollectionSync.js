@@ -47,6 +47,7 @@ export function createCollectionSync({
   );
   const counter = createCounterTracker({ remote, cursor, scheduler });
   let shouldPushFailed = false;
+  let shouldRetryLoad = false;
   let hasCounterRegressed = false;
   let unsubscribeFromConfig = null;
 
@@ -87,8 +88,11 @@ export function createCollectionSync({
   }
 
   function loadLocalState() {
-    const isLoading = collection.store.getState().status === "loading";
-    return Promise.all([cursor.load(), isLoading && collection.load()]);
+    // A failed load publishes a state, which can request the next run.
+    const shouldLoad =
+      shouldRetryLoad || collection.store.getState().status === "loading";
+    shouldRetryLoad = false;
+    return Promise.all([cursor.load(), shouldLoad && collection.load()]);
   }
 
   async function reconcileIfRestored() {
@@ -164,6 +168,7 @@ export function createCollectionSync({
 
   function syncNow() {
     shouldPushFailed = true;
+    shouldRetryLoad = true;
     counter.invalidate();
     appConfig?.invalidate();
     return scheduler.requestRun();

@@ -171,3 +171,14 @@ test("pulls nothing for a launch with nothing new, nor for its own save", async 
   fetchSpy.mockRestore();
   sendSpy.mockRestore();
 });
+
+test("a manual sync retries a storage read that failed at launch", async () => {
+  const { phone, id } = await createDevicesWithRegistration(createMemoryServer);
+  phone.keyValueStorage.beforeRead = throwStorageError;
+  await phone.restart();
+  phone.keyValueStorage.beforeRead = null;
+
+  await syncInOrder(phone);
+
+  expect(phone.registrations.getRecords()).toMatchObject([{ id }]);
+});
