@@ -6,14 +6,16 @@ import { Stack } from "#components/containers/Stack";
 import { Notice } from "#components/feedback/Notice";
 import { ProgressBar } from "#components/feedback/ProgressBar";
 import { AppText } from "#components/texts/AppText";
+import { useClientServices } from "#hooks/app/useClientServices";
 import { useCollection } from "#hooks/collections/useCollection";
-import { useJournalSync } from "#hooks/journal/useJournalSync";
+import { useSyncProgress } from "#hooks/collections/useSyncProgress";
 
 /** Shows the status of the journal's first pull, until it completes. */
 export function FirstSyncNotice() {
   const { t } = useTranslation("journal");
   const { status, retry } = useCollection("registrations").firstPull;
-  const { pullProgress } = useJournalSync();
+  const { collections } = useClientServices();
+  const { pullProgress } = useSyncProgress(collections.registrations);
 
   if (status === "ready") {
     return null;
