@@ -24,6 +24,9 @@ export function useSetBookmark(articleId) {
             userId,
             articleId,
             savedAt: clock.getInstant(),
+            // A tombstone's revision, without which a later removal would conflict.
+            revision:
+              collections.bookmarks.getStoredRecord(articleId)?.revision,
           })
         : collections.bookmarks.remove(articleId),
   });

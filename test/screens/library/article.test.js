@@ -148,3 +148,12 @@ describe("translations", () => {
     expect(dutchApp.getByText("Lantaarns")).toBeVisible();
   });
 });
+
+test("an article that has not been pulled yet is not reported as removed", async () => {
+  const app = await renderScreen(ROUTES.ARTICLE, {
+    params: { articleId: "walk" },
+    records: { articles: null },
+  });
+
+  expect(await app.findByText("Not downloaded yet")).toBeVisible();
+});

@@ -101,3 +101,26 @@ test("a bookmark that cannot be stored says so", async () => {
   expect(await app.findByText(/could not be stored/)).toBeVisible();
   expect(app.queryByText("Saved for later")).toBeNull();
 });
+
+test("a bookmark that is removed, added and removed again keeps its server revision", async () => {
+  const app = await renderWithArticles(ROUTES.ARTICLE, {
+    params: PARAMS,
+    records: {
+      bookmarks: [
+        buildBookmark({ id: "client" }, { id: "lanterns", ...PARAMS }),
+      ],
+    },
+  });
+  const { bookmarks } = app.getClientServices().collections;
+
+  await pressBookmark(app, "Saved for later");
+  await pressBookmark(app, "Save for later");
+  await pressBookmark(app, "Saved for later");
+
+  await waitUntil(() =>
+    expect(bookmarks.getStoredRecord("lanterns")).toMatchObject({
+      isDeleted: true,
+      revision: 1,
+    }),
+  );
+});
