@@ -58,17 +58,27 @@ export function useDraftForm({
   });
   // A keyboard can commit an autocorrection during the closing transition.
   const isClosedRef = useRef(false);
+  // The `draftId` of values that are stored as no draft.
+  const unstoredIdRef = useRef(null);
   const form = useSchemaForm({
     ...formOptions,
     defaultValues: restoredValues ?? defaultValues,
-    onSubmit: (output) =>
-      onSubmit(output, drafts.getDraft(draftKey)?.id ?? createId()),
+    onSubmit: handleSubmit,
   });
+
+  function handleSubmit(output) {
+    unstoredIdRef.current ??= createId();
+    return onSubmit(
+      output,
+      drafts.getDraft(draftKey)?.id ?? unstoredIdRef.current,
+    );
+  }
 
   const storeValues = useEffectEvent((values) => {
     if (isClosedRef.current) {
       return;
     }
+    unstoredIdRef.current = null;
     const draft = isEqual(values, defaultValues) ? null : toDraft(values);
     if (draft) {
       drafts.saveDraft(draftKey, { ...draft, id: createId() });

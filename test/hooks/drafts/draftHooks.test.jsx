@@ -89,6 +89,17 @@ describe("useDraftForm", () => {
     expect(onSubmit).toHaveBeenCalledWith(expect.anything(), "first");
   });
 
+  test("submits an unedited form twice with one id", async () => {
+    const onSubmit = jest.fn();
+    const result = renderForm({ onSubmit });
+
+    await act(() => result.current.form.handleSubmit());
+    await act(() => result.current.form.handleSubmit());
+
+    const [[, firstId], [, secondId]] = onSubmit.mock.calls;
+    expect(secondId).toBe(firstId);
+  });
+
   test("removeUnchangedDraft keeps an edit made after the submit", async () => {
     drafts.saveDraft(DRAFT_KEY, { id: "first", values: { title: "Walk" } });
     const result = renderForm();
