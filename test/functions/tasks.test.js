@@ -186,6 +186,17 @@ describe("editAssignedTask", () => {
     });
   });
 
+  test("applies a correction of an edit whose reply was lost", async () => {
+    await editTask({ title: "Strol", dueTime: "09:00", steps: [COAT] });
+
+    await editTask({ title: "Stroll" });
+
+    expect(await readData(taskPath)).toMatchObject({
+      ...VALUES,
+      title: "Stroll",
+    });
+  });
+
   test("does not restore a step that the client removed", async () => {
     await firestore.doc(taskPath).update({ steps: [] });
 

@@ -1,5 +1,5 @@
-// `base` is what the therapist's editor opened, `edited` is what it holds, and
-// `task` is the stored document, with the client's changes.
+// `base` is what the therapist last assigned, `edited` is what their editor holds,
+// and `task` is the stored document, with the client's changes.
 import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 
@@ -65,8 +65,11 @@ function getPastSchedules(task, timing, today) {
 }
 
 /** Returns `document` with the edit. Preserves the client's `done` values and texts. */
-export function applyTherapistEdit(document, { base, edited, today }, now) {
+export function applyTherapistEdit(document, edit, now) {
+  const { edited, today } = edit;
   const task = { ...FORMAT_1_DEFAULTS, ...document };
+  // `edit.base` is stale after a save whose reply was lost.
+  const base = task.assignment ?? edit.base;
   const isTimingEdited = !isEqual(getTiming(base), getTiming(edited));
   const timing = getTiming(isTimingEdited ? edited : task);
   const steps = mergeSteps({ task, base, edited });
