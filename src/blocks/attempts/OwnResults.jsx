@@ -8,15 +8,20 @@ import { Card } from "#components/containers/Card";
 import { Stack } from "#components/containers/Stack";
 import { AppText } from "#components/texts/AppText";
 import { listOccurrences } from "#domain/tasks/taskSeries";
+import { useRemoveAttemptDrafts } from "#hooks/attempts/useAttemptForm";
 import { useTaskService } from "#hooks/tasks/useTasks";
 
 /** A client's answers in `series`, which they can delete one by one. */
 export function OwnResults({ series }) {
   const { t } = useTranslation("attempts");
   const service = useTaskService();
+  const removeAttemptDrafts = useRemoveAttemptDrafts();
   const [attemptToRemove, setAttemptToRemove] = useState(null);
   const removeMutation = useMutation({
-    mutationFn: () => service.removeAttempt(series.task.id, attemptToRemove),
+    async mutationFn() {
+      await service.removeAttempt(series.task.id, attemptToRemove);
+      removeAttemptDrafts(series.task, attemptToRemove);
+    },
   });
   const occurrences = listOccurrences(series);
 

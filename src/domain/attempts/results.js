@@ -1,5 +1,6 @@
 import { meanBy, memoize, partition, sortBy } from "es-toolkit";
 
+import { toDeviceDate } from "#domain/common/calendar";
 import { getRecentRange } from "#domain/tasks/schedule";
 import { getTaskKind } from "#domain/tasks/taskKinds";
 
@@ -23,7 +24,7 @@ export function listAttempts(occurrences) {
 
 /**
  * Returns the planned attempt of the TaskItem `item` as `current`, and the latest
- * one of another recent date as `earlier`. Either can be undefined.
+ * recently planned one of another date as `earlier`. Either can be undefined.
  */
 export function findPlannedAttempts(attempts, item, today) {
   const [own, others] = partition(
@@ -35,7 +36,9 @@ export function findPlannedAttempts(attempts, item, today) {
   const { startDate } = getRecentRange(today);
   return {
     current: own.at(-1),
-    earlier: others.filter(({ date }) => date >= startDate).at(-1),
+    earlier: others
+      .filter(({ recordedAt }) => toDeviceDate(recordedAt) >= startDate)
+      .at(-1),
   };
 }
 

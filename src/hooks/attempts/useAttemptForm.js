@@ -21,8 +21,9 @@ const FIELDS_BY_STATUS = {
   skipped: ["outcome"],
 };
 
-function getDraftKey({ seriesId }, status) {
-  return `attempt/${seriesId}/${status}`;
+function getDraftKeyPrefix({ seriesId }, plannedAttempt) {
+  const prefix = `attempt/${seriesId}/`;
+  return plannedAttempt ? `${prefix}${plannedAttempt.id}/` : prefix;
 }
 
 /**
@@ -38,6 +39,7 @@ export function useAttemptForm({
 }) {
   const service = useTaskService();
   const reportError = useReportError();
+  const removeAttemptDrafts = useRemoveAttemptDrafts();
   const [defaultValues] = useState(() =>
     plannedAttempt
       ? pick(plannedAttempt, VALUE_NAMES)
@@ -49,7 +51,7 @@ export function useAttemptForm({
     onError: handleError,
   });
   const { form, closeDraft } = useDraftForm({
-    draftKey: getDraftKey(item, status),
+    draftKey: getDraftKeyPrefix(item, plannedAttempt) + status,
     schema: attemptValuesSchema,
     defaultValues,
     toDraft: (values) => ({ values: pick(values, FIELDS_BY_STATUS[status]) }),
@@ -59,6 +61,9 @@ export function useAttemptForm({
   function handleSaved() {
     Keyboard.dismiss();
     closeDraft();
+    if (plannedAttempt) {
+      removeAttemptDrafts(item, plannedAttempt);
+    }
     onSaved?.();
   }
 
@@ -71,11 +76,9 @@ export function useAttemptForm({
   return { form, mutation };
 }
 
-/** Returns a function that removes the unsaved attempts of a task. */
+/** Returns a function that removes the drafts of a task, or of one of its attempts. */
 export function useRemoveAttemptDrafts() {
   const { drafts } = useUserServices();
-  return (task) =>
-    Object.keys(FIELDS_BY_STATUS).forEach((status) =>
-      drafts.removeDraft(getDraftKey(task, status)),
-    );
+  return (task, plannedAttempt) =>
+    drafts.removeDraftsByPrefix(getDraftKeyPrefix(task, plannedAttempt));
 }

@@ -78,6 +78,11 @@ export function createDraftStore({ storage, reportError }) {
     return writeMutex.runExclusive(writeChanges);
   }
 
+  function removeDraftsByPrefix(keyPrefix) {
+    const keys = listKeys().filter((key) => key.startsWith(keyPrefix));
+    return Promise.all(keys.map(removeDraft));
+  }
+
   /** Removes the draft under `key` only if its `id` is still `draftId`. */
   async function removeUnchangedDraft(key, draftId) {
     if (getDraft(key)?.id === draftId) {
@@ -92,6 +97,7 @@ export function createDraftStore({ storage, reportError }) {
     getDraft,
     saveDraft,
     removeDraft,
+    removeDraftsByPrefix,
     removeUnchangedDraft,
     countDrafts: () => listKeys().length,
     waitForWrites: () => writeMutex.runExclusive(() => {}),

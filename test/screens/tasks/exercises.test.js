@@ -1,4 +1,5 @@
 import { ROUTES } from "#constants/routes";
+import { toInstant } from "#domain/common/calendar";
 
 import { renderAtTime } from "../../support/app/renderAtTime.js";
 import { waitUntil } from "../../support/common/waitUntil.js";
@@ -140,6 +141,47 @@ test("yesterday's prediction can be answered today", async () => {
 
   await waitUntil(() => expect(app.getByLabelText("Yesterday")).toBeChecked());
   expect(app.getByLabelText("Today")).not.toBeChecked();
+});
+
+test("a weekly exercise's late prediction can be answered in the next week", async () => {
+  const task = { ...ACTIVITY, dueDate: "2027-02-03", repeat: "weekly" };
+  const recordedAt = toInstant("2027-02-09", "19:00");
+  const attempts = [buildAttempt({ status: "planned", recordedAt })];
+
+  const app = await renderTaskPage(task, {
+    taskOccurrences: [buildOccurrence(task, task.dueDate, { attempts })],
+  });
+
+  expect(await app.findByText("Add how it went")).toBeVisible();
+});
+
+test("an unsaved outcome stays with its own attempt", async () => {
+  const app = await renderTaskPage(ACTIVITY, {
+    taskOccurrences: ["2027-02-09", "2027-02-10"].map((date) =>
+      buildOccurrence(ACTIVITY, date, {
+        attempts: [buildAttempt({ status: "planned" })],
+      }),
+    ),
+  });
+  await app.press("7 of 10", "radio");
+
+  await app.press("Add how it went");
+
+  expect(app.getByRole("radio", { name: "7 of 10" })).not.toBeChecked();
+});
+
+test("an attempt that did not happen leaves no draft of its outcome", async () => {
+  const app = await renderTaskPage(ACTIVITY);
+  await app.press("Start");
+  await app.findByText("Finish");
+  await app.press("7 of 10", "radio");
+
+  await app.press("It didn't happen");
+  await app.press("Save");
+
+  await waitUntil(() =>
+    expect(app.getUserServices().drafts.countDrafts()).toBe(0),
+  );
 });
 
 test("a new task can start as an article, which ticks it once it is read", async () => {
