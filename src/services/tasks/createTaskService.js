@@ -98,7 +98,10 @@ export function createTaskService(dependencies) {
       await writer.updateOccurrence(task, date, ({ attempts }) => ({
         attempts: addAttempt(attempts, record, plannedAttempt?.id),
       }));
-      if (attempt.status === "done") {
+      if (task.assignedBy && task.status === "done") {
+        // A therapist's queries find a finished task only by its `updatedAt`.
+        await writer.saveTask(task, { ...task, updatedAt: recordedAt });
+      } else if (attempt.status === "done") {
         await changeProgress(
           requireSeries(task.id),
           isRoutine(task) ? date : null,

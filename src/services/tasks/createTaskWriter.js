@@ -81,7 +81,14 @@ export function createTaskWriter({ collections, clock }) {
     );
     await taskOccurrences.removeMany(listOccurrences(series));
     if (task.assignedBy) {
-      await tasks.save(markRemoved(restoreAssignedTexts(task), now));
+      await tasks.save({
+        ...markRemoved(restoreAssignedTexts(task), now),
+        // A completion keeps a withdrawn task visible, and `removedBy` is final.
+        ...(task.removedBy === "therapist" && {
+          status: "open",
+          completedAt: null,
+        }),
+      });
     } else {
       await tasks.remove(task.id);
     }

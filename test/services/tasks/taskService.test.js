@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
 
-import { toInstant } from "#domain/common/calendar";
+import { toDeviceDate, toInstant } from "#domain/common/calendar";
 import { listAttempts } from "#domain/attempts/results";
 import { getCompletionTime } from "#domain/tasks/occurrence";
-import { listOccurrences } from "#domain/tasks/taskSeries";
+import { isVisibleToOwner, listOccurrences } from "#domain/tasks/taskSeries";
 
 import {
   buildAttempt,
@@ -157,6 +157,21 @@ describe("a removal", () => {
     expect(collections.taskOccurrences.getRecords()).toEqual([]);
   });
 
+  test("hides a finished task that the therapist withdrew", async () => {
+    const { service, getSeries } = await createFixture({
+      ...markAssigned(
+        buildTask({ id: "walk", status: "done", completedAt: NOW }),
+      ),
+      isHidden: true,
+      removedBy: "therapist",
+      removedAt: NOW,
+    });
+
+    await service.removeTask("walk");
+
+    expect(isVisibleToOwner(getSeries())).toBe(false);
+  });
+
   test("leaves an assigned task for the therapist, without the client's words", async () => {
     const task = markAssigned(buildTask({ id: "walk" }));
     const { service, editTask, getSeries } = await createFixture(task);
@@ -200,6 +215,26 @@ describe("an attempt", () => {
 
     expect(listDoneDates()).toEqual([]);
     expect(listReminders()[0].id).toBe("walk@2027-02-11");
+  });
+
+  test("of a finished, assigned task renews the task's updatedAt", async () => {
+    const completedAt = toInstant("2027-01-04", "12:00");
+    const { service, getSeries, getAttempts } = await createFixture(
+      markAssigned(
+        buildTask({
+          id: "walk",
+          status: "done",
+          completedAt,
+          updatedAt: completedAt,
+        }),
+      ),
+    );
+
+    await service.saveAttempt(TASK, buildAttempt());
+
+    const { task } = getSeries();
+    expect(task.completedAt).toBe(completedAt);
+    expect(toDeviceDate(task.updatedAt)).toBe(getAttempts()[0].date);
   });
 
   test("is stored once if it is saved twice", async () => {
