@@ -80,12 +80,14 @@ export function TaskScheduleFields({ form }) {
   }
 
   function handleRepeatChange(newRepeat) {
-    if (newRepeat !== "none") {
-      deriveDate(form.getFieldValue("dueTime"));
-    } else if (isRepeating && form.getFieldValue("dueDate") < today) {
-      // A routine's `dueDate` is its start, which would make a one-off task
-      // overdue.
+    const willRepeat = newRepeat !== "none";
+    const dueDate = form.getFieldValue("dueDate");
+    if (willRepeat !== isRepeating && dueDate !== null && dueDate < today) {
+      // A past `dueDate` would make a one-off task overdue, or give a new routine
+      // missed days.
       form.setFieldValue("dueDate", today);
+    } else if (willRepeat) {
+      deriveDate(form.getFieldValue("dueTime"));
     }
     form.setFieldValue("repeat", newRepeat);
   }

@@ -73,6 +73,12 @@ export function findScheduledDate(schedule, fromDate) {
   return null;
 }
 
+/** Uses the schedule that applied on `date`, so an edit makes no past day due. */
+function isStillDue(task, date, today) {
+  const nextDate = addDays(date, getIntervalDays(getScheduleOn(task, date)));
+  return isScheduledOn(task, date) && date <= today && today < nextDate;
+}
+
 /**
  * Returns the date for which the routine `task` is due at the instant `now`, or
  * null. A weekly or biweekly routine stays due until its next date.
@@ -92,7 +98,7 @@ export function getCurrentDate(task, now) {
   const hasEnded = task.endDate !== null && task.endDate < today;
   const intervalStart = addDays(today, 1 - getIntervalDays(task));
   const date = findScheduledDate(task, intervalStart);
-  return date && date <= today && !hasEnded ? date : null;
+  return date && !hasEnded && isStillDue(task, date, today) ? date : null;
 }
 
 /** Returns the `pastSchedules` of `task` once it has the schedule of `values`. */

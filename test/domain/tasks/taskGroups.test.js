@@ -1,4 +1,5 @@
 import { toInstant } from "#domain/common/calendar";
+import { getSchedule } from "#domain/tasks/schedule";
 import { groupTaskItems, selectTodayItems } from "#domain/tasks/taskGroups";
 import { getCurrentItem } from "#domain/tasks/taskItems";
 
@@ -148,4 +149,12 @@ test("at 00:30 the page of a routine that was done yesterday is today's", () => 
   const series = buildSeries(routine, [buildCompletion(routine, "2027-02-09")]);
 
   expect(getCurrentItem(series, toInstant(today, "00:30")).date).toBe(today);
+});
+
+test("a daily routine that turns weekly is not due for a missed day", () => {
+  const routine = buildRoutine();
+  const pastSchedules = [{ ...getSchedule(routine), replacedOn: today }];
+  const series = buildSeries({ ...routine, repeat: "weekly", pastSchedules });
+
+  expect(getCurrentItem(series, now).date).toBe("2027-02-15");
 });

@@ -3,6 +3,7 @@ import { range } from "es-toolkit";
 import { State } from "react-native-gesture-handler";
 
 import { ROUTES } from "#constants/routes";
+import { toDeviceDate } from "#domain/common/calendar";
 
 import { buildConnection } from "../../support/app/offlineAccounts.js";
 import { renderScreen } from "../../support/app/renderScreen.jsx";
@@ -182,6 +183,20 @@ test("saving a task that was withdrawn meanwhile keeps it as the client's own", 
   await waitUntil(() =>
     expect(app.listRecords("tasks")).toMatchObject([
       { title: "Run", assignedBy: null },
+    ]),
+  );
+});
+
+test("an overdue task that gets a repeat starts today", async () => {
+  const app = await renderEditor({ ...TASK, dueDate: "2026-01-05" });
+  const today = toDeviceDate(app.adapters.clock.getTime());
+
+  await app.press("Daily", "radio");
+  await app.press("Save");
+
+  await waitUntil(() =>
+    expect(app.listRecords("tasks")).toMatchObject([
+      { repeat: "daily", dueDate: today },
     ]),
   );
 });
