@@ -144,6 +144,10 @@ describe("with records of every kind", () => {
     expect(html).not.toMatch(/Private aim|7 of 27/);
   });
 
+  test("the PDF says that an exercise's count is of rated attempts", async () => {
+    expect(await printReport()).toContain("Rated 1 time.");
+  });
+
   test("the PDF's switches add private records and remove the lessons", async () => {
     const html = await printReport(
       "Include “Only for me”",
