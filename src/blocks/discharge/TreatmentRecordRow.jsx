@@ -17,7 +17,7 @@ function TreatmentRecordSheet({ connection, onShared, onClose }) {
   const shareMutation = useShareTreatmentRecord(connection, {
     includesPrivateNotes,
     colors: themes.light.colors,
-    onSuccess: onShared,
+    onShared,
   });
 
   return (

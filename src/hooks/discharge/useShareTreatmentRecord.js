@@ -9,17 +9,19 @@ import { useUserServices } from "#hooks/app/useUserServices";
 import { useDescribeRatings } from "#hooks/attempts/useDescribeRatings";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { useHomeworkLabels } from "#hooks/tasks/useHomeworkLabels";
+import { useShareFile } from "#hooks/transfer/useShareFile";
 import { fetchTreatmentRecord } from "#services/discharge/fetchTreatmentRecord";
-import { printReport } from "#services/report/shareReport";
+import { printReport } from "#services/report/printReport";
 
 /** Returns the mutation that shares the treatment record of `connection` as a PDF. */
 export function useShareTreatmentRecord(
   connection,
-  { includesPrivateNotes, colors, onSuccess },
+  { includesPrivateNotes, colors, onShared },
 ) {
   const { t, i18n } = useTranslation("discharge");
   const { adapters } = useAppServices();
   const services = useUserServices();
+  const shareFile = useShareFile();
   const context = {
     t,
     language: i18n.language,
@@ -44,8 +46,10 @@ export function useShareTreatmentRecord(
       fileName: t("record.fileName", { date: toDeviceDate(now) }),
     });
     services.connectionFiles.addFile(connection.id, uri);
-    await adapters.sharing.shareFile(uri, "application/pdf");
+    if (await shareFile(uri, "application/pdf")) {
+      onShared();
+    }
   }
 
-  return useMutation({ mutationFn: shareRecord, onSuccess });
+  return useMutation({ mutationFn: shareRecord });
 }

@@ -12,7 +12,8 @@ import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
 import { useFormatters } from "#hooks/locale/useFormatters";
 import { useProfile } from "#hooks/account/useProfile";
 import { useDescribeLessons } from "#hooks/progress/useDescribeLessons";
-import { shareReport } from "#services/report/shareReport";
+import { useShareFile } from "#hooks/transfer/useShareFile";
+import { printReport } from "#services/report/printReport";
 
 /**
  * Returns a mutation of `{ registrations, options, progress }` that shares the
@@ -21,6 +22,7 @@ import { shareReport } from "#services/report/shareReport";
 export function useShareReport(palette) {
   const { t, i18n } = useTranslation("report");
   const { adapters } = useAppServices();
+  const shareFile = useShareFile();
   const [{ displayName }] = useProfile();
   const activityNames = useActivityNames();
   const context = {
@@ -38,11 +40,13 @@ export function useShareReport(palette) {
     ...useInsightsDescriptions(),
   };
 
-  return useMutation({
-    mutationFn: ({ registrations, options, progress }) =>
-      shareReport(adapters, {
-        html: renderReport(registrations, options, context, progress),
-        fileName: t("fileName", options),
-      }),
-  });
+  async function shareReport({ registrations, options, progress }) {
+    const uri = await printReport(adapters, {
+      html: renderReport(registrations, options, context, progress),
+      fileName: t("fileName", options),
+    });
+    await shareFile(uri, "application/pdf");
+  }
+
+  return useMutation({ mutationFn: shareReport });
 }

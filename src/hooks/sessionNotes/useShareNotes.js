@@ -3,12 +3,14 @@ import { useMutation } from "@tanstack/react-query";
 import { createId } from "#domain/common/ids";
 import { useAppServices } from "#hooks/app/useAppServices";
 import { useUserServices } from "#hooks/app/useUserServices";
+import { useShareFile } from "#hooks/transfer/useShareFile";
 import { writeTextFile } from "#services/transfer/shareFile";
 
 /** Returns a mutation that shares a result of useNotesFile. */
 export function useShareNotes(connectionId) {
-  const { fileSystem, sharing } = useAppServices().adapters;
+  const { fileSystem } = useAppServices().adapters;
   const { connectionFiles } = useUserServices();
+  const shareFile = useShareFile();
 
   async function shareNotes(file) {
     // Two clients' notes of one day have the same `fileName`, and the receiving
@@ -16,7 +18,7 @@ export function useShareNotes(connectionId) {
     const directoryName = createId();
     const uri = await writeTextFile(fileSystem, { ...file, directoryName });
     connectionFiles.addFile(connectionId, uri);
-    await sharing.shareFile(uri, "text/plain");
+    await shareFile(uri, "text/plain");
   }
 
   return useMutation({ mutationFn: shareNotes });

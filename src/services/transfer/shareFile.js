@@ -27,10 +27,3 @@ export async function writeTextFile(
   }
   return uri;
 }
-
-export async function shareTextFile(
-  { fileSystem, sharing },
-  { mimeType, ...file },
-) {
-  await sharing.shareFile(await writeTextFile(fileSystem, file), mimeType);
-}

@@ -1,5 +1,9 @@
+import { fireEvent } from "@testing-library/react-native";
+
 import { createConnectedUsers } from "../../support/account/accounts.js";
 import { launchApp } from "../../support/app/launchApp.jsx";
+import { getAppServices } from "../../support/app/launchRoute.js";
+import { waitUntil } from "../../support/common/waitUntil.js";
 import { openClientDetail } from "../../support/connections/connections.js";
 import { writeDocument } from "../../support/firebase/adminFirestore.js";
 import { writeSyncedRecords } from "../../support/firebase/syncedRecords.js";
@@ -9,6 +13,7 @@ import {
   writeServerNote,
   writeSession,
 } from "../../support/sessions/sessions.js";
+import { lockApp } from "../../support/settings/settings.js";
 
 function writePrivateNote({ client, therapist }, connectionId, text) {
   return writeDocument(`users/${therapist.id}/privateNotes/${connectionId}`, {
@@ -64,3 +69,39 @@ test("the record holds what is shared, and private notes only when they are chos
   expect(fullRecord).toContain("A hunch");
   expect(fullRecord).not.toMatch(/A private goal|An earlier treatment/);
 });
+
+test.each([
+  ["the app has locked", lockApp],
+  [
+    "its sheet was closed",
+    (app) => fireEvent.press(app.getAllByLabelText("Close")[0]),
+  ],
+])(
+  "a record that is printed after %s opens no share sheet",
+  async (_, interrupt) => {
+    const { therapist } = await createConnectedUsers();
+    const app = await launchApp({ account: therapist });
+    const { printer, sharing, fileSystem } = app.adapters;
+    const printToFile = printer.printToFile.getMockImplementation();
+    let finishPrinting;
+    printer.printToFile.mockImplementation(async (html) => {
+      await new Promise((resolve) => (finishPrinting = resolve));
+      return printToFile(html);
+    });
+    await openClientDetail(app);
+    await app.press("Treatment record");
+    await app.press("Share PDF");
+    await waitUntil(() => expect(printer.printToFile).toHaveBeenCalled());
+
+    await interrupt(app);
+    finishPrinting();
+
+    const { queryClient } =
+      getAppServices(app).account.store.getState().userServices;
+    await waitUntil(() => {
+      expect(fileSystem.listUris()).toHaveLength(1);
+      expect(queryClient.isMutating()).toBe(0);
+    });
+    expect(sharing.shareFile).not.toHaveBeenCalled();
+  },
+);

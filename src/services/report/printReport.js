@@ -12,8 +12,3 @@ export async function printReport(
   await fileSystem.moveFile(printedUri, uri);
   return uri;
 }
-
-export async function shareReport(adapters, report) {
-  const uri = await printReport(adapters, report);
-  await adapters.sharing.shareFile(uri, "application/pdf");
-}
