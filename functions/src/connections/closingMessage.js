@@ -20,8 +20,10 @@ export function writeClosingMessage(transaction, connection, { id, body }) {
     attachmentId: null,
     sentAt: FieldValue.serverTimestamp(),
   });
-  // The ending's notice shows this count, and must not wait for the trigger.
   transaction.update(connection.ref, {
+    // Confirms the delivery to a therapist who can no longer read the chat.
+    closingMessageId: id,
+    // The ending's notice shows this count, and must not wait for the trigger.
     [`unreadCounts.${connection.get("clientId")}`]: FieldValue.increment(1),
   });
 }

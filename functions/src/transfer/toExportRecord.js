@@ -2,6 +2,7 @@ import { mapValues, omit } from "es-toolkit/object";
 import { Timestamp } from "firebase-admin/firestore";
 
 const INTERNAL_FIELDS = [
+  "closingMessageId",
   "deviceId",
   "hasEndingNotice",
   "hasMessage",

@@ -3,10 +3,14 @@ import { useEffect, useRef } from "react";
 import { findNewlyEndedConnections } from "#domain/connections/connection";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnections } from "#hooks/connections/useConnections";
+import { getChatDraftKey } from "#services/chat/chatDrafts";
 
-/** Removes a therapist's copies of a connection's files when it ends. */
+/**
+ * When a connection ends, removes a therapist's copies of its files, and the draft
+ * of its delivered closing message.
+ */
 export function useEndedConnectionCleanup() {
-  const { connectionFiles } = useUserServices();
+  const { connectionFiles, drafts } = useUserServices();
   const { data: connections, status } = useConnections();
   const previousRef = useRef(connections);
 
@@ -18,5 +22,13 @@ export function useEndedConnectionCleanup() {
     const endings = findNewlyEndedConnections(previousRef.current, connections);
     previousRef.current = connections;
     endings.forEach(({ id }) => connectionFiles.removeFiles(id));
-  }, [connectionFiles, connections, status]);
+    for (const { id, closingMessageId } of connections) {
+      if (closingMessageId) {
+        drafts.removeUnchangedDraft(
+          getChatDraftKey("text", id),
+          closingMessageId,
+        );
+      }
+    }
+  }, [connectionFiles, drafts, connections, status]);
 }

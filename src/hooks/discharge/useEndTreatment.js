@@ -20,19 +20,13 @@ export function useClosingMessage(connectionId) {
  */
 export function useEndTreatment(connectionId, { onSuccess }) {
   const { callFunction } = useUserServices();
-  const { body, draftId, removeUnchangedDraft } =
-    useClosingMessage(connectionId);
-
-  async function endTreatment() {
-    const result = await callFunction("endConnection", {
-      connectionId,
-      closingMessage: body ? { id: draftId, body } : null,
-    });
-    if (result.isMessageSent) {
-      removeUnchangedDraft(draftId);
-    }
-    return result;
-  }
-
-  return useMutation({ mutationFn: endTreatment, onSuccess });
+  const { body, draftId } = useClosingMessage(connectionId);
+  return useMutation({
+    mutationFn: () =>
+      callFunction("endConnection", {
+        connectionId,
+        closingMessage: body ? { id: draftId, body } : null,
+      }),
+    onSuccess,
+  });
 }

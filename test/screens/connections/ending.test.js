@@ -1,4 +1,7 @@
+import { act } from "@testing-library/react-native";
+
 import { ROUTES } from "#constants/routes";
+import { getChatDraftKey } from "#services/chat/chatDrafts";
 
 import { createConnectedUsers } from "../../support/account/accounts.js";
 import { readStoredText } from "../../support/app/appServices.js";
@@ -172,4 +175,22 @@ test("stores a dismissal, and nothing about the client", async () => {
       `Robin|Shared entry|${client.id}|${client.email}|${connectionId}`,
     ),
   );
+});
+
+test("a delivered closing message leaves no draft, even without a reply", async () => {
+  const app = await renderScreen(ROUTES.MAIN, {
+    role: "therapist",
+    connections: [buildConnection()],
+  });
+  const { drafts } = app.getUserServices();
+  await act(() =>
+    drafts.saveDraft(getChatDraftKey("text", "connection"), {
+      id: "goodbye",
+      text: "Take care.",
+    }),
+  );
+
+  setConnections(app, [buildEndedConnection({ closingMessageId: "goodbye" })]);
+
+  await waitUntil(() => expect(drafts.countDrafts()).toBe(0));
 });
