@@ -56,11 +56,15 @@ export function useCancelSession(sessionId, { laterSessionIds, onSuccess }) {
   });
 }
 
-export function useVideoUrlForm(session, { onSaved }) {
+/** Returns the form of the link of `session`, which `laterSessionIds` also get. */
+export function useVideoUrlForm(session, { laterSessionIds, onSaved }) {
   const services = useUserServices();
   const mutation = useMutation({
     mutationFn: (videoUrl) =>
-      updateVideoUrl(services, { sessionId: session.id, videoUrl }),
+      updateVideoUrl(services, {
+        sessionIds: [session.id, ...laterSessionIds],
+        videoUrl,
+      }),
     onSuccess: onSaved,
   });
   const form = useSchemaForm({

@@ -16,6 +16,14 @@ function runSessionTransaction(services, sessionId, write) {
   return changeDocument(services, `sessions/${sessionId}`, write);
 }
 
+function readSessions(services, transaction, sessionIds) {
+  return Promise.all(
+    sessionIds.map((id) =>
+      transaction.get(getDocumentRef(services, `sessions/${id}`)),
+    ),
+  );
+}
+
 function assertNotCancelled(session) {
   if (!session.exists() || session.get("cancelledAt")) {
     throw new AppError("not-found");
@@ -78,10 +86,14 @@ export function updateSession(services, { sessionId, details }) {
   });
 }
 
-/** Unlike the other details, `videoUrl` can change while the session is live. */
-export function updateVideoUrl(services, { sessionId, videoUrl }) {
-  return runSessionTransaction(services, sessionId, (transaction, session) => {
-    transaction.update(session.ref, { videoUrl });
+/** Unlike the other details, `videoUrl` can change while a session is live. */
+export async function updateVideoUrl(services, { sessionIds, videoUrl }) {
+  assertOnline(services.connectivity);
+  await runTransaction(services, async (transaction) => {
+    const sessions = await readSessions(services, transaction, sessionIds);
+    sessions
+      .filter((session) => session.get("status") !== "ended")
+      .forEach((session) => transaction.update(session.ref, { videoUrl }));
   });
 }
 
@@ -104,11 +116,7 @@ export function cancelSession(services, sessionId) {
 export async function cancelSeries(services, sessionIds) {
   assertOnline(services.connectivity);
   await runTransaction(services, async (transaction) => {
-    const sessions = await Promise.all(
-      sessionIds.map((id) =>
-        transaction.get(getDocumentRef(services, `sessions/${id}`)),
-      ),
-    );
+    const sessions = await readSessions(services, transaction, sessionIds);
     const scheduledSessions = sessions.filter(
       (session) => session.get("status") === "scheduled",
     );

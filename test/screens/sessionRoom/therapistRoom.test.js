@@ -52,6 +52,19 @@ test("Book next offers the same slot, length and video link a week later", async
   expect(app.getByLabelText(/^Video call link/)).toHaveDisplayValue(VIDEO_URL);
 });
 
+test("a link's correction includes the later sessions of the series with that link", async () => {
+  const series = { seriesId: "10", videoUrl: VIDEO_URL };
+  const app = await renderRoomAtNoon([
+    buildSessionOn("10", { ...series, status: "live" }),
+    buildSessionOn("17", series),
+    buildSessionOn("24", { ...series, videoUrl: null }),
+  ]);
+
+  await app.press("Change video link");
+
+  expect(await app.findByText(/also applies to 1 later session/)).toBeVisible();
+});
+
 test("Assign opens the editor for this client", async () => {
   const app = await renderRoomAtNoon([buildSessionOn("10")]);
 

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { range } from "es-toolkit";
+
 import { MAX_NOTE_LENGTH } from "#domain/sessionNotes/sessionNotes";
 import {
   createCancelledSessionsQuery,
@@ -15,6 +17,7 @@ import {
   markSessionMissed,
   startSession,
   updateSession,
+  updateVideoUrl,
 } from "#services/sessions/sessionWrites";
 
 import { createConnectedUsers } from "../../support/account/accounts.js";
@@ -25,6 +28,7 @@ import {
 import {
   createUsersWithSession,
   readNoteTexts,
+  writeSessions,
 } from "../../support/sessions/sessions.js";
 import { createSessionServices } from "./createSessionServices.js";
 
@@ -57,6 +61,24 @@ test("a repeated create leaves one session with the last details", async () => {
   expect(await readDocument(`sessions/${sessionId}`)).toMatchObject({
     agenda: "Sleep",
   });
+});
+
+test("a corrected video link reaches the rest of the longest series", async () => {
+  const users = await signInToSession("therapist", "live");
+  const laterIds = await writeSessions(
+    users,
+    range(19).map(() => ({ status: "scheduled" })),
+  );
+  const videoUrl = "https://video.example.org/corrected";
+
+  await updateVideoUrl(users.services, {
+    sessionIds: [users.sessionId, ...laterIds],
+    videoUrl,
+  });
+
+  for (const id of [users.sessionId, laterIds.at(-1)]) {
+    expect(await readDocument(`sessions/${id}`)).toMatchObject({ videoUrl });
+  }
 });
 
 test("Start and End are idempotent", async () => {
