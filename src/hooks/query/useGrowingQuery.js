@@ -6,9 +6,9 @@ import { usePaging } from "#hooks/query/usePaging";
 export const INITIAL_MAX_COUNT = 25;
 
 /** Applies usePaging to one live query, `createQuery(maxCount)`. */
-export function useGrowingQuery(createQuery) {
+export function useGrowingQuery(createQuery, pageSize = INITIAL_MAX_COUNT) {
   const { pageCount, loadMore } = usePaging();
-  const maxCount = INITIAL_MAX_COUNT * pageCount;
+  const maxCount = pageSize * pageCount;
   const {
     data = [],
     status,

@@ -7,10 +7,12 @@ import { useCurrentUser } from "#hooks/app/useCurrentUser";
 import { useUserServices } from "#hooks/app/useUserServices";
 import { useConnections } from "#hooks/connections/useConnections";
 import { combineLoadStates } from "#hooks/query/combineLoadStates";
+import { useGrowingQuery } from "#hooks/query/useGrowingQuery";
 import { useLiveQuery } from "#hooks/query/useLiveQuery";
 import { useEndedSessions } from "#hooks/sessions/useEndedSessions";
 import { useUpcomingSessions } from "#hooks/sessions/useUpcomingSessions";
 import {
+  CANCELLED_SESSION_PAGE_SIZE,
   createCancelledSessionsQuery,
   createLiveSessionsQuery,
 } from "#services/sessions/sessionQueries";
@@ -28,8 +30,10 @@ export function useSessionSections(connectionId) {
     upcoming.hasMore ? createLiveSessionsQuery(services) : null,
   );
   const ended = useEndedSessions(connectionId);
-  const cancelled = useLiveQuery(
-    createCancelledSessionsQuery(services, connectionId),
+  const cancelled = useGrowingQuery(
+    (maxCount) =>
+      createCancelledSessionsQuery(services, connectionId, maxCount),
+    CANCELLED_SESSION_PAGE_SIZE,
   );
   const now = useCurrentMinute();
   const { data: connections, ...connectionsState } = useConnections();
@@ -37,12 +41,7 @@ export function useSessionSections(connectionId) {
 
   // A session that has just closed can be in two queries for a moment.
   const readableSessions = uniqBy(
-    [
-      ...ended.data,
-      ...(cancelled.data ?? []),
-      ...upcoming.data,
-      ...(live.data ?? []),
-    ],
+    [...ended.data, ...cancelled.data, ...upcoming.data, ...(live.data ?? [])],
     ({ id }) => id,
   ).filter((session) =>
     canReadContent(connectionsById[session.connectionId], userId),
@@ -57,10 +56,21 @@ export function useSessionSections(connectionId) {
     }),
   );
 
+  function loadOlderSessions() {
+    ended.olderPages.loadMore();
+    if (cancelled.hasMore) {
+      cancelled.loadMore();
+    }
+  }
+
   return {
     data: sections,
     loadLaterPage: upcoming.hasMore ? upcoming.loadMore : null,
-    olderPages: ended.olderPages,
+    olderPages: {
+      ...ended.olderPages,
+      hasMore: ended.olderPages.hasMore || cancelled.hasMore,
+      loadMore: loadOlderSessions,
+    },
     ...combineLoadStates([
       upcoming,
       ended,

@@ -25,7 +25,7 @@ import {
 } from "#services/firebase/snapshots";
 
 const UPCOMING_SESSIONS_KEY = ["upcomingSessions"];
-const MAX_CANCELLED_SESSION_COUNT = 50;
+export const CANCELLED_SESSION_PAGE_SIZE = 50;
 // Of one session's notes, and of its agenda topics.
 const MAX_CONTENT_COUNT = 500;
 const MAX_LIVE_SESSION_COUNT = 3;
@@ -188,15 +188,19 @@ export function createEndedSessionsQuery(services, { connectionId, maxCount }) {
 }
 
 /** Returns the live query of the sessions cancelled last, in one connection or all. */
-export function createCancelledSessionsQuery(services, connectionId) {
+export function createCancelledSessionsQuery(
+  services,
+  connectionId,
+  maxCount = CANCELLED_SESSION_PAGE_SIZE,
+) {
   return createLiveQuery(
     services,
-    ["cancelledSessions", connectionId],
+    ["cancelledSessions", connectionId, maxCount],
     queryOwnSessions(
       services,
       ...filterByConnection(connectionId),
       orderBy("cancelledAt", "desc"),
-      limit(MAX_CANCELLED_SESSION_COUNT),
+      limit(maxCount),
     ),
   );
 }

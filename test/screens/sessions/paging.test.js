@@ -4,6 +4,7 @@ import { SectionList } from "react-native";
 import { ROUTES } from "#constants/routes";
 import { INITIAL_MAX_COUNT } from "#hooks/query/useGrowingQuery";
 import {
+  CANCELLED_SESSION_PAGE_SIZE,
   createCaseloadSessionsQuery,
   createLiveSessionsQuery,
 } from "#services/sessions/sessionQueries";
@@ -95,4 +96,28 @@ test("ended sessions load 20 at a time, newest first", async () => {
 
   await waitUntil(() => expect(getListedIds()).toEqual(sessionIds));
   expect(app.queryByText("Show earlier sessions")).toBeNull();
+});
+
+test("cancelled sessions beyond the first page load on request", async () => {
+  const users = await createConnectedUsers();
+  const sessionIds = await writeSessions(
+    users,
+    range(CANCELLED_SESSION_PAGE_SIZE + 1).map(() => ({
+      status: "ended",
+      startedAt: null,
+      endedAt: null,
+      cancelledAt: new Date(),
+      isMissed: true,
+    })),
+  );
+  const app = await launchApp({ account: users.therapist });
+  await app.openTab("Sessions");
+
+  await app.press("Show earlier sessions");
+
+  await waitUntil(() =>
+    expect(
+      app.UNSAFE_getByType(SectionList).props.sections[0].data,
+    ).toHaveLength(sessionIds.length),
+  );
 });
