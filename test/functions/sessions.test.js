@@ -102,6 +102,24 @@ describe("a series", () => {
     expect(await listNotices(client)).toEqual([]);
   });
 
+  test("has its first session's new time in each notice", async () => {
+    const scheduledAt = getFutureDate(1.5);
+
+    await changeSession(sessionRefs[0], { scheduledAt });
+
+    const notices = await listNotices(client);
+    expect(notices.map((notice) => notice.scheduledAt.toDate())).toEqual([
+      scheduledAt,
+      scheduledAt,
+    ]);
+  });
+
+  test("loses its notice when its first session is cancelled", async () => {
+    await cancelSession(sessionRefs[0]);
+
+    expect(await listNoticeKinds(client)).toEqual(["sessionCancelled"]);
+  });
+
   test("has one notice for its cancelled rest", async () => {
     const [, ...laterRefs] = sessionRefs;
     await changeSession(laterRefs[1], { scheduledAt: getFutureDate(9) });

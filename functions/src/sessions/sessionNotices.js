@@ -1,6 +1,7 @@
 import { getNoticeRef, writeNotice } from "../notices/notices.js";
 
 const SERIES_KINDS = ["seriesBooked", "seriesCancelled"];
+const SINGLE_CHANGE_KINDS = ["sessionMoved", "sessionCancelled"];
 
 export function hasSameSchedule(session, otherSession) {
   return (
@@ -30,6 +31,19 @@ export function getNoticeKind(previousSession, session) {
   return "sessionBooked";
 }
 
+/** A "seriesBooked" notice states the time of the series' first session. */
+function updateBookingNotice(transaction, notice, { session, hasBegun }) {
+  const isStale = hasBegun || notice.get("sessionId") === session.id;
+  if (notice.get("kind") !== "seriesBooked" || !isStale) {
+    return;
+  }
+  if (session.status === "scheduled") {
+    transaction.update(notice.ref, { scheduledAt: session.scheduledAt });
+  } else {
+    transaction.delete(notice.ref);
+  }
+}
+
 /** Writes the notice of `kind`, if any, and deletes those that it makes stale. */
 export function updateNotices(firestore, session, kind) {
   const { id: sessionId, clientId, connectionId, scheduledAt } = session;
@@ -48,11 +62,10 @@ export function updateNotices(firestore, session, kind) {
     ) {
       return;
     }
-    if (session.seriesId && (session.status === "live" || session.isMissed)) {
+    const hasBegun = session.status === "live" || session.isMissed;
+    if (session.seriesId && (hasBegun || SINGLE_CHANGE_KINDS.includes(kind))) {
       const notice = await transaction.get(getRef("series", session.seriesId));
-      if (notice.get("kind") === "seriesBooked") {
-        transaction.delete(notice.ref);
-      }
+      updateBookingNotice(transaction, notice, { session, hasBegun });
     }
     if (SERIES_KINDS.includes(kind)) {
       writeNotice(transaction, getRef("series", session.seriesId), fields);
