@@ -42,7 +42,7 @@ export function CurrentTreatment({ connection }) {
         statements={[
           { icon: Eye, text: t("consent:connect.benefits.registrations") },
           { icon: Clock, text: t("therapy.notLive") },
-          { icon: Lock, text: t("privateNotes:disclosure") },
+          { icon: Lock, text: t("consent:privateNotes") },
           { icon: ShieldCheck, text: t("consent:connect.benefits.control") },
         ]}
       />

@@ -58,7 +58,7 @@ export function ConsentStep({ invite, onConnected, onDecline }) {
         title={t("termsTitle")}
         statements={[
           { icon: ShieldCheck, text: t("control") },
-          { icon: PenLine, text: t("privateNotes:disclosure") },
+          { icon: PenLine, text: t("privateNotes") },
           { icon: FileText, text: t("record") },
         ]}
       />
