@@ -1,4 +1,6 @@
-import { differenceBy, orderBy } from "es-toolkit";
+import { differenceBy, orderBy, uniqBy } from "es-toolkit";
+
+import { disambiguateClientNames } from "#domain/caseload/clientNames";
 
 /** Returns the `{ id, name }` of the member who is not `userId`. */
 export function getOtherMember(connection, userId) {
@@ -28,5 +30,24 @@ export function findNewlyEndedConnections(previous, current) {
     listActiveConnections(previous),
     listActiveConnections(current),
     ({ id }) => id,
+  );
+}
+
+/**
+ * Returns the first of `endedConnections` for each client who is not active in
+ * `recentConnections`. Those have distinct names already, which it keeps.
+ */
+export function listFormerClients(endedConnections, recentConnections) {
+  const getClientId = ({ clientId }) => clientId;
+  const formerClients = differenceBy(
+    uniqBy(endedConnections, getClientId),
+    listActiveConnections(recentConnections),
+    getClientId,
+  );
+  return disambiguateClientNames(
+    formerClients.map(
+      (connection) =>
+        recentConnections.find(({ id }) => id === connection.id) ?? connection,
+    ),
   );
 }

@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
-import { uniqBy } from "es-toolkit";
 
+import { listFormerClients } from "#domain/connections/connection";
 import { useUserServices } from "#hooks/app/useUserServices";
+import { useConnections } from "#hooks/connections/useConnections";
 import { useGrowingQuery } from "#hooks/query/useGrowingQuery";
 import {
   createEndedConnectionsQuery,
@@ -22,11 +23,12 @@ export function useDeletePrivateNote(noteId) {
   return useMutation({ mutationFn: () => deletePrivateNote(services, noteId) });
 }
 
-/** Returns the last ended connection of each former client, newest first. */
+/** Returns the result of listFormerClients, newest first. */
 export function useFormerClients() {
   const services = useUserServices();
   const { data, ...state } = useGrowingQuery((maxCount) =>
     createEndedConnectionsQuery(services, maxCount),
   );
-  return { data: uniqBy(data, ({ clientId }) => clientId), ...state };
+  const { data: connections } = useConnections();
+  return { data: listFormerClients(data, connections), ...state };
 }
