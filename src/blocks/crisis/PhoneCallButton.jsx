@@ -21,9 +21,13 @@ export function PhoneCallButton({
 }) {
   const reportError = useReportError();
   const { t } = useTranslation("crisis");
-  const { dialingCountry } = useCrisisCountry();
+  const { dialingCountry, timeZoneCountry } = useCrisisCountry();
   const [failedNumber, setFailedNumber] = useState(null);
-  const url = createTelUrl(phoneNumber, countryCode ?? dialingCountry);
+  const isAbroad =
+    Boolean(countryCode && timeZoneCountry) && countryCode !== timeZoneCountry;
+  const url = createTelUrl(phoneNumber, countryCode ?? dialingCountry, {
+    isAbroad,
+  });
   const Control = isCompact ? CallLink : CallButton;
 
   function handlePress() {

@@ -28,7 +28,8 @@ export function listCrisisCountries(publishedNumbers) {
  * Returns the user's `country`, and the `offeredCountries` whose numbers are
  * shown. The time zone's comes first, since a short number works only in its
  * own country. Each is in `listCrisisCountries`, or UNLISTED_COUNTRY.
- * `dialingCountry` is the ISO code, if known, for the user's own numbers.
+ * `timeZoneCountry`, and `dialingCountry` for the user's own numbers, are ISO
+ * codes if known.
  */
 export function resolveCrisisCountries({
   chosenCountry,
@@ -44,6 +45,7 @@ export function resolveCrisisCountries({
   const country = toCrisisCountry(chosenCountry ?? deviceCountry);
   return {
     country,
+    timeZoneCountry,
     offeredCountries: uniq(
       compact([timeZoneCountry, country]).map(toCrisisCountry),
     ),

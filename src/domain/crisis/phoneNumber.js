@@ -36,11 +36,21 @@ function parseFullNumber(text, defaultCountry) {
   return parsedNumber?.isPossible() ? parsedNumber : null;
 }
 
+function hasCallingCode(text, { countryCallingCode, nationalNumber }) {
+  const [prefixDigits] = getDigits(text).split(nationalNumber);
+  return prefixDigits.includes(countryCallingCode);
+}
+
 /**
  * Returns the URL that dials `phoneNumber` as it is written in the country
- * `countryCode`, or null if it is not one number.
+ * `countryCode`, or null if it is not one number. It adds a calling code only if
+ * the caller `isAbroad`.
  */
-export function createTelUrl(phoneNumber, countryCode) {
+export function createTelUrl(
+  phoneNumber,
+  countryCode,
+  { isAbroad = false } = {},
+) {
   const text = normalizePhoneNumber(phoneNumber);
   if (SHORT_NUMBER_PATTERN.test(text)) {
     return `tel:${getDigits(text)}`;
@@ -55,7 +65,11 @@ export function createTelUrl(phoneNumber, countryCode) {
   );
   const isNational =
     !text.includes("+") && getDigits(text).startsWith(nationalDigits);
-  const url = `tel:${isNational ? nationalDigits : parsedNumber.number}`;
+  // The parser also accepts a local or a foreign number as one without its trunk prefix.
+  if (!isNational && !hasCallingCode(text, parsedNumber)) {
+    return null;
+  }
+  const url = `tel:${isNational && !isAbroad ? nationalDigits : parsedNumber.number}`;
   // The dialer pauses at a comma, then sends the extension as tones.
   return parsedNumber.ext ? `${url},${parsedNumber.ext}` : url;
 }

@@ -204,6 +204,15 @@ describe("the institution's crisis line", () => {
     expect(openURL).toHaveBeenCalledWith("tel:0207654321");
   });
 
+  test("a client abroad calls it with its calling code", async () => {
+    setDeviceTimeZone("Europe/London");
+    const app = await openCrisis();
+
+    await app.press("Call Harbour Clinic, 020 765 4321");
+
+    expect(openURL).toHaveBeenCalledWith("tel:+31207654321");
+  });
+
   test("a locked phone shows neither the institution nor its number", async () => {
     const app = await openCrisis();
     await app.getUserServices().settings.update({ isAppLockEnabled: true });
