@@ -51,10 +51,14 @@ export function RootNavigator() {
 
   useEffect(() => {
     if (userServices && nextRoute) {
-      navigationRef.reset({
-        index: 1,
-        routes: [{ name: ROUTES.MAIN }, { name: nextRoute }],
-      });
+      const routes = [
+        { name: ROUTES.MAIN },
+        { name: nextRoute },
+        ...navigationRef
+          .getRootState()
+          .routes.filter(({ name }) => name === ROUTES.CRISIS),
+      ];
+      navigationRef.reset({ index: routes.length - 1, routes });
     }
   }, [navigationRef, userServices, nextRoute]);
 

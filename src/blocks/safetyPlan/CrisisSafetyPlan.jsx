@@ -24,7 +24,12 @@ function OwnSafetyPlan() {
   const { t } = useTranslation("safetyPlan");
   const navigation = useNavigation();
   const { data: items, status, retry, isComplete } = useSafetyPlan();
-  const openEditor = () => navigation.navigate(ROUTES.SAFETY_PLAN);
+  // A second editor would share its draft with the one beneath Crisis.
+  const openEditor = () =>
+    navigation.navigate(ROUTES.SAFETY_PLAN, undefined, {
+      pop: true,
+      merge: true,
+    });
 
   if (status !== "ready") {
     return (

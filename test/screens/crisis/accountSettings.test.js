@@ -2,6 +2,7 @@ import { fireEvent, within } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
 import { ROUTES } from "#constants/routes";
+import { ConnectScreen } from "#screens/consent/ConnectScreen";
 
 import {
   createAuthAccount,
@@ -11,6 +12,7 @@ import {
   findHomeGreeting,
   signInWithPassword,
 } from "../../support/account/signIn.js";
+import { interceptCallable } from "../../support/app/appServices.js";
 import { launchApp } from "../../support/app/launchApp.jsx";
 import { renderScreen } from "../../support/app/renderScreen.jsx";
 import { waitUntil } from "../../support/common/waitUntil.js";
@@ -136,4 +138,24 @@ describe("a number from before the sign-in that differs from the account's", () 
 
     expect(await restartedApp.findByText("Use 020 123 4567")).toBeVisible();
   });
+});
+
+test("Crisis stays open while Onboarding finishes beneath it", async () => {
+  const app = await launchApp();
+  await openOnboarding(app);
+  let releaseRequest;
+  const release = new Promise((resolve) => (releaseRequest = resolve));
+  interceptCallable("registerClient", (sendRequest) =>
+    release.then(sendRequest),
+  );
+  await app.fill("Your name", "Robin");
+  await app.press("Connect to therapist");
+  await app.press("Need help now?");
+
+  releaseRequest();
+
+  await waitUntil(() =>
+    expect(app.UNSAFE_queryByType(ConnectScreen)).not.toBeNull(),
+  );
+  expect(await app.findByText("Make a safety plan")).toBeVisible();
 });

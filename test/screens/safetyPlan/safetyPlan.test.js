@@ -2,6 +2,7 @@ import { noop } from "es-toolkit";
 import { openURL } from "expo-linking";
 
 import { ROUTES } from "#constants/routes";
+import { SafetyPlanScreen } from "#screens/safetyPlan/SafetyPlanScreen";
 
 import { buildSafetyPlanItem } from "../../services/sync/support/records.js";
 import { createClient } from "../../support/account/accounts.js";
@@ -48,6 +49,16 @@ test("a contact added offline can be called from Crisis after a restart", async 
   await pressLabels(restartedApp, "Call Noor, 06 1234 5678");
 
   expect(openURL).toHaveBeenLastCalledWith("tel:0612345678");
+});
+
+test("Crisis returns to an open editor instead of opening a second", async () => {
+  const app = await renderWithItem(ROUTES.SAFETY_PLAN);
+  await app.press("Need help now?");
+
+  await pressLabels(app, "Edit safety plan");
+
+  await app.findByLabelText("Add a sign");
+  expect(app.UNSAFE_getAllByType(SafetyPlanScreen)).toHaveLength(1);
 });
 
 test("syncs an edit", async () => {
