@@ -1,7 +1,8 @@
 import { chunk } from "es-toolkit";
 import { getAuth } from "firebase-admin/auth";
-import { FieldValue } from "firebase-admin/firestore";
 
+import { deleteAccount } from "../../functions/src/account/deleteAccount.js";
+import { OPERATOR_ID } from "../../functions/src/audit/auditEvents.js";
 import {
   closeConnection,
   deleteInvite,
@@ -56,7 +57,7 @@ async function raiseEpoch(firestore) {
   return epoch;
 }
 
-async function purgeIfConfirmed(firestore, users, terminal) {
+async function purgeIfConfirmed(users, terminal) {
   if (users.length === 0) {
     return "Every user has an Auth account.";
   }
@@ -71,11 +72,8 @@ async function purgeIfConfirmed(firestore, users, terminal) {
   if (!isConfirmed) {
     return "Nothing was purged. Run this command again to purge them.";
   }
-  for (const { id } of users) {
-    // Triggers purgeAccountOnDeletion.
-    await firestore
-      .doc(`users/${id}`)
-      .update({ deletedAt: FieldValue.serverTimestamp() });
+  for (const user of users) {
+    await deleteAccount(user, { actorId: OPERATOR_ID });
   }
   return `Purges started: ${users.length}.`;
 }
@@ -95,7 +93,7 @@ async function finishRestore(firestore, terminal) {
   const users = await findUsersWithoutAuthAccount(firestore);
   return [
     `Epoch: ${epoch}. Connections ended: ${connectionCount}. Invites revoked: ${inviteCount}.`,
-    await purgeIfConfirmed(firestore, users, terminal),
+    await purgeIfConfirmed(users, terminal),
     "",
     "Repeat each deactivation, suspension and second-factor reset since the backup:",
     ...(await listTherapists(firestore, {})),

@@ -77,3 +77,11 @@ test.each([
     expect(await isDeleted("sam")).toBe(false);
   },
 );
+
+test("logs the deletion of a purged user", async () => {
+  await finishRestore("yes\n");
+
+  expect(
+    await backOffice.runCommand("audit", "list", "--user", "deleted"),
+  ).toContain("accountDeleted");
+});

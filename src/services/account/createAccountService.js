@@ -1,6 +1,7 @@
 import { onAuthStateChanged, signOut } from "firebase/auth";
 import { createStore } from "zustand/vanilla";
 
+import { getErrorReason } from "#domain/common/errors";
 import { createDeletionCheck } from "#services/account/createDeletionCheck";
 import { createServerAccess } from "#services/account/createServerAccess";
 import { createTransitionQueue } from "#services/account/createTransitionQueue";
@@ -132,7 +133,10 @@ export function createAccountService(dependencies) {
       );
     } else if (!userServices && user) {
       await resolveAuthUser(user, options).catch((error) => {
-        if (!options.signal.aborted) {
+        if (getErrorReason(error) === "not-found") {
+          // A restore can remove the user document of an account that has a role.
+          setStatus("unregistered", { email: user.email });
+        } else if (!options.signal.aborted) {
           setStatus("accountError", { error });
         }
       });

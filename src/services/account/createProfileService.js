@@ -111,7 +111,7 @@ export function createProfileService({ onAccessDenied, ...dependencies }) {
       reference.path,
     );
     if (!user) {
-      throw new AppError("unauthenticated", `User ${userId} has no document`);
+      throw new AppError("not-found", `User ${userId} has no document`);
     }
     await storeUser(user);
   }

@@ -1,9 +1,12 @@
+import { deleteDoc, doc } from "firebase/firestore/lite";
+
 import {
   createClient,
   createTherapist,
 } from "../../support/account/accounts.js";
 import { allowErrors } from "../../support/app/reportedErrors.js";
 import {
+  adminFirestore,
   readCollection,
   readDocument,
 } from "../../support/firebase/adminFirestore.js";
@@ -188,4 +191,13 @@ test("a password change signs out an open device, which keeps its draft and its 
     ]),
   );
   expect(await first.clientServices.sync.syncNow()).toBe(true);
+});
+
+test("an account whose user document a restore removed can choose a role again", async () => {
+  const client = await createClient();
+  await deleteDoc(doc(adminFirestore, `users/${client.id}`));
+
+  const { account } = await startServices({ account: client });
+
+  expect(account.store.getState().status).toBe("unregistered");
 });
