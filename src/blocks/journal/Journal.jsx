@@ -23,6 +23,7 @@ import { useJournalListRef } from "#hooks/journal/useJournalListRef";
 import { useOpenRegistrationEditor } from "#hooks/journal/useOpenRegistrationEditor";
 import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
 import { useRegistrations } from "#hooks/journal/useRegistrations";
+import { useSearchWarmUp } from "#hooks/journal/useSearchWarmUp";
 
 // Memoised, because useRegistrations re-renders its caller at each save, also when hidden.
 const JournalContent = memo(function JournalContent({ journal }) {
@@ -33,6 +34,7 @@ const JournalContent = memo(function JournalContent({ journal }) {
   const { openRegistration } = useOpenRegistrationEditor();
   const { data: registrations, status } = journal;
   const hasRegistrations = status !== "loading" && registrations.length > 0;
+  const handleSearchFocus = useSearchWarmUp(registrations);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   // Deferred, so that filtering does not block the search field's render.
   const deferredFilters = useDeferredValue(filters);
@@ -60,7 +62,11 @@ const JournalContent = memo(function JournalContent({ journal }) {
       <PendingUnshareNotice />
       <DraftNotice />
       {hasRegistrations && (
-        <RegistrationFilters filters={filters} onChange={setFilters}>
+        <RegistrationFilters
+          filters={filters}
+          onChange={setFilters}
+          onSearchFocus={handleSearchFocus}
+        >
           <ActivityFilter
             value={filters.activity}
             onChange={(activity) => setFilters({ ...filters, activity })}

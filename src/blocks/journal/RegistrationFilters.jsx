@@ -16,6 +16,7 @@ import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
 export function RegistrationFilters({
   filters,
   onChange,
+  onSearchFocus,
   hasSearch = true,
   children,
 }) {
@@ -31,6 +32,7 @@ export function RegistrationFilters({
           label={t("filters.search")}
           value={filters.searchText}
           onChangeText={(searchText) => updateFilters({ searchText })}
+          onFocus={onSearchFocus}
         />
       )}
       <ChipGroup label={t("filters.label")} isScrollable>

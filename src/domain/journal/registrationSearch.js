@@ -25,7 +25,7 @@ function toSearchableText(text) {
     : normalizedText;
 }
 
-const getSearchableText = memoize(
+export const getSearchableText = memoize(
   ({ text, situation, thoughtRecord }) =>
     toSearchableText(
       [text, situation, ...listAnswers(thoughtRecord)].join(" "),

@@ -1,10 +1,8 @@
-import { delay, isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { createArticleIndex, NO_RESULTS } from "#domain/library/articleIndex";
-
-// The maximum duration of indexing before it yields to the event loop.
-const TIME_SLICE_MS = 12;
+import { forEachInTimeSlices } from "#services/app/forEachInTimeSlices";
 
 /**
  * An incrementally updated search index in `language`. `store` holds `isReady`
@@ -17,20 +15,6 @@ export function createArticleSearch({ clock, language, t }) {
     findArticles: () => NO_RESULTS,
     isReady: false,
   }));
-
-  async function forEachInTimeSlices(items, callback, signal) {
-    let deadline = 0;
-    for (const item of items) {
-      if (clock.getMonotonicTime() >= deadline) {
-        await delay(0);
-        deadline = clock.getMonotonicTime() + TIME_SLICE_MS;
-      }
-      if (signal.aborted) {
-        return;
-      }
-      callback(item);
-    }
-  }
 
   function removeArticle(id) {
     if (indexedArticlesById.delete(id)) {
@@ -54,8 +38,8 @@ export function createArticleSearch({ clock, language, t }) {
       (article) => !isEqual(indexedArticlesById.get(article.id), article),
     );
 
-    await forEachInTimeSlices(removedIds, removeArticle, signal);
-    await forEachInTimeSlices(changedArticles, setArticle, signal);
+    await forEachInTimeSlices(removedIds, removeArticle, { clock, signal });
+    await forEachInTimeSlices(changedArticles, setArticle, { clock, signal });
     if (!signal.aborted) {
       const findArticles = (searchText) => index.search(searchText);
       store.setState({ findArticles, isReady: true });
