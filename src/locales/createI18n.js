@@ -18,5 +18,8 @@ export function createI18n(language) {
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },
   });
+  // The built-in formatter creates an Intl.NumberFormat for each set of options.
+  const numberFormat = new Intl.NumberFormat(language);
+  i18n.services.formatter.add("number", (value) => numberFormat.format(value));
   return i18n;
 }
