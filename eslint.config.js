@@ -8,9 +8,9 @@ import globals from "globals";
 const ALLOWED_IMPORTS = {
   navigation: ["screens", "blocks", "hooks", "components", "styles"],
   screens: ["blocks", "hooks", "components", "styles"],
-  blocks: ["hooks", "components", "styles"],
-  hooks: ["services"],
-  components: ["styles"],
+  blocks: ["hooks", "components", "styles", "locales"],
+  hooks: ["services", "locales"],
+  components: ["styles", "locales"],
   adapters: ["services"],
   services: [],
   styles: [],

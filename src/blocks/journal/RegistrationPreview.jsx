@@ -1,6 +1,4 @@
-import { compact } from "es-toolkit";
 import Lock from "lucide-react-native/icons/lock";
-import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SyncStateLabel } from "#blocks/journal/SyncStateLabel";
@@ -12,11 +10,12 @@ import { getRegistrationTime } from "#domain/journal/registration";
 import { getPreviewTexts } from "#domain/journal/registrationSearch";
 import { useActivityLabels } from "#hooks/activities/useActivityLabels";
 import { useRegistrationLabels } from "#hooks/journal/useRegistrationLabels";
-import { useCachedTranslation } from "#hooks/locale/useCachedTranslation";
 import { useFormatters } from "#hooks/locale/useFormatters";
+import { useCachedTranslation } from "#locales/useCachedTranslation";
 import { spacing } from "#styles/tokens";
 
 const TEXT_LINE_COUNT = 2;
+const TAG_SEPARATOR = " · ";
 
 function PrivateLabel() {
   const t = useCachedTranslation();
@@ -50,8 +49,10 @@ function Heading({ registration, title }) {
   );
 }
 
-function TagLine({ tags, numberOfLines }) {
-  if (tags.length === 0) {
+/** Each of `tagGroups` is `{ labels, color, variant }`, and one span of text. */
+function TagLine({ tagGroups, numberOfLines }) {
+  const groups = tagGroups.filter(({ labels }) => labels.length > 0);
+  if (groups.length === 0) {
     return null;
   }
   return (
@@ -60,13 +61,10 @@ function TagLine({ tags, numberOfLines }) {
       color="secondaryText"
       numberOfLines={numberOfLines}
     >
-      {tags.map(({ label, color, variant = "captionStrong" }, index) => (
-        <Fragment key={index}>
-          {index > 0 && " · "}
-          <AppText variant={variant} color={color}>
-            {label}
-          </AppText>
-        </Fragment>
+      {groups.map(({ labels, color, variant = "captionStrong" }, index) => (
+        <AppText key={color} variant={variant} color={color}>
+          {(index > 0 ? TAG_SEPARATOR : "") + labels.join(TAG_SEPARATOR)}
+        </AppText>
       ))}
     </AppText>
   );
@@ -81,21 +79,18 @@ export function RegistrationPreview({ registration, searchText = "" }) {
   const { getTypeLabel, getFeelingLabel } = useRegistrationLabels();
   const { getActivityLabel } = useActivityLabels([registration]);
   const { type, feelings, activities, thoughtRecord } = registration;
-  const tags = compact([
-    ...feelings.map((feeling) => ({
-      label: getFeelingLabel(feeling),
-      color: "primary",
-    })),
-    thoughtRecord && {
-      label: t("journal:thoughtRecord.title"),
+  const tagGroups = [
+    { labels: feelings.map(getFeelingLabel), color: "primary" },
+    {
+      labels: thoughtRecord ? [t("journal:thoughtRecord.title")] : [],
       color: "accent",
     },
-    ...activities.map((key) => ({
-      label: getActivityLabel(key),
+    {
+      labels: activities.map(getActivityLabel),
       color: "secondaryText",
       variant: "caption",
-    })),
-  ]);
+    },
+  ];
   const { text, situation } = getPreviewTexts(registration, searchText);
   const isSearching = searchText.trim() !== "";
 
@@ -118,7 +113,10 @@ export function RegistrationPreview({ registration, searchText = "" }) {
             {t("journal:situation")}: {situation}
           </AppText>
         ) : null}
-        <TagLine tags={tags} numberOfLines={isSearching ? undefined : 1} />
+        <TagLine
+          tagGroups={tagGroups}
+          numberOfLines={isSearching ? undefined : 1}
+        />
       </View>
     </Row>
   );

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Row } from "#components/containers/Row";
 import { Icon } from "#components/icons/Icon";
 import { AppText } from "#components/texts/AppText";
-import { useCachedTranslation } from "#hooks/locale/useCachedTranslation";
+import { useCachedTranslation } from "#locales/useCachedTranslation";
 
 const APPEARANCES = {
   local: { icon: Smartphone, color: "primary", variant: "caption" },

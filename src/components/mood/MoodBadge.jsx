@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MoodFace } from "#components/mood/MoodFace";
 import { AppText } from "#components/texts/AppText";
+import { useCachedTranslation } from "#locales/useCachedTranslation";
 import { getMoodColor } from "#styles/themes";
 import { useTheme } from "#styles/useTheme";
 
@@ -11,7 +11,7 @@ import { useTheme } from "#styles/useTheme";
  * replaces the printed number, as for a formatted mean.
  */
 export function MoodBadge({ mood, valueText = mood, size = 48 }) {
-  const { t } = useTranslation("common");
+  const t = useCachedTranslation();
   const theme = useTheme();
   const shapeStyle = {
     backgroundColor: getMoodColor(theme, mood),
@@ -24,7 +24,7 @@ export function MoodBadge({ mood, valueText = mood, size = 48 }) {
     <View
       accessible
       role="img"
-      aria-label={t("moodOutOfTen", { mood })}
+      aria-label={t("common:moodOutOfTen", { mood })}
       style={[styles.badge, shapeStyle]}
     >
       <MoodFace mood={mood} size={size * 0.46} />

@@ -17,7 +17,7 @@ import { useMemo } from "react";
 
 import { isStarterActivity } from "#domain/activities/activities";
 import { useActivityNames } from "#hooks/activities/useActivityNames";
-import { useCachedTranslation } from "#hooks/locale/useCachedTranslation";
+import { useCachedTranslation } from "#locales/useCachedTranslation";
 
 const STARTER_ICONS = {
   sleptWell: MoonStar,

@@ -2,7 +2,7 @@ import { upperFirst } from "es-toolkit";
 import { useMemo } from "react";
 
 import { BUILT_IN_FEELINGS } from "#domain/journal/feelings";
-import { useCachedTranslation } from "#hooks/locale/useCachedTranslation";
+import { useCachedTranslation } from "#locales/useCachedTranslation";
 
 /** Returns functions that name a type and a feeling in the user's language. */
 export function useRegistrationLabels() {
