@@ -4,6 +4,7 @@ import {
   countDaysBetween,
   listDatesBetween,
 } from "#domain/common/calendar";
+import { selectFromUtcDate } from "#domain/journal/recentRegistrations";
 import { getRegistrationDate } from "#domain/journal/registration";
 
 /** Returns the period from `startDate` up to and including `endDate`. */
@@ -36,11 +37,8 @@ export function filterByPeriod(registrations, period) {
   ];
   const outerEnd = addDays(endDate, 2);
 
-  return registrations.filter((registration) => {
+  return selectFromUtcDate(registrations, outerStart).filter((registration) => {
     const { occurredAt } = registration;
-    if (occurredAt < outerStart) {
-      return false;
-    }
     if (occurredAt > innerStart && occurredAt < endDate) {
       return true;
     }

@@ -16,7 +16,11 @@ export function isUndeleted({ id, conflictOfId }) {
   return conflictOfId === id;
 }
 
-/** Returns the records that count in a figure. */
+/**
+ * Returns the records that count in a figure. Without a copy that is `records`
+ * itself, so results that are cached by the array still apply.
+ */
 export function omitConflictCopies(records) {
-  return records.filter((record) => !isConflictCopy(record));
+  const counted = records.filter((record) => !isConflictCopy(record));
+  return counted.length === records.length ? records : counted;
 }

@@ -1,6 +1,10 @@
 import { groupBy } from "es-toolkit";
 
 import { addDays } from "#domain/common/calendar";
+import {
+  findNewestRegistration,
+  selectFromUtcDate,
+} from "#domain/journal/recentRegistrations";
 import { getRegistrationDate } from "#domain/journal/registration";
 
 const WINDOW_DAY_COUNTS = [30, 120, 480, 1920];
@@ -25,18 +29,8 @@ export function groupRegistrationsByDay(registrations) {
 }
 
 function selectFromDate(registrations, startDate) {
-  const lowerBound = addDays(startDate, -1);
-  return registrations.filter(
-    (registration) =>
-      registration.occurredAt > lowerBound &&
-      getRegistrationDate(registration) >= startDate,
-  );
-}
-
-/** `registrations` must not be empty. */
-export function findNewestRegistration(registrations) {
-  return registrations.reduce((newest, other) =>
-    other.occurredAt > newest.occurredAt ? other : newest,
+  return selectFromUtcDate(registrations, addDays(startDate, -1)).filter(
+    (registration) => getRegistrationDate(registration) >= startDate,
   );
 }
 

@@ -8,7 +8,7 @@ import {
 import { isConflictCopy } from "#domain/conflicts/conflictCopies";
 import { findMoodAssociations } from "#domain/insights/moodAssociations";
 import { getRegistrationDate } from "#domain/journal/registration";
-import { findNewestRegistration } from "#domain/journal/registrationDays";
+import { findNewestRegistration } from "#domain/journal/recentRegistrations";
 import { listOccurrences } from "#domain/tasks/taskSeries";
 
 const ASSOCIATION_DAY_COUNT = 365;
