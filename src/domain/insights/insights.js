@@ -1,10 +1,16 @@
-import { countBy, partition } from "es-toolkit";
+import { countBy } from "es-toolkit";
 
-import { createPeriod, getDateRange, listDates } from "#domain/common/periods";
+import {
+  createPeriod,
+  getPreviousPeriod,
+  listDates,
+} from "#domain/common/periods";
 import { findMoodAssociations } from "#domain/insights/moodAssociations";
 import { groupMoods, summarizeGroups } from "#domain/insights/moodGroups";
 import { compareMood } from "#domain/insights/moodStatistics";
 import {
+  groupIntoDays,
+  selectCountedRegistrations,
   summarizeDay,
   summarizeRecordedDays,
 } from "#domain/insights/recordedDays";
@@ -73,15 +79,12 @@ function countTypes(registrations) {
  * `activityNames` goes to `findMoodAssociations`.
  */
 export function calculateInsights(registrations, period, activityNames) {
-  // Both periods at once, so that the journal is scanned once.
-  const { endDate, dayCount } = period;
-  const { startDate } = getDateRange(period);
-  const [recordedDays, previousDays] = partition(
-    summarizeRecordedDays(registrations, { endDate, dayCount: 2 * dayCount }),
-    ({ date }) => date >= startDate,
+  const current = selectCountedRegistrations(registrations, period);
+  const previous = selectCountedRegistrations(
+    registrations,
+    getPreviousPeriod(period),
   );
-  const current = recordedDays.flatMap((day) => day.registrations);
-  const previous = previousDays.flatMap((day) => day.registrations);
+  const recordedDays = groupIntoDays(current);
   const moodGroups = groupMoods(recordedDays);
 
   return {

@@ -18,15 +18,17 @@ export function summarizeDay(date, registrations = []) {
 }
 
 /**
- * Returns `{ date, registrations, count, moodSum, meanMood }` for each day of
- * `period` that has a registration, oldest first.
+ * Returns `{ date, registrations, count, moodSum, meanMood }` for each day that
+ * has a registration, oldest first.
  */
-export function summarizeRecordedDays(registrations, period) {
-  const registrationsByDate = groupBy(
-    selectCountedRegistrations(registrations, period),
-    getRegistrationDate,
-  );
+export function groupIntoDays(registrations) {
+  const registrationsByDate = groupBy(registrations, getRegistrationDate);
   return Object.keys(registrationsByDate)
     .sort()
     .map((date) => summarizeDay(date, registrationsByDate[date]));
+}
+
+/** Returns `groupIntoDays` of the registrations that count in `period`. */
+export function summarizeRecordedDays(registrations, period) {
+  return groupIntoDays(selectCountedRegistrations(registrations, period));
 }

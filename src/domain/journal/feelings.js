@@ -129,11 +129,11 @@ function listNamedFeelings(registrations) {
 /** Returns `{ feeling, count }` for each used feeling, most used first. */
 export function countFeelings(registrations) {
   const countsByFeeling = new Map();
-  for (const feelings of listNamedFeelings(registrations)) {
-    for (const feeling of feelings) {
-      countsByFeeling.set(feeling, (countsByFeeling.get(feeling) ?? 0) + 1);
-    }
-  }
+  const countFeeling = (feeling) =>
+    countsByFeeling.set(feeling, (countsByFeeling.get(feeling) ?? 0) + 1);
+  listNamedFeelings(registrations).forEach((feelings) =>
+    feelings.forEach(countFeeling),
+  );
   return [...countsByFeeling]
     .map(([feeling, count]) => ({ feeling, count }))
     .sort((a, b) => b.count - a.count || (a.feeling < b.feeling ? -1 : 1));
