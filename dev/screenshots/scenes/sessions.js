@@ -95,6 +95,14 @@ export const scenes = [
   },
   { name: "session-live", login: therapist, open: openLiveRoom },
   {
+    name: "session-video-link",
+    login: therapist,
+    async open(driver) {
+      await openLiveRoom(driver);
+      await driver.press("sessionRoom:video.change");
+    },
+  },
+  {
     name: "session-left-live",
     login: therapist,
     async open(driver) {
