@@ -25,11 +25,11 @@ import {
   joinAsClient,
   openTherapistRoom,
   renderLiveRoom,
+  renderRoom,
   setSession,
 } from "../../support/sessions/sessionActions.js";
 import {
   createUsersWithSession,
-  waitForNoteTexts,
   writeServerNote,
   writeSessions,
 } from "../../support/sessions/sessions.js";
@@ -68,19 +68,23 @@ test("both type at once: each text is whole, in the input it began in", async ()
   expect(therapistInput.props.value).toBe(therapistText);
 });
 
+// Without a server, whose triggers can update the connection at any moment.
 test("a keystroke and its echo do not render the list of notes", async () => {
-  const users = await createLiveSession();
-  const { sessionId, client, therapist } = users;
-  await writeServerNote(sessionId, { author: client, text: "Slee" });
-  const otherNote = { id: "other", author: therapist };
-  await writeServerNote(sessionId, { ...otherNote, text: "Walk" });
-  const app = await joinAsClient(users);
+  const { client, therapist } = OFFLINE_ACCOUNTS;
+  const buildNotes = (ownText, otherText) => [
+    { id: "own", authorId: client.id, text: ownText },
+    { id: "other", authorId: therapist.id, text: otherText },
+  ];
+  const session = buildSession();
+  const app = await renderRoom(session, { notes: buildNotes("Slee", "Walk") });
   await app.findByText("Walk");
   const listProps = app.UNSAFE_getByType(NotesSection).props;
 
   await app.fill("Your note 1", "Sleep");
-  await waitForNoteTexts(sessionId, ["Sleep", "Walk"]);
-  await writeServerNote(sessionId, { ...otherNote, text: "Walk daily" });
+  app.setQueryValue(
+    (services) => createNotesQuery(services, session.id),
+    buildNotes("Sleep", "Walk daily"),
+  );
   await app.findByText("Walk daily");
 
   expect(app.UNSAFE_getByType(NotesSection).props === listProps).toBe(true);
