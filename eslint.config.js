@@ -3,14 +3,16 @@ import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 
+const TRANSLATION_HOOK = "locales/useCachedTranslation.js";
+
 // Each layer of src/ and the layers that it may import, besides `domain` and
 // `constants`.
 const ALLOWED_IMPORTS = {
   navigation: ["screens", "blocks", "hooks", "components", "styles"],
   screens: ["blocks", "hooks", "components", "styles"],
-  blocks: ["hooks", "components", "styles", "locales"],
-  hooks: ["services", "locales"],
-  components: ["styles", "locales"],
+  blocks: ["hooks", "components", "styles", TRANSLATION_HOOK],
+  hooks: ["services", TRANSLATION_HOOK],
+  components: ["styles", TRANSLATION_HOOK],
   adapters: ["services"],
   services: [],
   styles: [],
